@@ -1,0 +1,43 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const notInHermes = (what) => ({ ...what, message: 'Hermes, the phones’ engine, lacks this.' });
+
+export default defineConfig([
+  globalIgnores(['Mobile/dist', 'Mobile/dist-native', 'Mobile/.expo', '.data']),
+  js.configs.recommended,
+  { files: ['Mobile/**'], extends: [expo] },
+  {
+    files: ['**/*.js'],
+    ignores: ['Rules/**', 'Mobile/src/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['Rules/test/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['Mobile/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['Rules/**', 'Mobile/src/**'],
+    ignores: ['Rules/test/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        notInHermes({ property: 'toSorted' }),
+        notInHermes({ object: 'Object', property: 'groupBy' }),
+        notInHermes({ object: 'Map', property: 'groupBy' }),
+        notInHermes({ object: 'crypto', property: 'randomUUID' }),
+        notInHermes({ object: 'Intl', property: 'RelativeTimeFormat' }),
+        notInHermes({ object: 'Intl', property: 'PluralRules' }),
+        notInHermes({ object: 'Intl', property: 'ListFormat' }),
+      ],
+    },
+  },
+]);

@@ -1,0 +1,5 @@
+import { ensureInstalled, ensureWebBuild } from './setup.js';
+
+ensureInstalled();
+ensureWebBuild();
+await import('../Server/index.js');
