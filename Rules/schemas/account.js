@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { NEVER_SEND_LIMIT, STYLE_TAGS } from '../catalog.js';
+import { MEASUREMENTS, readMeasurement } from '../measurements.js';
+import { DEFAULT_NOTIF_PREFS } from '../notifications.js';
+import { ONE_SIZE } from '../sizes.js';
+import { distinctList, flag, line, oneOf, requiredText, size, text } from './fields.js';
+
+export const FIT_PREFS = ['fitted', 'relaxed'];
+
+const email = requiredText('Email', 254)
+  .toLowerCase()
+  .pipe(z.email('Enter an email address, like name@example.com.'));
+
+const password = z
+  .string('Password is needed.')
+  .min(1, 'Password is needed.')
+  .max(200, 'Password can be at most 200 characters.');
+
+const displayName = line('Name', 60);
+
+export const signInSchema = z.object({ email, password });
+
+export const signUpSchema = z.object({
+  displayName,
+  email,
+  password: password.min(8, 'Use at least 8 characters.'),
+});
+
+export const displayNameSchema = z.object({ displayName });
+
+export const addressSchema = z.object(
+  {
+    name: line('Full name', 100),
+    line1: line('Street address', 120),
+    line2: text('Apartment or suite', 120).nullish(),
+    city: line('City', 80),
+    region: line('State', 80),
+    postalCode: line('ZIP code', 16),
+    country: line('Country', 60),
+  },
+  'An address is needed.',
+);
+
+function measurement(field, unit) {
+  const needed = `${MEASUREMENTS[field].label} is needed.`;
+  return z.union([z.string().max(30), z.number()], needed).transform((typed, context) => {
+    const { cm, problem } = readMeasurement(field, typed, unit);
+    if (problem) context.addIssue(problem);
+    return cm;
+  });
+}
+
+const blankAsNull = (schema) =>
+  z.preprocess((typed) => (typeof typed === 'string' && !typed.trim() ? null : typed), schema);
+
+const bodySize = size.refine((value) => value !== ONE_SIZE, 'Choose a letter or a number.');
+const profileSizes = z.object(
+  { top: bodySize, bottom: bodySize, dress: bodySize },
+  'Sizes must have top, bottom and dress.',
+);
+
+export const neverSendEntry = line('A never-send entry', 100);
+
+/** @param unit what a number typed without a unit means: 'cm' or 'in' */
+export function fitProfileSchema(unit) {
+  return z.object({
+    heightCm: blankAsNull(measurement('heightCm', unit)),
+    sizes: profileSizes,
+    bustCm: blankAsNull(measurement('bustCm', unit).nullable()),
+    waistCm: blankAsNull(measurement('waistCm', unit).nullable()),
+    hipCm: blankAsNull(measurement('hipCm', unit).nullable()),
+    fitPref: oneOf('Fit preference', FIT_PREFS),
+    styleTags: distinctList('Style tags', oneOf('A style tag', STYLE_TAGS), 20),
+    neverSend: distinctList('The never-send list', neverSendEntry, NEVER_SEND_LIMIT),
+  });
+}
+
+const toggles = Object.keys(DEFAULT_NOTIF_PREFS).map((name) => [name, flag(name).optional()]);
+
+export const memberChangesSchema = fitProfileSchema('cm')
+  .extend({
+    displayName,
+    sizes: profileSizes.partial(),
+    units: oneOf('Units', ['cm', 'in']),
+    shippingAddress: addressSchema.nullable(),
+    notifPrefs: z.strictObject(Object.fromEntries(toggles), 'That is not a notification toggle.'),
+  })
+  .partial();
+
+export const pushTokenSchema = z.object({ pushToken: requiredText('Push token', 400).nullable() });
