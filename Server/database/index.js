@@ -1,0 +1,59 @@
+import path from 'node:path';
+import { runner as runMigrations } from 'node-pg-migrate';
+import { connectToPostgres } from './postgres.js';
+import { queriesOn } from './queries.js';
+
+const DEADLOCK = '40P01';
+const ATTEMPTS = 3;
+
+async function connect({ databaseUrl, dataDir }, log) {
+  if (databaseUrl) return connectToPostgres(databaseUrl, log);
+  const { openEmbedded } = await import('./embedded.js');
+  return openEmbedded(dataDir);
+}
+
+function migrate(client) {
+  const quiet = () => {};
+  return runMigrations({
+    dbClient: client,
+    dir: path.resolve(import.meta.dirname, '../migrations'),
+    direction: 'up',
+    migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
+    logger: { info: quiet, warn: quiet, error: quiet },
+  });
+}
+
+async function inTransaction(client, work) {
+  const db = { ...queriesOn((query) => client.query(query)), transaction: (nested) => nested(db) };
+  await client.query('begin');
+  try {
+    const result = await work(db);
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  }
+}
+
+export async function openDatabase(settings, log) {
+  const connection = await connect(settings, log);
+  await connection.withClient(migrate);
+
+  async function transaction(work, attempt = 1) {
+    try {
+      return await connection.withClient((client) => inTransaction(client, work));
+    } catch (error) {
+      if (error.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
+      log.warn({ error }, 'retrying after a deadlock');
+      return transaction(work, attempt + 1);
+    }
+  }
+
+  return {
+    ...connection,
+    ...queriesOn((query) => connection.withClient((client) => client.query(query))),
+    transaction,
+  };
+}

@@ -1,0 +1,15 @@
+import { readSettings } from './config/settings.js';
+import { runCommand } from './config/startupProblem.js';
+import { openContext } from './context.js';
+import { startServer, stopOnSignal } from './server.js';
+
+await runCommand(async () => {
+  const settings = readSettings();
+  const context = await openContext(settings);
+  const demo = settings.loadsDemo && (await import('./demo/index.js'));
+  const signIns = demo && (await demo.ensureDemo(context));
+  const server = await startServer(context);
+  stopOnSignal(server);
+  console.log(`Clothing Rental is running at ${server.url}`);
+  if (signIns) console.log(signIns);
+});

@@ -1,0 +1,28 @@
+import { forbidden, Refusal } from '@clothing-rental/rules/refusal';
+import { findSession } from '../services/accounts/sessions.js';
+
+/** Sets `request.member` and `request.sessionId` from the bearer token, or refuses. */
+export async function identify(context, request) {
+  const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+  const session = token && (await findSession(context, token));
+  if (!session) throw new Refusal('signed_out', 'Please sign in again.', { status: 401 });
+  request.member = session.member;
+  request.sessionId = session.id;
+}
+
+export function signedIn(context) {
+  return async (request, _response, next) => {
+    await identify(context, request);
+    next();
+  };
+}
+
+function onlyFor(role, message) {
+  return (request, _response, next) => {
+    if (request.member.role !== role) throw forbidden('wrong_role', message);
+    next();
+  };
+}
+
+export const opsOnly = onlyFor('ops', 'Only operations staff can do this.');
+export const membersOnly = onlyFor('member', 'Staff accounts can’t rent or buy.');

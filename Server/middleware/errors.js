@@ -1,0 +1,29 @@
+import { notFound, Refusal } from '@clothing-rental/rules/refusal';
+
+export function unknownRoute() {
+  throw notFound('address');
+}
+
+export function unreadable(message = 'We couldn’t read that request.') {
+  return new Refusal('unreadable', message, { status: 400 });
+}
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.status === 413) {
+    return new Refusal('too_large', 'That request is too large.', { status: 413 });
+  }
+  // Express and its body parser mark the client's own mistakes with a status.
+  if (error.status >= 400 && error.status < 500) return unreadable();
+  return null;
+}
+
+export function replyWithError(log) {
+  return (error, request, response, next) => {
+    const refusal = asRefusal(error);
+    if (!refusal) log.error({ error, route: request.route?.path }, 'a request failed');
+    if (response.headersSent) return next(error);
+    const fault = { code: 'server_error', message: 'Something went wrong. Please try again.' };
+    response.status(refusal?.status ?? 500).json(refusal ?? fault);
+  };
+}

@@ -1,0 +1,50 @@
+import { invalid, notFound } from '@clothing-rental/rules/refusal';
+import { searchSchema } from '@clothing-rental/rules/schemas/catalog';
+import { id, wholeNumber } from '@clothing-rental/rules/schemas/fields';
+import express from 'express';
+import { z } from 'zod';
+import { unreadable } from './errors.js';
+
+export const jsonBodies = express.json({ limit: '100kb' });
+
+export function parse(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const fields = {};
+  for (const issue of error.issues) fields[issue.path.join('.') || 'body'] ??= issue.message;
+  throw invalid(fields);
+}
+
+export function bodyOf(request, schema) {
+  // Ignoring a body of another type would silently apply the route's defaults.
+  if (request.body === undefined && Number(request.get('Content-Length')) > 0) {
+    throw unreadable('Send the body as application/json.');
+  }
+  return parse(schema, request.body ?? {});
+}
+
+/** A parameter left empty counts as left out. */
+export function queryOf(request, schema) {
+  const filledIn = Object.entries(request.query).filter(([, value]) => value !== '');
+  return parse(schema, Object.fromEntries(filledIn));
+}
+
+export const BAD_CURSOR = 'That cursor is not one that this list gave.';
+
+export const serialNumber = z.string(BAD_CURSOR).regex(/^\d{1,15}$/, BAD_CURSOR);
+
+export const queryFlag = z.stringbool('Use true or false.');
+
+export const pageQuery = z.object({
+  cursor: serialNumber.optional(),
+  limit: z.preprocess(Number, wholeNumber('limit', 1, 100)).default(24),
+});
+
+export const searchPageQuery = pageQuery.extend({ q: searchSchema.shape.query });
+
+/** A path's id. One that cannot exist is as missing as one that doesn't. */
+export function idOf(request, param, what, schema = id) {
+  const { data, success } = schema.safeParse(request.params[param]);
+  if (!success) throw notFound(what);
+  return data;
+}

@@ -1,0 +1,54 @@
+import { Router } from 'express';
+import { opsOnly, signedIn } from '../middleware/access.js';
+import { jsonBodies } from '../middleware/input.js';
+import { rateLimit } from '../middleware/rateLimits.js';
+import { accountRoutes, signInRoutes } from './account.js';
+import { billingRoutes, planRoutes } from './billing.js';
+import { catalogRoutes } from './catalog.js';
+import { closetRoutes } from './closet.js';
+import { feedRoutes } from './feed.js';
+import { photoRoutes, uploadRoutes } from './media.js';
+import { notificationRoutes } from './notifications.js';
+import { shipmentRoutes } from './shipments.js';
+import { staffItemRoutes } from './staff/items.js';
+import { staffMemberRoutes } from './staff/members.js';
+import { staffShipmentRoutes } from './staff/shipments.js';
+
+const SIGNED_IN_ROUTES = [
+  catalogRoutes,
+  closetRoutes,
+  accountRoutes,
+  shipmentRoutes,
+  billingRoutes,
+  notificationRoutes,
+  feedRoutes,
+  uploadRoutes,
+];
+
+const STAFF_ROUTES = [staffShipmentRoutes, staffItemRoutes, staffMemberRoutes];
+
+function neverCached(_request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+/** Each routes file is a function that adds its routes to the router. */
+export function apiRoutes(context) {
+  const api = Router();
+  api.use(neverCached, jsonBodies);
+  api.get('/health', async (_request, response) => {
+    await context.db.rows('select 1');
+    response.json({ status: 'ready' });
+  });
+  signInRoutes(api, context);
+  photoRoutes(api, context);
+  planRoutes(api, context);
+
+  api.use(signedIn(context), rateLimit(context, 'writes'));
+  for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(api, context);
+
+  const staff = Router();
+  for (const addRoutes of STAFF_ROUTES) addRoutes(staff, context);
+  api.use('/staff', opsOnly, staff);
+  return api;
+}

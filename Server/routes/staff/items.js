@@ -1,0 +1,64 @@
+import {
+  itemChangesSchema,
+  itemFields,
+  newItemSchema,
+  stockChangeSchema,
+} from '@clothing-rental/rules/schemas/catalog';
+import { replyOnce } from '../../middleware/idempotency.js';
+import { bodyOf, idOf, pageQuery, queryOf, searchPageQuery } from '../../middleware/input.js';
+import {
+  damageFlags,
+  garmentsAway,
+  listInventory,
+  stockLedger,
+} from '../../services/catalog/inventory.js';
+import { countOneSize, createItem, updateItem } from '../../services/catalog/items.js';
+
+const inventoryQuery = searchPageQuery.extend({ status: itemFields.shape.status.optional() });
+
+const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
+
+export function staffItemRoutes(staff, context) {
+  async function shown(itemId) {
+    const item = (await context.catalog.refresh()).item(itemId);
+    return { item: { ...item, away: await garmentsAway(context, itemId) } };
+  }
+
+  staff.get('/items', async (request, response) => {
+    response.json(await listInventory(context, queryOf(request, inventoryQuery)));
+  });
+
+  staff.post('/items', (request, response) => {
+    const input = bodyOf(request, newItemSchema);
+    return replyOnce(context, request, response, {
+      input,
+      status: 201,
+      commit: (inside) => createItem(inside, request.member.id, input),
+      present: shown,
+    });
+  });
+
+  staff.get('/items/:itemId', async (request, response) => {
+    response.json(await shown(itemIdOf(request)));
+  });
+
+  staff.patch('/items/:itemId', async (request, response) => {
+    const changes = bodyOf(request, itemChangesSchema);
+    await updateItem(context, request.member.id, itemIdOf(request), changes);
+    response.json(await shown(itemIdOf(request)));
+  });
+
+  staff.put('/items/:itemId/stock', async (request, response) => {
+    const count = bodyOf(request, stockChangeSchema);
+    await countOneSize(context, request.member.id, itemIdOf(request), count);
+    response.json(await shown(itemIdOf(request)));
+  });
+
+  staff.get('/items/:itemId/ledger', async (request, response) => {
+    response.json(await stockLedger(context, itemIdOf(request), queryOf(request, pageQuery)));
+  });
+
+  staff.get('/items/:itemId/damage', async (request, response) => {
+    response.json(await damageFlags(context, itemIdOf(request), queryOf(request, pageQuery)));
+  });
+}

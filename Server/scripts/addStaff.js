@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { parseArgs } from 'node:util';
+import { signUpSchema } from '@clothing-rental/rules/schemas/account';
+import { oneOf } from '@clothing-rental/rules/schemas/fields';
+import { readSettings } from '../config/settings.js';
+import { runCommand, StartupProblem } from '../config/startupProblem.js';
+import { openContext } from '../context.js';
+import { parse } from '../middleware/input.js';
+import { createAccount } from '../services/accounts/credentials.js';
+
+const USAGE = 'Usage: npm run staff:add -- --email EMAIL --name NAME --role ops|stylist';
+
+const staffSchema = signUpSchema.extend({ role: oneOf('Role', ['ops', 'stylist']) });
+
+await runCommand(async () => {
+  const text = { type: 'string' };
+  const { email, name, role } = parseArgs({
+    options: { email: text, name: text, role: text },
+  }).values;
+  if (!email || !name || !role) throw new StartupProblem(USAGE);
+
+  // Generated, so that it never sits in a shell's history.
+  const password = randomBytes(15).toString('base64url');
+  const account = parse(staffSchema, { email, displayName: name, role, password });
+  const context = await openContext(readSettings());
+  try {
+    await createAccount(context, account, { role: account.role });
+  } finally {
+    await context.db.close();
+  }
+  console.log(`Added ${account.email} as ${account.role}. Password, shown once: ${password}`);
+});

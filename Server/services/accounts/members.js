@@ -1,0 +1,86 @@
+import { NEVER_SEND_LIMIT } from '@clothing-rental/rules/catalog';
+import { invalid, notFound } from '@clothing-rental/rules/refusal';
+import { fold } from '@clothing-rental/rules/text';
+import { columnName } from '../../database/queries.js';
+import { transaction } from '../../database/transaction.js';
+import { publish } from '../../live/events.js';
+
+const EDITABLE_FIELDS = [
+  'displayName',
+  'heightCm',
+  'bustCm',
+  'waistCm',
+  'hipCm',
+  'units',
+  'sizes',
+  'fitPref',
+  'styleTags',
+  'neverSend',
+  'shippingAddress',
+  'notifPrefs',
+  'testCard',
+];
+
+const FIELDS = ['id', 'authId', 'email', 'role', 'avatarUrl', 'createdAt', ...EDITABLE_FIELDS];
+
+/** A member as she sees herself. The table's alias must be `m`. */
+export const MEMBER_COLUMNS = FIELDS.map((field) => `m.${columnName(field)}`).join(', ');
+
+const ASSIGNMENTS = EDITABLE_FIELDS.map((field, index) => `${columnName(field)} = $${index + 3}`);
+
+export function searchTextOf({ displayName, email }) {
+  return fold(`${displayName} ${email}`);
+}
+
+/**
+ * Every change to her closet, shipments or plan takes this lock first, so they happen in turn.
+ * It still lets others insert rows that refer to her.
+ */
+export async function lockMember({ db }, memberId) {
+  const member = await db.one(
+    `select ${MEMBER_COLUMNS} from members m where id = $1 for no key update`,
+    [memberId],
+  );
+  if (!member) throw notFound('member');
+  return member;
+}
+
+function withoutRepeats(entries) {
+  return [...new Map(entries.map((entry) => [fold(entry), entry])).values()];
+}
+
+function saveChanges(outside, memberId, changesTo) {
+  return transaction(outside, async (context) => {
+    const before = await lockMember(context, memberId);
+    const changes = changesTo(before);
+    const sizes = { ...before.sizes, ...changes.sizes };
+    const member = {
+      ...before,
+      ...changes,
+      sizes: Object.keys(sizes).length > 0 ? sizes : null,
+      notifPrefs: { ...before.notifPrefs, ...changes.notifPrefs },
+      neverSend: withoutRepeats(changes.neverSend ?? before.neverSend),
+    };
+    if (member.neverSend.length > NEVER_SEND_LIMIT) {
+      throw invalid({ neverSend: `The never-send list can hold at most ${NEVER_SEND_LIMIT}.` });
+    }
+    await context.db.rows(
+      `update members set search_text = $2, ${ASSIGNMENTS.join(', ')} where id = $1`,
+      [memberId, searchTextOf(member), ...EDITABLE_FIELDS.map((field) => member[field])],
+    );
+    await publish(context, { type: 'changed', subject: 'member', memberId });
+    return member;
+  });
+}
+
+/** `sizes` and `notifPrefs` are merged, so two devices can each change their own part. */
+export function updateMember(context, memberId, changes) {
+  return saveChanges(context, memberId, () => changes);
+}
+
+export function setNeverSend(context, memberId, entry, isListed) {
+  return saveChanges(context, memberId, ({ neverSend }) => {
+    const others = neverSend.filter((listed) => fold(listed) !== fold(entry));
+    return { neverSend: isListed ? [...others, entry] : others };
+  });
+}

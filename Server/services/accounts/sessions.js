@@ -1,0 +1,51 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { transaction } from '../../database/transaction.js';
+import { publish } from '../../live/events.js';
+import { MEMBER_COLUMNS } from './members.js';
+
+const NEW_EXPIRY = `now() + interval '90 days'`;
+
+function hashOf(token) {
+  return createHash('sha256').update(token).digest();
+}
+
+export async function startSession({ db }, member) {
+  const token = randomBytes(32).toString('base64url');
+  await db.rows(
+    `insert into sessions (token_hash, member_id, expires_at) values ($1, $2, ${NEW_EXPIRY})`,
+    [hashOf(token), member.id],
+  );
+  return { token, member: { ...member, pushToken: null } };
+}
+
+export async function findSession({ db }, token) {
+  const found = await db.one(
+    `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
+       s.push_token, ${MEMBER_COLUMNS}
+     from sessions s join members m on m.id = s.member_id
+     where s.token_hash = $1 and s.expires_at > now()`,
+    [hashOf(token)],
+  );
+  if (!found) return null;
+  const { sessionId, isAging, ...member } = found;
+  if (isAging) {
+    await db.rows(`update sessions set expires_at = ${NEW_EXPIRY} where id = $1`, [sessionId]);
+  }
+  return { id: sessionId, member };
+}
+
+export function endSession(outside, sessionId) {
+  return transaction(outside, async (context) => {
+    await context.db.rows('delete from sessions where id = $1', [sessionId]);
+    await publish(context, { type: 'signedOut', sessionId });
+  });
+}
+
+/** A token names a device, so claiming it takes it from whoever was signed in there before. */
+export function setPushToken(outside, sessionId, pushToken) {
+  return transaction(outside, async ({ db }) => {
+    await db.rows('select pg_advisory_xact_lock(hashtext($1))', [pushToken]);
+    await db.rows('update sessions set push_token = null where push_token = $1', [pushToken]);
+    await db.rows('update sessions set push_token = $2 where id = $1', [sessionId, pushToken]);
+  });
+}

@@ -1,0 +1,28 @@
+import { BEFORE_ALL } from '../../database/paging.js';
+import { itemPage } from './itemPages.js';
+
+export async function listFavorites(context, memberId, { cursor, limit }) {
+  const rows = await context.db.rows(
+    `select item_id, seq from favorites where member_id = $1 and seq < $2
+     order by seq desc limit $3`,
+    [memberId, cursor ?? BEFORE_ALL, limit + 1],
+  );
+  return itemPage(context, rows, limit);
+}
+
+export async function favoriteIds({ db }, memberId) {
+  const rows = await db.rows('select item_id from favorites where member_id = $1', [memberId]);
+  return rows.map((row) => row.itemId);
+}
+
+export async function addFavorites(context, memberId, itemIds) {
+  await context.db.rows(
+    `insert into favorites (member_id, item_id, created_at)
+     select $1, unnest($2::uuid[]), $3 on conflict do nothing`,
+    [memberId, itemIds, context.now()],
+  );
+}
+
+export async function removeFavorite({ db }, memberId, itemId) {
+  await db.rows('delete from favorites where member_id = $1 and item_id = $2', [memberId, itemId]);
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { isStatusBackwards } from '@clothing-rental/rules/catalog';
+import { notFound, Refusal } from '@clothing-rental/rules/refusal';
+import { transaction } from '../../database/transaction.js';
+import { claimForCatalog } from '../media/photos.js';
+import { announceArrivals, announceRetirements } from './availabilityNotices.js';
+import { setStock } from './stock.js';
+
+export const ITEM_COLUMNS = `id, style_code, brand, name, category, colors, occasions, style_tags,
+  retail_price, purchase_price, photo_urls, status`;
+
+const ITEMS_FROM_JSON = `json_to_recordset($1) as given (
+  id uuid, "styleCode" text, brand text, name text, category text, colors text[], occasions text[],
+  "styleTags" text[], "retailPrice" integer, "purchasePrice" integer, "photoUrls" text[],
+  status text, "isSample" boolean
+)`;
+
+export async function lockItem({ db }, itemId) {
+  const item = await db.one(`select ${ITEM_COLUMNS} from items where id = $1 for no key update`, [
+    itemId,
+  ]);
+  if (!item) throw notFound('piece');
+  return item;
+}
+
+/** Stores items that already have their ids. Those later in the list count as newer. */
+export async function insertItems({ db }, items) {
+  await db.rows(
+    `insert into items (${ITEM_COLUMNS}, is_sample)
+     select id, "styleCode", brand, name, category, colors, occasions, "styleTags", "retailPrice",
+       "purchasePrice", "photoUrls", status, coalesce("isSample", false)
+     from ${ITEMS_FROM_JSON}`,
+    [JSON.stringify(items)],
+  );
+}
+
+/** Stores `{ before, after }` pairs of locked items, and tells members what their status means. */
+export async function rewriteItems(context, pairs) {
+  await context.db.rows(
+    `update items set (brand, name, category, colors, occasions, style_tags, retail_price,
+         purchase_price, photo_urls, status)
+       = (given.brand, given.name, given.category, given.colors, given.occasions, "styleTags",
+         "retailPrice", "purchasePrice", "photoUrls", given.status)
+     from ${ITEMS_FROM_JSON} where items.id = given.id`,
+    [JSON.stringify(pairs.map(({ after }) => after))],
+  );
+  const idsMoved = (from, to) =>
+    pairs
+      .filter(({ before, after }) => before.status === from && after.status === to)
+      .map(({ after }) => after.id);
+  await announceArrivals(context, idsMoved('incoming', 'live'));
+  await announceRetirements(context, idsMoved('live', 'retired'));
+}
+
+function countSizes(context, itemId, sizes, actorId) {
+  const counts = sizes.map((row) => ({ itemId, ...row }));
+  return setStock(context, counts, { reason: 'count', actorId });
+}
+
+export function createItem(outside, actorId, { sizes, ...fields }) {
+  return transaction(outside, async (context) => {
+    const itemId = randomUUID();
+    await claimForCatalog(context, fields.photoUrls, actorId);
+    await insertItems(context, [{ ...fields, id: itemId }]);
+    await countSizes(context, itemId, sizes, actorId);
+    return itemId;
+  });
+}
+
+export function updateItem(outside, actorId, itemId, { sizes = [], ...changes }) {
+  return transaction(outside, async (context) => {
+    const before = await lockItem(context, itemId);
+    const after = { ...before, ...changes };
+    if (isStatusBackwards(before.status, after.status)) {
+      const message = `A ${before.status} style can’t go back to ${after.status}.`;
+      throw new Refusal('status_backwards', message);
+    }
+    if (changes.photoUrls) await claimForCatalog(context, changes.photoUrls, actorId);
+    await rewriteItems(context, [{ before, after }]);
+    await countSizes(context, itemId, sizes, actorId);
+  });
+}
+
+export function countOneSize(outside, actorId, itemId, count) {
+  return transaction(outside, async (context) => {
+    await lockItem(context, itemId);
+    await countSizes(context, itemId, [count], actorId);
+  });
+}

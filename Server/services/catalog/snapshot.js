@@ -1,0 +1,98 @@
+import { notFound } from '@clothing-rental/rules/refusal';
+import { compareSizes } from '@clothing-rental/rules/sizes';
+import { Ranking } from './ranking.js';
+import { SearchIndex } from './searchIndex.js';
+
+// One statement, so that the rows and the database snapshot that they came from agree.
+const itemsQuery = (condition) => `
+  select pg_current_snapshot()::text as seen, (
+    select json_agg(json_build_object(
+      'id', i.id, 'seq', i.seq, 'styleCode', i.style_code, 'brand', i.brand, 'name', i.name,
+      'category', i.category, 'colors', i.colors, 'occasions', i.occasions,
+      'styleTags', i.style_tags, 'retailPrice', i.retail_price, 'purchasePrice', i.purchase_price,
+      'photoUrls', i.photo_urls, 'status', i.status, 'liveOrder', i.live_order,
+      'avgRating', i.rating_sum::float8 / greatest(i.rating_count, 1),
+      'ratingCount', i.rating_count, 'isSample', i.is_sample,
+      'sizes', (
+        select coalesce(json_agg(json_build_object('size', size, 'stock', stock)), '[]')
+        from item_sizes where item_id = i.id
+      )
+    )) from items i where ${condition}
+  ) as items`;
+
+// The upper bound skips stamps that a restored backup brought from another cluster.
+const NOT_SEEN_YET = `
+  changed_xid >= pg_snapshot_xmin($1::pg_snapshot)
+  and changed_xid < pg_snapshot_xmax(pg_current_snapshot())
+  and not pg_visible_in_snapshot(changed_xid, $1::pg_snapshot)`;
+
+const ALL_ITEMS = itemsQuery('true');
+const CHANGED_ITEMS = itemsQuery(`i.id = any(array(
+  select id from items where ${NOT_SEEN_YET}
+  union select item_id from item_sizes where ${NOT_SEEN_YET}
+))`);
+
+/** The whole catalog in this process's memory, with the indexes that rank and search it. */
+export class CatalogSnapshot {
+  ranking = new Ranking();
+  search = new SearchIndex();
+
+  #db;
+  #items = new Map();
+  #seen = null;
+  #running = Promise.resolve();
+  #next = null;
+
+  constructor(db) {
+    this.#db = db;
+  }
+
+  /**
+   * Resolves to the snapshot once it holds everything committed before the call, by any process.
+   * Callers that arrive during one query share the next. Never call it inside a transaction.
+   */
+  refresh() {
+    this.#next ??= this.#running.then(() => {
+      const fetching = this.#fetchChanges();
+      this.#next = null;
+      this.#running = fetching.catch(() => {});
+      return fetching;
+    });
+    return this.#next;
+  }
+
+  item(itemId) {
+    const item = this.#items.get(itemId);
+    if (!item) throw notFound('piece');
+    return item;
+  }
+
+  allItems() {
+    return [...this.#items.values()];
+  }
+
+  async #fetchChanges() {
+    const { seen, items } = this.#seen
+      ? await this.#db.one(CHANGED_ITEMS, [this.#seen])
+      : await this.#db.one(ALL_ITEMS);
+    for (const item of items ?? []) this.#replace(item);
+    this.#seen = seen;
+    return this;
+  }
+
+  #replace(item) {
+    item.sizes.sort((first, second) => compareSizes(first.size, second.size));
+    const before = this.#items.get(item.id);
+    this.#items.set(item.id, item);
+    for (const index of [this.ranking, this.search]) {
+      if (before?.status === 'live') index.remove(before);
+      if (item.status === 'live') index.add(item);
+    }
+  }
+}
+
+/** Gives each row that has an `itemId` its current `item`. */
+export async function withItems(context, rows) {
+  const catalog = await context.catalog.refresh();
+  return rows.map((row) => ({ ...row, item: catalog.item(row.itemId) }));
+}

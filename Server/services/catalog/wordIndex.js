@@ -1,0 +1,71 @@
+import { fold } from '@clothing-rental/rules/text';
+import SearchableMap from 'minisearch/SearchableMap';
+import { LRUCache } from 'lru-cache';
+import pluralize from 'pluralize';
+import { TypedFastBitSet } from 'typedfastbitset';
+
+const SHORTEST_WORD_WITH_TYPO = 3;
+
+const singulars = new LRUCache({ max: 50_000, memoMethod: (word) => pluralize.singular(word) });
+
+export function wordsOf(text) {
+  const withoutApostrophes = fold(text).replaceAll("'", '');
+  return withoutApostrophes.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+function withSingular(word) {
+  return [word, singulars.memo(word) || word];
+}
+
+function withNeighborsSwapped(word) {
+  return Array.from(
+    word.slice(1),
+    (letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2),
+  );
+}
+
+/** Which slots hold each word, found forgivingly. */
+export class WordIndex {
+  #slotsByWord = new SearchableMap();
+
+  add(slot, text) {
+    for (const word of wordsOf(text).flatMap(withSingular)) {
+      this.#slotsByWord.fetch(word, () => new Set()).add(slot);
+    }
+  }
+
+  remove(slot, text) {
+    for (const word of wordsOf(text).flatMap(withSingular)) {
+      const slots = this.#slotsByWord.get(word);
+      slots?.delete(slot);
+      if (slots?.size === 0) this.#slotsByWord.delete(word);
+    }
+  }
+
+  /** A typo is assumed only when nothing matches the word as it stands. */
+  slotsMatching(word) {
+    const exact = this.#asTyped(word);
+    const matches = new TypedFastBitSet();
+    for (const slots of new Set(exact.length > 0 ? exact : this.#withOneTypo(word))) {
+      for (const slot of slots) matches.add(slot);
+    }
+    return matches;
+  }
+
+  #lookUp(words) {
+    return words.map((word) => this.#slotsByWord.get(word)).filter(Boolean);
+  }
+
+  #asTyped(word) {
+    return [...this.#slotsByWord.atPrefix(word).values(), ...this.#lookUp(withSingular(word))];
+  }
+
+  #withOneTypo(word) {
+    if (word.length < SHORTEST_WORD_WITH_TYPO) return [];
+    return [word, pluralize.singular(word)].flatMap((form) => {
+      const oneEditAway = this.#slotsByWord.fuzzyGet(form, 1).keys();
+      const swapped = withNeighborsSwapped(form).flatMap(withSingular);
+      return this.#lookUp([...oneEditAway, ...swapped]);
+    });
+  }
+}

@@ -1,0 +1,43 @@
+import { mayPostToFeed, mayReadFeed } from '@clothing-rental/rules/feed';
+import { forbidden, notFound } from '@clothing-rental/rules/refusal';
+
+/** SQL that is true unless either of two members has blocked the other. */
+export function notBlocked(first, second) {
+  return `not exists (select from blocks where blocker_id = ${first} and blocked_id = ${second})
+    and not exists (select from blocks where blocker_id = ${second} and blocked_id = ${first})`;
+}
+
+/** SQL that is true if the Look `l` may be shown to this viewer. */
+export function visibleTo(viewerId) {
+  return `l.status = 'visible' and ${notBlocked('l.author_id', viewerId)}`;
+}
+
+function subscriptionOf({ db }, member) {
+  return db.one('select status from subscriptions where member_id = $1', [member.id]);
+}
+
+function notAMember() {
+  return forbidden('no_plan', 'The feed is for members. Choose a plan to join in.');
+}
+
+export async function checkMayRead(context, member) {
+  if (!mayReadFeed(member, await subscriptionOf(context, member))) throw notAMember();
+}
+
+export async function checkMayPost(context, member) {
+  if (member.role !== 'member') throw forbidden('wrong_role', 'Only members can post.');
+  const subscription = await subscriptionOf(context, member);
+  if (!subscription) throw notAMember();
+  if (!mayPostToFeed(subscription)) {
+    throw forbidden('canceled', 'Your membership has ended. Restart it to post and comment.');
+  }
+}
+
+export async function checkMaySee(context, viewer, lookId) {
+  await checkMayRead(context, viewer);
+  const look = await context.db.one(`select id from looks l where id = $1 and ${visibleTo('$2')}`, [
+    lookId,
+    viewer.id,
+  ]);
+  if (!look) throw notFound('Look');
+}

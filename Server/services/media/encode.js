@@ -1,0 +1,49 @@
+import { invalid, Refusal } from '@clothing-rental/rules/refusal';
+import sharp from 'sharp';
+
+export const PHOTO_BYTES_LIMIT = 15 * 1024 * 1024;
+export const VERSION_WIDTHS = [160, 480, 960];
+
+const PIXEL_LIMIT = 60_000_000;
+const STORED_EDGE = 1600;
+
+// sharp would also parse SVG, TIFF and more, none of which a camera sends.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
+});
+
+export function photoTooLarge() {
+  return new Refusal('too_large', 'A photo can be at most 15 MB and 60 megapixels.', {
+    status: 413,
+  });
+}
+
+function notAPhoto() {
+  return invalid({ file: 'That file is not a JPEG, PNG or WebP photo.' }, 'not_a_photo');
+}
+
+/** An upright JPEG of at most 1600 pixels a side, with no location or other metadata. */
+export async function encodePhoto(bytes) {
+  if (bytes.length > PHOTO_BYTES_LIMIT) throw photoTooLarge();
+  try {
+    const photo = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
+    const { width, height } = await photo.metadata();
+    if (width * height > PIXEL_LIMIT) throw photoTooLarge();
+    return await photo
+      .autoOrient()
+      .resize(STORED_EDGE, STORED_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 88 })
+      .toBuffer();
+  } catch (error) {
+    throw error instanceof Refusal ? error : notAPhoto();
+  }
+}
+
+export function encodeVersion(jpeg, width) {
+  return sharp(jpeg)
+    .resize({ width, withoutEnlargement: true })
+    .webp({ quality: 82, effort: 2 })
+    .toBuffer();
+}

@@ -1,0 +1,94 @@
+import { invalid, notFound } from '@clothing-rental/rules/refusal';
+import { id } from '@clothing-rental/rules/schemas/fields';
+import { encodePhoto, encodeVersion, VERSION_WIDTHS } from './encode.js';
+
+const URL_PREFIX = '/api/media/';
+
+export function photoUrl(mediaId) {
+  return URL_PREFIX + mediaId;
+}
+
+export async function storeUpload({ db }, ownerId, bytes) {
+  const media = await db.one(
+    `insert into media (purpose, owner_id, jpeg) values ('upload', $1, $2) returning id`,
+    [ownerId, await encodePhoto(bytes)],
+  );
+  return photoUrl(media.id);
+}
+
+/** @param jpeg from `encodePhoto`; `sourceHash` names the file that it was made from */
+export async function storeCatalogPhoto({ db }, jpeg, sourceHash = null) {
+  const media = await db.one(
+    `insert into media (purpose, source_hash, jpeg) values ('catalog', $1, $2)
+     on conflict (source_hash) do update set source_hash = excluded.source_hash
+     returning id`,
+    [sourceHash, jpeg],
+  );
+  return photoUrl(media.id);
+}
+
+async function claim({ db }, urls, sql, values) {
+  const mediaIds = urls
+    .filter((url) => url.startsWith(URL_PREFIX))
+    .map((url) => id.safeParse(url.slice(URL_PREFIX.length)).data)
+    .filter(Boolean);
+  const claimed = await db.rows(sql, [mediaIds, ...values]);
+  if (claimed.length !== urls.length) {
+    throw invalid({ photoUrls: 'Use only photos that you have just uploaded.' }, 'unknown_photo');
+  }
+}
+
+export function claimForLook(context, urls, ownerId, lookId) {
+  return claim(
+    context,
+    urls,
+    `update media set purpose = 'look', look_id = $3
+     where id = any($1) and purpose = 'upload' and owner_id = $2 returning id`,
+    [ownerId, lookId],
+  );
+}
+
+export function claimForCatalog(context, urls, ownerId) {
+  return claim(
+    context,
+    urls,
+    `update media set purpose = 'catalog', owner_id = null
+     where id = any($1) and (purpose = 'catalog' or (purpose = 'upload' and owner_id = $2))
+     returning id`,
+    [ownerId],
+  );
+}
+
+export async function findPhoto({ db }, mediaId) {
+  const photo = await db.one('select id, purpose, owner_id, look_id from media where id = $1', [
+    mediaId,
+  ]);
+  if (!photo) throw notFound('photo');
+  return photo;
+}
+
+async function storedJpeg({ db }, mediaId) {
+  const stored = await db.one('select jpeg from media where id = $1', [mediaId]);
+  if (!stored) throw notFound('photo');
+  return stored.jpeg;
+}
+
+/** The smallest version at least `wantedWidth` wide. Each is made on its first request. */
+export async function readPhoto(context, mediaId, wantedWidth = Infinity) {
+  const width = VERSION_WIDTHS.find((candidate) => candidate >= wantedWidth);
+  if (!width) return { type: 'jpeg', bytes: await storedJpeg(context, mediaId) };
+
+  const version = await context.db.one(
+    'select webp from media_versions where media_id = $1 and width = $2',
+    [mediaId, width],
+  );
+  if (version) return { type: 'webp', bytes: version.webp };
+
+  const bytes = await encodeVersion(await storedJpeg(context, mediaId), width);
+  await context.db.rows(
+    `insert into media_versions (media_id, width, webp)
+     select id, $2, $3 from media where id = $1 for key share on conflict do nothing`,
+    [mediaId, width, bytes],
+  );
+  return { type: 'webp', bytes };
+}

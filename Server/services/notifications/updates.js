@@ -1,0 +1,47 @@
+import { notFound } from '@clothing-rental/rules/refusal';
+import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { publish } from '../../live/events.js';
+
+export const NOTIFICATION_COLUMNS =
+  'n.id, n.kind, n.title, n.body, n.data, n.read_at, n.created_at';
+
+function countUnread({ db }, memberId) {
+  return db.one(
+    'select count(*)::int as unread from notifications where member_id = $1 and read_at is null',
+    [memberId],
+  );
+}
+
+export async function listUpdates(context, memberId, { cursor, limit }) {
+  const rows = await context.db.rows(
+    `select ${NOTIFICATION_COLUMNS} from notifications n
+     where member_id = $1 and id < $2 order by id desc limit $3`,
+    [memberId, cursor ?? BEFORE_ALL, limit + 1],
+  );
+  const { rows: notifications, nextCursor } = pageOf(rows, limit, 'id');
+  return { notifications, nextCursor, ...(await countUnread(context, memberId)) };
+}
+
+async function afterReading(context, memberId) {
+  await publish(context, { type: 'changed', subject: 'updates', memberId });
+  return countUnread(context, memberId);
+}
+
+export async function markRead(context, memberId, notificationId) {
+  const found = await context.db.one(
+    `update notifications set read_at = coalesce(read_at, $3)
+     where member_id = $1 and id = $2 returning id`,
+    [memberId, notificationId, context.now()],
+  );
+  if (!found) throw notFound('update');
+  return afterReading(context, memberId);
+}
+
+/** @param upToId the newest that she has seen, so that one arriving meanwhile stays unread */
+export async function markAllRead(context, memberId, upToId = BEFORE_ALL) {
+  await context.db.rows(
+    'update notifications set read_at = $3 where member_id = $1 and id <= $2 and read_at is null',
+    [memberId, upToId, context.now()],
+  );
+  return afterReading(context, memberId);
+}

@@ -1,0 +1,92 @@
+import { invalid } from '@clothing-rental/rules/refusal';
+import { canMove } from '@clothing-rental/rules/shipmentSteps';
+import { moveStock } from '../catalog/stock.js';
+import { restoreToCloset } from '../closet/closet.js';
+import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } from './changes.js';
+
+const NOTICES = {
+  packing: () => ({ title: 'We’re packing your box', body: 'Your pieces are being prepared.' }),
+  shipped: ({ trackingCode }) => ({
+    title: 'Your box is on its way',
+    body: `Tracking code: ${trackingCode}`,
+  }),
+  delivered: () => ({ title: 'Your box has arrived', body: 'Enjoy your pieces.' }),
+  canceled: () => ({
+    title: 'We had to cancel your box',
+    body: 'Its pieces are back in your closet, and it doesn’t count as your shipment.',
+  }),
+  lost: () => ({
+    title: 'Your box was lost on the way',
+    body: 'We’re sorry. You pay nothing for it, and it doesn’t count as your shipment.',
+  }),
+};
+
+async function giveShipmentBack({ db }, shipment) {
+  await db.rows(
+    `update subscriptions set
+       swaps_used_this_period = swaps_used_this_period - (current_period_start = $2)::int,
+       extra_shipments = extra_shipments + (current_period_start <> $2)::int
+     where member_id = $1`,
+    [shipment.memberId, shipment.periodStart],
+  );
+}
+
+const CONSEQUENCES = {
+  async canceled(context, shipment, actor) {
+    await setPieceStates(context, shipment.id, shipment.items, 'canceled');
+    const cause = { reason: 'canceled', actorId: actor.id, shipmentId: shipment.id };
+    await moveStock(context, shipment.items, +1, cause);
+    await restoreToCloset(context, shipment.memberId, shipment.items);
+    await giveShipmentBack(context, shipment);
+  },
+  async lost(context, shipment) {
+    await setPieceStates(context, shipment.id, shipment.items, 'written_off');
+    await giveShipmentBack(context, shipment);
+  },
+};
+
+async function takeStep(context, shipment, actor, { status, trackingCode }) {
+  if (!canMove(actor.role, shipment.status, status)) {
+    const [from, to] = [shipment.status, status].map((name) => name.replace('_', ' '));
+    throw outOfOrder(`This shipment’s status is “${from}”, so it can’t become “${to}”.`);
+  }
+  if (status === 'shipped' && !trackingCode) {
+    throw invalid({ trackingCode: 'A tracking code is needed to ship.' });
+  }
+  await context.db.rows(
+    `update shipments set status = $2, tracking_code = $3,
+       shipped_at = case when $2 = 'shipped' then $4 else shipped_at end,
+       delivered_at = case when $2 = 'delivered' then $4 else delivered_at end
+     where id = $1`,
+    [shipment.id, status, trackingCode, context.now()],
+  );
+  await recordStep(context, shipment, actor, status);
+  await CONSEQUENCES[status]?.(context, shipment, actor);
+  await tellMember(context, shipment, actor, NOTICES[status]({ trackingCode }));
+}
+
+async function correctTracking(context, shipment, actor, trackingCode) {
+  if (!shipment.shippedAt) throw outOfOrder('A tracking code is given when the box ships.');
+  await context.db.rows('update shipments set tracking_code = $2 where id = $1', [
+    shipment.id,
+    trackingCode,
+  ]);
+  await recordStep(context, shipment, actor, 'tracking_corrected');
+  if (shipment.status !== 'shipped') return;
+  await tellMember(context, shipment, actor, {
+    title: 'Your tracking code has changed',
+    body: `Tracking code: ${trackingCode}`,
+  });
+}
+
+/** Moves a shipment one step, or corrects its tracking code. Repeating a step changes nothing. */
+export function moveShipment(outside, actor, shipmentId, step) {
+  return changeShipment(outside, actor, shipmentId, async (context, shipment) => {
+    const { status = shipment.status, trackingCode = shipment.trackingCode } = step;
+    if (status !== shipment.status) {
+      await takeStep(context, shipment, actor, { status, trackingCode });
+    } else if (trackingCode !== shipment.trackingCode) {
+      await correctTracking(context, shipment, actor, trackingCode);
+    }
+  });
+}

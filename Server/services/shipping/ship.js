@@ -1,0 +1,70 @@
+import { invalid, Refusal } from '@clothing-rental/rules/refusal';
+import { shipGate, standingBlock } from '@clothing-rental/rules/shipGate';
+import { lockStock, moveStock } from '../catalog/stock.js';
+import { readEntries, writeEntries } from '../closet/entries.js';
+import { recordStep } from './changes.js';
+import { changeStanding } from './standing.js';
+
+function closetChanged(unavailable) {
+  const message =
+    unavailable.length > 0
+      ? 'A piece is no longer available, so nothing shipped. Swap it and try again.'
+      : 'Your closet has changed, so nothing shipped. Check it and try again.';
+  return new Refusal('closet_changed', message, { unavailable });
+}
+
+function checkBox(standing, entries, seen) {
+  const available = entries.filter((entry) => entry.available);
+  const unavailable = seen.filter(
+    ({ itemId, size }) =>
+      !available.some((entry) => entry.itemId === itemId && entry.size === size),
+  );
+  if (unavailable.length > 0) throw closetChanged(unavailable);
+  const gate = shipGate(standing, entries, 'UTC');
+  if (!gate.enabled) throw new Refusal(gate.reason, gate.message);
+  if (seen.length !== available.length) throw closetChanged([]);
+  return available;
+}
+
+async function insertShipment(context, member, subscription, pieces) {
+  const shipment = await context.db.one(
+    `insert into shipments (member_id, status, address, period_start, created_at)
+     values ($1, 'queued', $2, $3, $4) returning id`,
+    [member.id, member.shippingAddress, subscription.currentPeriodStart, context.now()],
+  );
+  await context.db.rows(
+    `insert into shipment_items (shipment_id, item_id, size, position, state)
+     select $1, item_id, size, place, 'out'
+     from unnest($2::uuid[], $3::text[]) with ordinality as given (item_id, size, place)`,
+    [shipment.id, pieces.map((piece) => piece.itemId), pieces.map((piece) => piece.size)],
+  );
+  await recordStep(context, shipment, member, 'queued');
+  return shipment.id;
+}
+
+/** Ships exactly the pieces that she saw, all or none. Returns the shipment's id. */
+export function ship(outside, memberId, seen) {
+  return changeStanding(outside, memberId, async (context, standing, member) => {
+    const block = standingBlock(standing, 'UTC');
+    if (block) throw new Refusal(block.reason, block.message);
+
+    await lockStock(context, seen);
+    const entries = await readEntries(context, memberId);
+    const pieces = checkBox(standing, entries, seen);
+    if (!member.shippingAddress) {
+      throw invalid({ shippingAddress: 'Add the address to ship to.' }, 'no_address');
+    }
+
+    const shipmentId = await insertShipment(context, member, standing.subscription, pieces);
+    await context.db.rows(
+      `update subscriptions set swaps_used_this_period = swaps_used_this_period + 1
+       where member_id = $1`,
+      [memberId],
+    );
+    // Her entries go first, so that she is not told of a sell-out that she caused.
+    const staying = entries.filter((entry) => !entry.available);
+    await writeEntries(context, memberId, staying);
+    await moveStock(context, pieces, -1, { reason: 'shipped', actorId: memberId, shipmentId });
+    return shipmentId;
+  });
+}

@@ -1,0 +1,81 @@
+import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
+import { holdOn } from '@clothing-rental/rules/shipGate';
+import { transaction } from '../../database/transaction.js';
+import { lockMember } from '../accounts/members.js';
+import { notify } from '../notifications/notify.js';
+
+/** A `from` and `where` over every `piece` that is out, with its `box`. Continue it with `and`. */
+export const PIECES_OUT = `shipment_items piece join shipments box on box.id = piece.shipment_id
+  where piece.state in ('out', 'kept')`;
+
+/** Those of them that are not on their way back. */
+export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and not exists (
+  select from returns r join return_items sent on sent.return_id = r.id
+  where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id
+)`;
+
+/** True of a subscription `s` whose member has pieces that she is no longer paying for. */
+export const OVERDUE = `s.status in ('past_due', 'paused', 'canceled') and exists (
+  select from ${PIECES_OUT} and box.member_id = s.member_id
+    and (s.status <> 'paused' or piece.state = 'kept')
+)`;
+
+const lastEvent = (condition) => `coalesce((
+  select max(e.id) from shipment_events e join shipments box on box.id = e.shipment_id
+  where box.member_id = $1 and ${condition}
+), 0)`;
+
+const STANDING = `
+  select s.*, p.name as plan_name, p.slots, p.cadence, p.price,
+    (select count(*)::int from ${PIECES_OUT} and box.member_id = $1) as items_out,
+    (select count(*)::int from ${PIECES_NOT_SENT_BACK} and box.member_id = $1) as pieces_not_sent_back,
+    exists (
+      select from returns r join shipments box on box.id = r.shipment_id
+      where box.member_id = $1 and r.status = 'started'
+    ) as return_pending,
+    ${lastEvent(`e.step = 'return_received'`)}
+      > ${lastEvent(`e.step = 'queued' and box.status not in ('canceled', 'lost')`)}
+      as returned_since_last_shipment
+  from subscriptions s join plans p on p.id = s.plan_id
+  where s.member_id = $1`;
+
+const NEVER_SUBSCRIBED = {
+  subscription: null,
+  itemsOut: 0,
+  piecesNotSentBack: 0,
+  returnPending: false,
+  returnedSinceLastShipment: false,
+};
+
+/** Her subscription and where her pieces are: what the Ship gate and billing decide from. */
+export async function readStanding({ db }, memberId) {
+  const row = await db.one(STANDING, [memberId]);
+  if (!row) return NEVER_SUBSCRIBED;
+  const { itemsOut, piecesNotSentBack, returnPending, returnedSinceLastShipment, ...subscription } =
+    row;
+  return { subscription, itemsOut, piecesNotSentBack, returnPending, returnedSinceLastShipment };
+}
+
+/**
+ * Runs `work(context, standing, member)` in a transaction with the member locked, and tells her
+ * if it cleared the last hold on her next box.
+ */
+export function changeStanding(outside, memberId, work) {
+  return transaction(outside, async (context) => {
+    const member = await lockMember(context, memberId);
+    const before = await readStanding(context, memberId);
+    const result = await work(context, before, member);
+    if (holdOn(before)) await announceIfReady(context, memberId);
+    return result;
+  });
+}
+
+async function announceIfReady(context, memberId) {
+  const standing = await readStanding(context, memberId);
+  if (holdOn(standing) || !hasPaidPeriod(standing.subscription)) return;
+  await notify(context, [memberId], {
+    kind: 'box_ready',
+    title: 'Your next box is ready to fill',
+    body: 'Pick your pieces and tap Ship whenever you like.',
+  });
+}
