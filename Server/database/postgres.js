@@ -3,17 +3,29 @@ import pg from 'pg';
 import { StartupProblem } from '../config/startupProblem.js';
 
 const RECONNECT_MS = 1000;
+const CONNECT_WITHIN_MS = 10_000;
+const PROBE_AFTER_IDLE_MS = 10_000;
 
 function createListener(connectionString, log) {
   let client;
   let isClosed = false;
 
   async function listen(channel, handlers) {
-    client = new pg.Client({ connectionString, keepAlive: true });
+    client = new pg.Client({
+      connectionString,
+      connectionTimeoutMillis: CONNECT_WITHIN_MS,
+      // A listener never writes, so only a probe finds it cut off. The system's own waits two hours.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MS,
+    });
     client.on('error', (error) => log.warn({ error }, 'lost the database listener'));
     client.on('notification', (message) => handlers.onMessage(message.payload));
     await client.connect();
-    await client.query(`listen ${channel}`);
+    // During a failover a standby takes the connection and then refuses to listen.
+    await client.query(`listen ${channel}`).catch(async (error) => {
+      await client.end();
+      throw error;
+    });
     client.once('end', () => listenAgain(channel, handlers));
   }
 
@@ -38,7 +50,7 @@ function createListener(connectionString, log) {
 }
 
 export async function connectToPostgres(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_WITHIN_MS });
   // Without these, a connection that the database drops would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => {

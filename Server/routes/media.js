@@ -23,9 +23,8 @@ const NO_FILE = 'Send one photo, as multipart form data in the field “file”.
 
 async function checkMayView(context, request, photo) {
   await identify(context, request);
-  if (photo.ownerId === request.member.id) return;
-  if (!photo.lookId) throw notFound('photo');
-  await checkMaySee(context, request.member, photo.lookId);
+  if (photo.lookId) await checkMaySee(context, request.member, photo.lookId);
+  else if (photo.ownerId !== request.member.id) throw notFound('photo');
 }
 
 /** Catalog photos are public. A member's are checked on every request, even a cached one. */

@@ -3,6 +3,7 @@ import { pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { publish } from '../../live/events.js';
 import { notify } from '../notifications/notify.js';
+import { withdrawNotices } from '../notifications/updates.js';
 import { checkMayPost, checkMaySee, notBlocked, visibleTo } from './access.js';
 import { AUTHOR } from './looks.js';
 
@@ -67,12 +68,8 @@ export function deleteComment(outside, authorId, lookId, commentId) {
       lookId,
     ]);
     // The notice quotes the comment, so it goes too.
-    await context.db.rows(
-      `delete from notifications
-       where member_id = $1 and kind = 'look_comment' and data ->> 'commentId' = $2`,
-      [look.authorId, commentId],
-    );
-    await publish(context, { type: 'commentDeleted', lookId, commentId });
+    await withdrawNotices(context, look.authorId, 'look_comment', { commentId: deleted.id });
+    await publish(context, { type: 'commentDeleted', lookId, commentId: deleted.id });
   });
 }
 

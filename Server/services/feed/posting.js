@@ -4,6 +4,7 @@ import { transaction } from '../../database/transaction.js';
 import { itemPage } from '../catalog/itemPages.js';
 import { claimForLook } from '../media/photos.js';
 import { queueBroadcast } from '../notifications/broadcasts.js';
+import { withdrawNotices } from '../notifications/updates.js';
 import { checkMayPost } from './access.js';
 
 const RENTED_PIECES = `shipment_items piece join shipments box on box.id = piece.shipment_id
@@ -63,11 +64,14 @@ export function postLook(outside, author, { photoUrls, caption, taggedItemIds, a
   });
 }
 
-/** Its photos, comments and unsent fit requests go with it. */
-export async function deleteLook({ db }, authorId, lookId) {
-  const deleted = await db.one('delete from looks where id = $1 and author_id = $2 returning id', [
-    lookId,
-    authorId,
-  ]);
-  if (!deleted) throw notFound('Look');
+/** Its photos, its comments, the notices that quote them and unsent fit requests go with it. */
+export function deleteLook(outside, authorId, lookId) {
+  return transaction(outside, async (context) => {
+    const deleted = await context.db.one(
+      'delete from looks where id = $1 and author_id = $2 returning id',
+      [lookId, authorId],
+    );
+    if (!deleted) throw notFound('Look');
+    await withdrawNotices(context, authorId, 'look_comment', { lookId });
+  });
 }

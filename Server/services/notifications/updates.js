@@ -22,8 +22,21 @@ export async function listUpdates(context, memberId, { cursor, limit }) {
   return { notifications, nextCursor, ...(await countUnread(context, memberId)) };
 }
 
+function tellHerDevices(context, memberId) {
+  return publish(context, { type: 'changed', subject: 'updates', memberId });
+}
+
+/** Takes back her notices of one kind whose `data` includes `subject`. */
+export async function withdrawNotices(context, memberId, kind, subject) {
+  const withdrawn = await context.db.one(
+    'delete from notifications where member_id = $1 and kind = $2 and data @> $3 returning id',
+    [memberId, kind, subject],
+  );
+  if (withdrawn) await tellHerDevices(context, memberId);
+}
+
 async function afterReading(context, memberId) {
-  await publish(context, { type: 'changed', subject: 'updates', memberId });
+  await tellHerDevices(context, memberId);
   return countUnread(context, memberId);
 }
 
