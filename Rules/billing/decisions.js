@@ -139,6 +139,8 @@ export function whenDue(account, piecesNotSentBack) {
 
 /** She pays the amount that she was shown, or nothing. */
 export function checkAccepted(decision, expectedAmount) {
+  // What she asked for has already happened, so there is no price left to disagree about.
+  if (decision === NO_CHANGE) return;
   if (expectedAmount === undefined || expectedAmount === (decision.charge?.amount ?? 0)) return;
   const message = 'The price has changed since you saw it. Nothing was charged; please look again.';
   throw new Refusal('quote_changed', message);

@@ -50,9 +50,8 @@ create unique index one_pending_charge on charges (member_id) where status = 'pe
 
 create function protect_ledger() returns trigger language plpgsql as $$
 begin
-  if tg_op = 'DELETE' or old.status <> 'pending'
-    or (new.member_id, new.kind, new.amount, new.lines)
-      is distinct from (old.member_id, old.kind, old.amount, old.lines)
+  if tg_op <> 'UPDATE' or old.status <> 'pending'
+    or to_jsonb(new) - 'status' - 'failure' <> to_jsonb(old) - 'status' - 'failure'
   then
     raise exception 'A charge can only be settled, once';
   end if;
@@ -60,6 +59,8 @@ begin
 end $$;
 create trigger protect_ledger before update or delete on charges
   for each row execute function protect_ledger();
+create trigger protect_whole_ledger before truncate on charges
+  execute function protect_ledger();
 
 -- The local gateway's own books. Only the gateway touches them.
 create table local_gateway_payments (

@@ -32,5 +32,6 @@ const WORDING = {
 /** Tells her what a period's end or a retry did. `standing` is from before it. */
 export function announceScheduledChange(context, standing, changes, charge) {
   const wording = WORDING[changes.status](standing, charge);
-  return notify(context, [standing.subscription.memberId], { kind: 'billing', ...wording });
+  const notice = { kind: 'billing', ...wording, data: { status: changes.status } };
+  return notify(context, [standing.subscription.memberId], notice);
 }

@@ -4,9 +4,12 @@ import { changeStanding } from '../shipping/standing.js';
 import { announceScheduledChange } from './billingNotices.js';
 import { saveSubscription } from './subscriptionRecord.js';
 
+const ABANDONED_AFTER_MS = 60_000;
+
 function readCharge({ db }, chargeId) {
   return db.one(
-    `select c.id, c.member_id, c.kind, c.amount, c.status, c.failure, c.effect, m.test_card
+    `select c.id, c.member_id, c.kind, c.amount, c.status, c.failure, c.effect, c.created_at,
+       m.test_card
      from charges c join members m on m.id = c.member_id where c.id = $1`,
     [chargeId],
   );
@@ -39,7 +42,7 @@ function settle(outside, charge, outcome) {
  * Takes a charge to the gateway and settles it. Safe to repeat, and never inside a transaction.
  * Resolves to 'paid', 'declined' or 'timeout'.
  */
-export async function collect(context, chargeId) {
+async function collect(context, chargeId) {
   const charge = await readCharge(context, chargeId);
   if (charge.status !== 'pending') return charge.failure ?? 'paid';
   const outcome =
@@ -53,12 +56,21 @@ export async function collectOrRefuse(context, chargeId) {
   if (outcome !== 'paid') throw paymentFailure(outcome);
 }
 
+/** A charge opened by this time and still pending was left by a crash. */
+export function abandonedBy(context) {
+  return new Date(context.now() - ABANDONED_AFTER_MS);
+}
+
 /**
- * Settles a charge that a crash left pending. One that she made is only asked about, since she
- * has long stopped waiting for it; a renewal is still owed, so it is collected.
+ * Finishes a pending charge. An abandoned one is only asked about, never sent: she has long
+ * stopped waiting for it, and the period that it was priced for may be over.
  */
-export async function settleAbandoned(context, chargeId) {
+export async function finishCharge(context, chargeId) {
   const charge = await readCharge(context, chargeId);
-  if (charge.effect.onFailure) await collect(context, chargeId);
-  else await settle(context, charge, await context.gateway.outcomeOf(chargeId));
+  if (charge.createdAt > abandonedBy(context)) return collect(context, chargeId);
+  const outcome = await context.gateway.outcomeOf(chargeId);
+  // A renewal that never reached her card has not failed. It stays due, and is opened afresh.
+  const effect = outcome === 'timeout' ? {} : charge.effect;
+  await settle(context, { ...charge, effect }, outcome);
+  return outcome;
 }

@@ -23,13 +23,14 @@ async function warnOfBlockedPauses(context) {
   }
 }
 
-// The notice that her membership ended is the first reminder; these follow weekly.
+// These go weekly. A notice that her membership ended counts as the first.
 async function remindCanceledMembers(context) {
   const subscriptions = await context.db.rows(
     `select s.member_id, last.id as last_notice_id from subscriptions s
      left join lateral (
        select id, created_at from notifications
-       where member_id = s.member_id and kind = 'billing' order by id desc limit 1
+       where member_id = s.member_id and kind = 'billing' and data ->> 'status' = 'canceled'
+       order by id desc limit 1
      ) last on true
      where s.status = 'canceled' and coalesce(last.created_at <= $1, true) and ${HAS_PIECES}`,
     [new Date(context.now() - OVERDUE_REMINDER_MS)],
@@ -39,6 +40,7 @@ async function remindCanceledMembers(context) {
       kind: 'billing',
       title: 'Please send your pieces back',
       body: 'Your membership has ended. Start a return under Shipments, or buy what you love.',
+      data: { status: 'canceled' },
       onceKey: `overdue after ${lastNoticeId}`,
     });
   }

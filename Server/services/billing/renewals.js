@@ -1,18 +1,16 @@
 import { isDue, whenDue } from '@clothing-rental/rules/billing/decisions';
 import { changeStanding } from '../shipping/standing.js';
 import { announceScheduledChange } from './billingNotices.js';
-import { collect, settleAbandoned } from './collect.js';
+import { abandonedBy, finishCharge } from './collect.js';
 import { openCharge, pendingCharge } from './ledger.js';
 import { listPlans, saveSubscription } from './subscriptionRecord.js';
-
-const ABANDONED_AFTER_MS = 60_000;
 
 const DUE_MEMBERS = `
   select member_id from subscriptions
   where ((status in ('trialing', 'active') and current_period_end <= $1)
     or (status = 'past_due' and next_retry_at <= $1))`;
 
-/** Returns the id of a charge to collect, or null when nothing more is due. */
+/** Returns the id of a charge to finish, or null when nothing more is due. */
 function beginWhatIsDue(outside, memberId) {
   return changeStanding(outside, memberId, async (context, standing) => {
     const { subscription } = standing;
@@ -32,7 +30,7 @@ function beginWhatIsDue(outside, memberId) {
 async function runWhatIsDue(context, memberId) {
   let chargeId = await beginWhatIsDue(context, memberId);
   while (chargeId) {
-    await collect(context, chargeId);
+    await finishCharge(context, chargeId);
     chargeId = await beginWhatIsDue(context, memberId);
   }
 }
@@ -52,9 +50,9 @@ export async function runDueBilling(context) {
 
   const abandoned = await context.db.rows(
     `select id from charges where status = 'pending' and created_at <= $1`,
-    [new Date(context.now() - ABANDONED_AFTER_MS)],
+    [abandonedBy(context)],
   );
-  for (const { id } of abandoned) await settleAbandoned(context, id).catch(logFailure);
+  for (const { id } of abandoned) await finishCharge(context, id).catch(logFailure);
 
   const due = await context.db.rows(DUE_MEMBERS, [context.now()]);
   for (const { memberId } of due) await runWhatIsDue(context, memberId).catch(logFailure);

@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import * as decisions from '../billing/decisions.js';
+import { DAY_MS } from '../billing/periods.js';
+import { prorationLines } from '../billing/proration.js';
+import { quoteFor } from '../billing/quote.js';
+import { hasPaidPeriod } from '../billing/status.js';
+import { Refusal } from '../refusal.js';
+
+const PLAN_IDS = ['four', 'seven', 'unlimited'];
+const NO_PIECES = { itemsOut: 0, returnedSinceLastShipment: false };
+
+const planId = fc.constantFrom(...PLAN_IDS);
+const price = fc.integer({ min: 1, max: 50_000 });
+const prices = fc.oneof(fc.constant([7900, 11900, 14900]), fc.tuple(price, price, price));
+const start = fc.date({
+  min: new Date('2027-01-01'),
+  max: new Date('2028-12-31'),
+  noInvalidDate: true,
+});
+
+const upTo = (days) => fc.integer({ min: 0, max: days * DAY_MS });
+const step = fc.record({
+  waitMs: fc.oneof({ arbitrary: upTo(8), weight: 4 }, upTo(70)),
+  action: fc.oneof(
+    { arbitrary: fc.constant('changePlan'), weight: 2 },
+    fc.constantFrom('cancel', 'pause', 'resume', 'payOverdue'),
+  ),
+  planId,
+  when: fc.constantFrom('now', 'now', 'renewal'),
+  cardWorks: fc.constantFrom(true, true, true, false),
+  piecesAtHome: fc.constantFrom(0, 4),
+});
+
+/** One member's account, with what each of her paid periods has cost. */
+class History {
+  periods = [];
+
+  constructor(planPrices, now) {
+    const plans = PLAN_IDS.map((id, index) => ({ id, name: id, price: planPrices[index] }));
+    this.account = { subscription: null, plans, now };
+  }
+
+  apply({ charge, changes, onFailure }, cardWorks) {
+    const isFailure = charge && !cardWorks;
+    const applied = isFailure ? onFailure : changes;
+    this.account.subscription = { ...this.account.subscription, ...applied };
+    if (charge && cardWorks) this.record(charge);
+  }
+
+  record({ kind, amount, lines }) {
+    assert.ok(Number.isInteger(amount) && amount >= 0, `${amount} is not whole cents`);
+    const sumOfLines = lines.reduce((sum, line) => sum + line.amount, 0);
+    assert.equal(sumOfLines, amount);
+
+    const { subscription, now } = this.account;
+    const { currentPeriodStart: from, currentPeriodEnd: to } = subscription;
+    assert.ok(from <= now && now < to, 'she paid for a period that is not the current one');
+    if (kind !== 'proration') this.periods.push({ from, to, cost: 0, planPrices: [] });
+    this.periods.at(-1).cost += amount;
+    this.periods.at(-1).planPrices.push(decisions.planOf(this.account, subscription.planId).price);
+  }
+
+  wait({ waitMs, cardWorks, piecesAtHome }) {
+    this.account.now = new Date(this.account.now.getTime() + waitMs);
+    if (!decisions.isDue(this.account)) return;
+    this.apply(decisions.whenDue(this.account, piecesAtHome), cardWorks);
+    assert.ok(!decisions.isDue(this.account), 'one run of the clock left something due');
+  }
+
+  act({ action, planId: chosenId, when, cardWorks }) {
+    try {
+      const decision = decisions[action](this.account, chosenId, when);
+      if (action === 'changePlan') {
+        const quote = quoteFor(this.account, NO_PIECES, chosenId, when);
+        assert.equal(decision.charge?.amount ?? 0, quote.amount);
+      }
+      this.apply(decision, cardWorks);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+}
+
+function checkHistory(planPrices, startTime, firstPlanId, steps) {
+  const history = new History(planPrices, startTime);
+  history.apply(decisions.subscribe(history.account, firstPlanId), true);
+  for (const next of steps) {
+    history.wait(next);
+    history.act(next);
+    const { subscription, now } = history.account;
+    assert.equal(hasPaidPeriod(subscription), now < history.periods.at(-1).to);
+  }
+
+  for (const [index, { from, cost, planPrices: held }] of history.periods.entries()) {
+    const changeCount = held.length - 1;
+    assert.ok(cost <= Math.max(...held) + changeCount, `${cost} for plans of ${held}`);
+    if (index > 0) assert.ok(from >= history.periods[index - 1].to, 'two paid periods overlap');
+  }
+}
+
+test('any plan history costs whole cents, as quoted, and at most the dearest plan a period', () => {
+  const steps = fc.array(step, { maxLength: 40, size: 'max' });
+  fc.assert(fc.property(prices, start, planId, steps, checkHistory), { seed: 5, numRuns: 1000 });
+});
+
+test('half a cent rounds up on both lines of an upgrade', () => {
+  const april = {
+    currentPeriodStart: new Date('2027-04-01'),
+    currentPeriodEnd: new Date('2027-05-01'),
+  };
+  const lines = prorationLines({ price: 101 }, { price: 203 }, april, new Date('2027-04-16'));
+  assert.deepEqual(
+    lines.map((line) => line.amount),
+    [102, -51],
+  );
+});
