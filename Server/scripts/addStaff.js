@@ -4,9 +4,9 @@ import { signUpSchema } from '@clothing-rental/rules/schemas/account';
 import { oneOf } from '@clothing-rental/rules/schemas/fields';
 import { readSettings } from '../config/settings.js';
 import { runCommand, StartupProblem } from '../config/startupProblem.js';
-import { openContext } from '../context.js';
 import { parse } from '../middleware/input.js';
 import { createAccount } from '../services/accounts/credentials.js';
+import { withContext } from './withContext.js';
 
 const USAGE = 'Usage: npm run staff:add -- --email EMAIL --name NAME --role ops|stylist';
 
@@ -22,11 +22,8 @@ await runCommand(async () => {
   // Generated, so that it never sits in a shell's history.
   const password = randomBytes(15).toString('base64url');
   const account = parse(staffSchema, { email, displayName: name, role, password });
-  const context = await openContext(readSettings());
-  try {
-    await createAccount(context, account, { role: account.role });
-  } finally {
-    await context.db.close();
-  }
+  await withContext(readSettings(), (context) =>
+    createAccount(context, account, { role: account.role }),
+  );
   console.log(`Added ${account.email} as ${account.role}. Password, shown once: ${password}`);
 });

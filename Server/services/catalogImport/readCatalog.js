@@ -1,0 +1,72 @@
+import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import { fold } from '@clothing-rental/rules/text';
+import { COLUMNS, STYLE_FIELDS } from './columns.js';
+import { findPhotos } from './photos.js';
+import { nothingImported, Problems, quoted } from './problems.js';
+import { readTable } from './table.js';
+
+/** The cell's value, or undefined once its problem is recorded. */
+function readCell({ row, cells }, field, problems) {
+  const { heading, schema } = COLUMNS[field];
+  const { data, error } = schema.safeParse(cells[field]);
+  if (!error) return data;
+  const cause = `${heading} is ${quoted(cells[field])}. ${error.issues[0].message}`;
+  problems.add(row, cells[field] ? cause : `${heading} is empty.`);
+  return undefined;
+}
+
+function startStyle(styleCode, entry, problems) {
+  const values = STYLE_FIELDS.map((field) => [field, readCell(entry, field, problems)]);
+  return { ...entry, styleCode, fields: Object.fromEntries(values), sizes: [] };
+}
+
+function checkAgreement(style, entry, problems) {
+  const retyped = STYLE_FIELDS.filter((field) => entry.cells[field] !== style.cells[field]);
+  for (const field of retyped) {
+    const values = [style.fields[field], readCell(entry, field, problems)];
+    if (values.includes(undefined) || isDeepStrictEqual(...values)) continue;
+    const here = `${COLUMNS[field].heading} is ${quoted(entry.cells[field])}`;
+    const there = `${quoted(style.cells[field])} in row ${style.row}`;
+    problems.add(entry.row, `${here}, but ${style.styleCode} has ${there}.`);
+  }
+}
+
+function addSize(style, entry, problems) {
+  const size = readCell(entry, 'size', problems);
+  const stock = readCell(entry, 'stock', problems);
+  const earlier = size && style.sizes.find((other) => other.size === size);
+  if (earlier) {
+    const hint = size === '0' ? ' A spreadsheet may have turned 00 into 0.' : '';
+    const cause = `${style.styleCode} already has size ${size} in row ${earlier.row}.`;
+    problems.add(entry.row, cause + hint);
+  } else if (size) {
+    style.sizes.push({ row: entry.row, size, stock });
+  }
+}
+
+/**
+ * Reads a catalog file without touching the database, or refuses with every error in it.
+ * @returns `styles` in file order, the `photos` that they name, and `ignoredColumns`
+ */
+export async function readCatalog(file) {
+  const problems = new Problems();
+  const stylesByCode = new Map();
+
+  const ignoredColumns = await readTable(file, problems, (row, cells) => {
+    const entry = { row, cells };
+    const styleCode = readCell(entry, 'styleCode', problems);
+    if (!styleCode) return;
+    const known = stylesByCode.get(fold(styleCode));
+    if (known) checkAgreement(known, entry, problems);
+    const style = known ?? startStyle(styleCode, entry, problems);
+    stylesByCode.set(fold(styleCode), style);
+    addSize(style, entry, problems);
+  });
+
+  const styles = [...stylesByCode.values()];
+  const photos = await findPhotos(styles, path.dirname(file), problems);
+  problems.refuseIfAny();
+  if (styles.length === 0) throw nothingImported('The file has no rows under its header.');
+  return { styles, photos, ignoredColumns };
+}

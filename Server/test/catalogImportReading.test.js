@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+import { readCatalog } from '../services/catalogImport/readCatalog.js';
+import { csvOf, scratchFolder } from './catalogImportFixtures.js';
+
+const folder = scratchFolder();
+after(folder.remove);
+
+const read = (contents) => readCatalog(folder.write('catalog.csv', contents));
+
+async function refusalOf(contents) {
+  const outcome = await read(contents).catch((error) => error);
+  assert.equal(outcome.code, 'import_refused');
+  return outcome.message;
+}
+
+describe('the same style, as spreadsheets save it', () => {
+  const plain = csvOf([{}]);
+  const reverseCells = (line) => line.split(',').reverse().join(',');
+  const forms = {
+    plain,
+    'a byte order mark and CRLF': `\uFEFF${plain.replaceAll('\n', '\r\n')}`,
+    tabs: csvOf([{}], '\t'),
+    'semicolons and decimal commas': csvOf(
+      [{ 'Retail price': '1.250,00', 'Member price': '199,99' }],
+      ';',
+    ),
+    'currency formats': csvOf([{ 'Retail price': '"$1,250.00"', 'Member price': '199.99 USD' }]),
+    'a space between thousands': csvOf([{ 'Retail price': '1\u202F250' }]),
+    'a title and blank rows': `Spring "drop" 1\n\n${plain},,,,\n\n`,
+    'headings in another case': plain.replace('Style code', ' STYLE_CODE '),
+    'columns in another order': plain.split('\n').map(reverseCells).join('\n'),
+    'loosely typed cells': csvOf([
+      { Category: ' Dress ', Colors: '"Navy, Cream"', Size: 'medium', Stock: '3.0' },
+    ]),
+  };
+
+  for (const [name, contents] of Object.entries(forms)) {
+    test(name, async () => {
+      const { styles } = await read(contents);
+      assert.deepEqual(
+        styles.map(({ styleCode, sizes }) => [styleCode, sizes[0].size, sizes[0].stock]),
+        [['A-1', 'M', 3]],
+      );
+      assert.deepEqual(styles[0].fields, {
+        brand: 'Maison Éloise',
+        name: 'Wrap Dress',
+        category: 'dress',
+        colors: ['navy', 'cream'],
+        occasions: ['work'],
+        styleTags: ['classic', 'minimal'],
+        retailPrice: 125000,
+        purchasePrice: 19999,
+        status: 'live',
+        photoPaths: [],
+      });
+    });
+  }
+});
+
+test('a style’s rows may stand apart and spell a value differently', async () => {
+  const retyped = { 'Style code': 'a-1', 'Retail price': '$1250', Size: 'L' };
+  const { styles } = await read(csvOf([{}, { 'Style code': 'B-2' }, retyped]));
+  const sizeCounts = styles.map(({ styleCode, sizes }) => `${styleCode} ${sizes.length}`);
+  assert.deepEqual(sizeCounts, ['A-1 2', 'B-2 1']);
+});
+
+test('columns outside the format are named, not read', async () => {
+  const { ignoredColumns } = await read(csvOf([{}]).replace('Photos', 'Photos,Notes'));
+  assert.deepEqual(ignoredColumns, ['Notes']);
+});
+
+test('every error is reported with its spreadsheet row and its cause', async () => {
+  const rows = [
+    { Name: '"Wrap\nDress"' },
+    { Size: 'medium' },
+    { Size: 'L', Brand: 'Other House' },
+    { 'Style code': 'B', Category: 'hat', Stock: '-1' },
+    { 'Style code': 'C', Photos: 'gone.jpg' },
+    { 'Style code': 'D', Photos: 'https://example.com/a.jpg', Name: '' },
+    { 'Style code': 'E', Name: 'Dress, long', Photos: 'e.jpg' },
+    { 'Style code': 'F', Name: '"Unclosed' },
+  ];
+  const lines = (await refusalOf(`\n${csvOf(rows)}`)).split('\n');
+  const expected = [
+    /^Nothing was imported. The file has 9 errors/,
+    /Row 4: A-1 already has size M in row 3/,
+    /Row 5: Brand is “Other House”, but A-1 has “Maison Éloise” in row 3/,
+    /Row 6: Category is “hat”.*one of: dress/,
+    /Row 6: Stock is “-1”/,
+    /Row 7: Photo “gone.jpg”: There is no file/,
+    /Row 8: Name is empty/,
+    /Row 8: Photos .*not a web address/,
+    /Row 9: “e.jpg” is past the last column/,
+    /Row 10: A quote .* never closed/,
+  ];
+  expected.forEach((pattern, index) => assert.match(lines[index], pattern));
+});
+
+test('a number that could be read two ways is refused', async () => {
+  const message = await refusalOf(csvOf([{ 'Retail price': '1.250', Stock: '1.000' }]));
+  assert.match(message, /Row 2: Retail price is “1.250”/);
+  assert.match(message, /Row 2: Stock is “1.000”/);
+});
+
+test('a long list of errors is cut short, with its count', async () => {
+  const rows = Array.from({ length: 70 }, (_, index) => ({ 'Style code': index, Size: 'huge' }));
+  const message = await refusalOf(csvOf(rows));
+  assert.equal(message.match(/Row \d+/g).length, 50);
+  assert.match(message, /70 errors.*and 20 more/s);
+});
+
+test('a file that is not a catalog is refused with the reason', async () => {
+  assert.match(await refusalOf(Buffer.from(csvOf([{}]), 'latin1')), /not UTF-8/);
+  assert.match(await refusalOf(''), /no header row/);
+  assert.match(await refusalOf(csvOf([])), /no rows/);
+  assert.match(
+    await refusalOf(csvOf([{}]).replace('Stock', 'Size')),
+    /more than one “Size”.*no “Stock” column/s,
+  );
+  await assert.rejects(readCatalog(`${folder.path}/absent.csv`), /no such file/);
+});
