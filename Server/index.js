@@ -10,6 +10,6 @@ await runCommand(async () => {
   const signIns = demo && (await demo.ensureDemo(context));
   const server = await startServer(context);
   stopOnSignal(server);
-  console.log(`Clothing Rental is running at ${server.url}`);
-  if (signIns) console.log(signIns);
+  const greeting = [`Clothing Rental is running at ${server.url}`, signIns];
+  console.log(greeting.filter(Boolean).join('\n'));
 });

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { sampleStyles } from '../demo/sampleStyles.js';
+import { scratchFolder } from './catalogImportFixtures.js';
+import { onEmbedded, startProcess } from './startupProcesses.js';
+
+describe('the demo', onEmbedded, () => {
+  let folder;
+  let server;
+  let password;
+  let member;
+
+  const passwordFile = () => path.join(folder.path, 'demo-password');
+
+  async function start() {
+    server = await startProcess({ DATA_DIR: folder.path });
+    [, password] = /password +(\S+)/.exec(server.greeting);
+    member = await server.signIn('member@example.com', password);
+  }
+
+  before(() => {
+    folder = scratchFolder();
+    return start();
+  });
+
+  after(async () => {
+    await server?.stop();
+    folder.remove();
+  });
+
+  test('its password opens the printed accounts only, and is kept private', async () => {
+    assert.match(server.greeting, /member@example.com.*stylist@example.com.*ops@example.com/s);
+    assert.equal((await server.signIn('stylist@example.com', password)).role, 'stylist');
+    await assert.rejects(server.signIn('sample.ada@example.com', password), { status: 401 });
+    assert.equal(statSync(passwordFile()).mode & 0o777, 0o600);
+  });
+
+  test('the catalog is in list order, marked as samples, with pictures', async () => {
+    const { items } = await member.get('/items?limit=100');
+    const live = sampleStyles.filter((style) => style.status === 'live');
+    assert.deepEqual(
+      items.map((item) => item.styleCode),
+      live.map((style) => style.styleCode),
+    );
+    assert.ok(items.every((item) => item.isSample && item.photoUrls.length === 2));
+    assert.equal((await fetch(server.url + items[0].photoUrls[0])).status, 200);
+  });
+
+  test('ops has work in every queue', async () => {
+    const ops = await server.signIn('ops@example.com', password);
+    const { counts } = await ops.get('/staff/counts');
+    assert.deepEqual(new Set(Object.values(counts)), new Set([1]));
+  });
+
+  test('the member has a history, a feed and this month’s box to fill', async () => {
+    const { shipments } = await member.get('/shipments');
+    assert.deepEqual(
+      shipments.map((shipment) => shipment.status),
+      ['cleaned'],
+    );
+    const { entries, ship } = await member.get('/closet');
+    assert.deepEqual([entries.length, ship.reason], [2, 'too_few']);
+    assert.equal((await member.get('/notifications')).unread, 1);
+    assert.equal((await member.get('/looks')).looks.length, 10);
+  });
+
+  test('uploads still refuse SVG after the pictures were drawn', async () => {
+    const form = new FormData();
+    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+    form.append('file', new Blob([svg]), 'drawing.svg');
+    await assert.rejects(member.post('/media', form), { code: 'not_a_photo' });
+  });
+
+  test('a restart keeps the password and her changes, and loads nothing twice', async () => {
+    const firstPassword = password;
+    await member.patch('/members/me', { displayName: 'Renamed' });
+    await server.stop();
+    await start();
+    assert.deepEqual([password, member.displayName], [firstPassword, 'Renamed']);
+    assert.equal((await member.get('/looks')).looks.length, 10);
+  });
+
+  test('deleting the password file gives the accounts a new password', async () => {
+    const firstPassword = password;
+    await server.stop();
+    rmSync(passwordFile());
+    await start();
+    await assert.rejects(server.signIn(member.email, firstPassword), { status: 401 });
+  });
+});
