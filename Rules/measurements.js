@@ -10,7 +10,7 @@ export const MEASUREMENTS = {
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const INCH_MARK = `(?:"|''|in\\.?|inch|inches)`;
 const FEET_AND_INCHES = new RegExp(
-  `^(\\d) ?(?:'|ft\\.?|foot|feet) ?(?:(${NUMBER}) ?${INCH_MARK}?)?$`,
+  `^(\\d) ?(?:'|ft\\.?|foot|feet)[ ,-]*(?:(${NUMBER}) ?${INCH_MARK}?)?$`,
 );
 const NUMBER_AND_UNIT = new RegExp(`^(-?${NUMBER}) ?(cm|m|${INCH_MARK})?$`);
 
@@ -22,6 +22,7 @@ function tidy(typed) {
     .replace(/[“”″]/g, '"')
     .replace(/[−–]/g, '-')
     .replace(/(\d),(\d)/, '$1.$2')
+    .replace(/(\d)[.,]\s*$/, '$1')
     .replace(/ ?½| 1\/2/, '.5')
     .replace(/\s+/g, ' ')
     .trim();
@@ -66,8 +67,10 @@ export function readMeasurement(field, typed, unit) {
   }
   if (cm <= 0) return { problem: `${label} must be a positive number.` };
   if (cm < min || cm > max) {
-    const inUnit = (limit) => Math.round(unit === 'cm' ? limit : limit / CM_PER_INCH);
-    return { problem: `${label} must be between ${inUnit(min)} and ${inUnit(max)} ${unit}.` };
+    // Rounded inward, so that both of the numbers named are accepted.
+    const cmPerUnit = unit === 'cm' ? 1 : CM_PER_INCH;
+    const range = `${Math.ceil(min / cmPerUnit)} and ${Math.floor(max / cmPerUnit)}`;
+    return { problem: `${label} must be between ${range} ${unit}.` };
   }
   return { cm: roundToTenth(cm) };
 }

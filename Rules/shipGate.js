@@ -49,6 +49,10 @@ function holdMessage(hold, { subscription, itemsOut }, timeZone) {
   }
   if (hold === 'monthly_limit') {
     const day = formatDay(subscription.currentPeriodEnd, timeZone);
+    if (subscription.pendingStatus) {
+      const stops = subscription.pendingStatus === 'paused' ? 'pauses' : 'ends';
+      return `You’ve had this month’s box, and your membership ${stops} on ${day}. Keep it to ship again that day.`;
+    }
     return `You’ve had this month’s box. Your next one can ship on ${day}.`;
   }
   const wayForward =

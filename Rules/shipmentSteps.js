@@ -23,7 +23,7 @@ const STATUS_OF_RETURN = {
 };
 
 export function canMove(role, from, to) {
-  return MOVES[role][from]?.includes(to) ?? false;
+  return MOVES[role]?.[from]?.includes(to) ?? false;
 }
 
 /** After delivery, a shipment's status follows its latest return. */

@@ -1,3 +1,7 @@
+// Unicode gives these letters no separate accent to strip.
+const PLAIN_SPELLINGS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+const UNDIVIDED_LETTERS = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
+
 /** The form in which words are compared: no case, accents or stray spaces. */
 export function fold(text) {
   return text
@@ -5,6 +9,7 @@ export function fold(text) {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .toLowerCase()
+    .replace(UNDIVIDED_LETTERS, (letter) => PLAIN_SPELLINGS[letter])
     .replace(/\s+/g, ' ')
     .trim();
 }
