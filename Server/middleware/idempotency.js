@@ -9,6 +9,23 @@ function fingerprintOf(request, input) {
   return createHash('sha256').update(described).digest('base64');
 }
 
+function replyOfRefusal(error) {
+  if (!(error instanceof Refusal)) throw error;
+  return { status: error.status, body: error.toJSON() };
+}
+
+// A refusal undoes the change but keeps the claim, so that a waiting twin is refused alike.
+async function commitOrRefuse(context, commit) {
+  await context.db.rows('savepoint claimed');
+  try {
+    return { committed: JSON.stringify((await commit(context)) ?? null), reply: null };
+  } catch (error) {
+    const reply = JSON.stringify(replyOfRefusal(error));
+    await context.db.rows('rollback to savepoint claimed');
+    return { committed: null, reply };
+  }
+}
+
 // A twin request waits on this insert until the first one commits.
 async function commitOnce(context, key, commit) {
   const claimed = await context.db.one(
@@ -17,10 +34,11 @@ async function commitOnce(context, key, commit) {
     [key.memberId, key.value, key.fingerprint],
   );
   if (claimed) {
+    const { committed, reply } = await commitOrRefuse(context, commit);
     return context.db.one(
-      `update idempotency_keys set committed = $3 where member_id = $1 and key = $2
+      `update idempotency_keys set committed = $3, reply = $4 where member_id = $1 and key = $2
        returning committed, reply`,
-      [key.memberId, key.value, JSON.stringify((await commit(context)) ?? null)],
+      [key.memberId, key.value, committed, reply],
     );
   }
   const earlier = await context.db.one(
@@ -34,32 +52,24 @@ async function commitOnce(context, key, commit) {
 }
 
 async function keepFirstReply({ db }, key, reply) {
-  // A refusal rolls the claim back, so a twin may have claimed the key and committed since.
-  const isAfterCommit = reply.status < 400 || key.isCommitted;
   const kept = await db.one(
-    `insert into idempotency_keys as kept (member_id, key, fingerprint, reply)
-     values ($1, $2, $3, $4)
-     on conflict (member_id, key) do update set reply = coalesce(kept.reply, excluded.reply)
-       where kept.fingerprint = excluded.fingerprint and $5
+    `update idempotency_keys set reply = coalesce(reply, $3) where member_id = $1 and key = $2
      returning reply`,
-    [key.memberId, key.value, key.fingerprint, JSON.stringify(reply), isAfterCommit],
+    [key.memberId, key.value, JSON.stringify(reply)],
   );
   return kept?.reply ?? reply;
 }
 
 async function replyForKey(context, key, { status, commit, present }) {
-  let isCommitted = false;
+  const record = await transaction(context, (inside) => commitOnce(inside, key, commit));
+  if (record.reply) return record.reply;
   let reply;
   try {
-    const record = await transaction(context, (inside) => commitOnce(inside, key, commit));
-    if (record.reply) return record.reply;
-    isCommitted = true;
     reply = { status, body: await present(record.committed) };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    reply = { status: error.status, body: error.toJSON() };
+    reply = replyOfRefusal(error);
   }
-  return keepFirstReply(context, { ...key, isCommitted }, reply);
+  return keepFirstReply(context, key, reply);
 }
 
 /**

@@ -19,8 +19,15 @@ const inventoryQuery = searchPageQuery.extend({ status: itemFields.shape.status.
 const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
 
 export function staffItemRoutes(staff, context) {
+  const findItem = async (itemId) => (await context.catalog.refresh()).item(itemId);
+
+  const historyBy = (list) => async (request, response) => {
+    const item = await findItem(itemIdOf(request));
+    response.json(await list(context, item.id, queryOf(request, pageQuery)));
+  };
+
   async function shown(itemId) {
-    const item = (await context.catalog.refresh()).item(itemId);
+    const item = await findItem(itemId);
     return { item: { ...item, away: await garmentsAway(context, itemId) } };
   }
 
@@ -54,11 +61,6 @@ export function staffItemRoutes(staff, context) {
     response.json(await shown(itemIdOf(request)));
   });
 
-  staff.get('/items/:itemId/ledger', async (request, response) => {
-    response.json(await stockLedger(context, itemIdOf(request), queryOf(request, pageQuery)));
-  });
-
-  staff.get('/items/:itemId/damage', async (request, response) => {
-    response.json(await damageFlags(context, itemIdOf(request), queryOf(request, pageQuery)));
-  });
+  staff.get('/items/:itemId/ledger', historyBy(stockLedger));
+  staff.get('/items/:itemId/damage', historyBy(damageFlags));
 }

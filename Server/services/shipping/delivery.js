@@ -1,8 +1,10 @@
 import { invalid } from '@clothing-rental/rules/refusal';
 import { canMove } from '@clothing-rental/rules/shipmentSteps';
+import { bringUpToDate } from '../billing/renewals.js';
 import { moveStock } from '../catalog/stock.js';
 import { restoreToCloset } from '../closet/closet.js';
 import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } from './changes.js';
+import { findShipment } from './records.js';
 
 const NOTICES = {
   packing: () => ({ title: 'We’re packing your box', body: 'Your pieces are being prepared.' }),
@@ -65,14 +67,15 @@ async function takeStep(context, shipment, actor, { status, trackingCode }) {
   await tellMember(context, shipment, actor, NOTICES[status]({ trackingCode }));
 }
 
-async function correctTracking(context, shipment, actor, trackingCode) {
-  if (!shipment.shippedAt) throw outOfOrder('A tracking code is given when the box ships.');
+async function correctTracking(context, shipment, actor, { status, trackingCode }) {
+  if (!shipment.trackingCode) throw outOfOrder('A tracking code is given when the box ships.');
   await context.db.rows('update shipments set tracking_code = $2 where id = $1', [
     shipment.id,
     trackingCode,
   ]);
   await recordStep(context, shipment, actor, 'tracking_corrected');
-  if (shipment.status !== 'shipped') return;
+  const isStillTravelling = shipment.status === 'shipped' && status === 'shipped';
+  if (!isStillTravelling) return;
   await tellMember(context, shipment, actor, {
     title: 'Your tracking code has changed',
     body: `Tracking code: ${trackingCode}`,
@@ -80,13 +83,18 @@ async function correctTracking(context, shipment, actor, trackingCode) {
 }
 
 /** Moves a shipment one step, or corrects its tracking code. Repeating a step changes nothing. */
-export function moveShipment(outside, actor, shipmentId, step) {
+export async function moveShipment(outside, actor, shipmentId, step) {
+  // A shipment given back to a period that has already ended would be wiped by its renewal.
+  const { memberId } = await findShipment(outside, actor, shipmentId);
+  await bringUpToDate(outside, memberId);
+
   return changeShipment(outside, actor, shipmentId, async (context, shipment) => {
     const { status = shipment.status, trackingCode = shipment.trackingCode } = step;
-    if (status !== shipment.status) {
-      await takeStep(context, shipment, actor, { status, trackingCode });
-    } else if (trackingCode !== shipment.trackingCode) {
-      await correctTracking(context, shipment, actor, trackingCode);
+    const isStep = status !== shipment.status;
+    const bringsFirstCode = isStep && !shipment.trackingCode;
+    if (trackingCode !== shipment.trackingCode && !bringsFirstCode) {
+      await correctTracking(context, shipment, actor, { status, trackingCode });
     }
+    if (isStep) await takeStep(context, shipment, actor, { status, trackingCode });
   });
 }

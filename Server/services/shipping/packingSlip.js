@@ -10,19 +10,25 @@ const BOLD = resolve('@expo-google-fonts/lora/600SemiBold/Lora_600SemiBold.ttf')
 
 const MARGIN = 54;
 const CHECKBOX = 12;
+const SIZE_COLUMN = MARGIN + 22;
+const NAME_COLUMN = SIZE_COLUMN + 54;
+const TALL_ROW = 64;
 
 function heading(pdf, text) {
-  pdf.moveDown(1.2).font(BOLD).fontSize(9);
+  pdf.moveDown(1).font(BOLD).fontSize(9);
   pdf.text(text.toUpperCase(), MARGIN, pdf.y, { characterSpacing: 1.5 }).moveDown(0.6);
   pdf.font(REGULAR).fontSize(12);
 }
 
 function pieceRow(pdf, { item, size }) {
-  const indent = MARGIN + CHECKBOX * 2;
-  pdf.rect(MARGIN, pdf.y + 2, CHECKBOX, CHECKBOX).stroke();
-  pdf.font(BOLD).fontSize(12).text(`${item.name}, size ${size}`, indent);
+  // A row stays with its checkbox.
+  if (pdf.y + TALL_ROW > pdf.page.maxY()) pdf.addPage();
+  const top = pdf.y;
+  pdf.rect(MARGIN, top + 1, CHECKBOX, CHECKBOX).stroke();
+  pdf.font(BOLD).fontSize(11).text(size, SIZE_COLUMN, top);
+  pdf.text(item.name, NAME_COLUMN, top);
   const details = [item.brand, item.colors.join(' and '), item.styleCode].filter(Boolean);
-  pdf.font(REGULAR).fontSize(10).text(details.join('  ·  '), indent).moveDown(0.7);
+  pdf.font(REGULAR).fontSize(9).text(details.join('  ·  ')).moveDown(0.5);
 }
 
 /** A readable stream of the PDF. */
@@ -36,8 +42,11 @@ export function packingSlip(shipment) {
     .text(`${title}, ordered ${formatDay(shipment.createdAt, 'UTC')}`);
   if (shipment.trackingCode) pdf.text(`Tracking code: ${shipment.trackingCode}`);
 
-  heading(pdf, 'Ship to');
-  pdf.text(addressLines(shipment.address).join('\n'));
+  // A deleted account leaves its shipments without an address.
+  if (shipment.address) {
+    heading(pdf, 'Ship to');
+    pdf.text(addressLines(shipment.address).join('\n'));
+  }
 
   heading(pdf, 'In this box');
   for (const piece of shipment.items) pieceRow(pdf, piece);

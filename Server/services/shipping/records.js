@@ -16,11 +16,14 @@ const PIECES = `
   where piece.shipment_id = any($1) order by piece.position`;
 
 const RETURNS = `
-  select r.shipment_id, r.id, r.status, r.created_at, json_agg(sent.item_id) as item_ids,
+  select r.shipment_id, r.id, r.status, r.created_at,
+    json_agg(sent.item_id order by piece.position) as item_ids,
     json_agg(json_build_object(
       'itemId', sent.item_id, 'condition', sent.condition, 'retired', sent.retired
-    )) as items
-  from returns r join return_items sent on sent.return_id = r.id
+    ) order by piece.position) as items
+  from returns r
+  join return_items sent on sent.return_id = r.id
+  join shipment_items piece using (shipment_id, item_id)
   where r.shipment_id = any($1) group by r.id order by r.seq`;
 
 const EVENTS = `
