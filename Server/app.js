@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { compressedJson } from './middleware/compressedJson.js';
 import { replyWithError, unknownRoute } from './middleware/errors.js';
 import { logRequests } from './middleware/logRequests.js';
 import { serveWebBuild } from './middleware/webBuild.js';
@@ -23,12 +24,13 @@ export function createApp(context, extraRoutes) {
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);
+  app.response.json = compressedJson;
 
-  app.use(logRequests(context.log), securityHeaders, compression());
+  app.use(logRequests(context.log), securityHeaders);
   if (corsOrigins.length > 0) app.use(cors({ origin: corsOrigins, maxAge: 7200 }));
   if (extraRoutes) app.use('/api', extraRoutes);
   app.use('/api', apiRoutes(context), unknownRoute);
-  if (webRoot) app.use(serveWebBuild(webRoot));
+  if (webRoot) app.use(compression(), serveWebBuild(webRoot));
   app.use(unknownRoute, replyWithError(context.log));
   return app;
 }

@@ -1,9 +1,9 @@
-const statementNames = new Map();
+const statements = new Map();
 
 // Naming a statement makes each connection parse and plan it once.
-function statementName(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
+function statementFor(text) {
+  if (!statements.has(text)) statements.set(text, { name: `s${statements.size}`, fields: null });
+  return statements.get(text);
 }
 
 function camelCase(column) {
@@ -17,11 +17,12 @@ export function columnName(field) {
 /** `rows` and `one` over a function that runs a `pg` query. Columns come back in camelCase. */
 export function queriesOn(run) {
   async function rows(text, values = []) {
-    const result = await run({ name: statementName(text), text, values, rowMode: 'array' });
-    const fields = result.fields.map((field) => camelCase(field.name));
+    const statement = statementFor(text);
+    const result = await run({ name: statement.name, text, values, rowMode: 'array' });
+    statement.fields ??= result.fields.map((field) => camelCase(field.name));
     return result.rows.map((cells) => {
       const row = {};
-      fields.forEach((field, index) => {
+      statement.fields.forEach((field, index) => {
         row[field] = cells[index];
       });
       return row;

@@ -6,7 +6,7 @@ import {
 } from '@clothing-rental/rules/schemas/catalog';
 import { SIZES } from '@clothing-rental/rules/sizes';
 import { z } from 'zod';
-import { membersOnly } from '../middleware/access.js';
+import { membersOnly, signedIn } from '../middleware/access.js';
 import { BAD_CURSOR, bodyOf, idOf, pageQuery, queryFlag, queryOf } from '../middleware/input.js';
 import { browse } from '../services/catalog/browse.js';
 import {
@@ -16,7 +16,12 @@ import {
   removeFavorite,
 } from '../services/catalog/favorites.js';
 import { listRated, listUnrated, ratePreview } from '../services/catalog/previews.js';
-import { forYou, itemFor, similarItems } from '../services/catalog/recommendations.js';
+import {
+  forYou,
+  itemFor,
+  similarItems,
+  TASTE_COLUMNS,
+} from '../services/catalog/recommendations.js';
 import { clearSearches, listSearches, rememberSearch } from '../services/catalog/searchHistory.js';
 
 const rankingPlace = z.object({
@@ -47,14 +52,18 @@ const browseQuery = pageQuery.extend({
 
 const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
 
-function itemRoutes(api, context) {
-  api.get('/items/for-you', async (request, response) => {
+/** These do their own signing in, so they are added ahead of the router's. */
+export function itemRoutes(api, context) {
+  const withProfile = signedIn(context);
+  const withTaste = signedIn(context, TASTE_COLUMNS);
+
+  api.get('/items/for-you', withTaste, async (request, response) => {
     const { items, next } = await forYou(context, request.member, queryOf(request, forYouQuery));
     const nextCursor = next ? Buffer.from(JSON.stringify(next)).toString('base64url') : null;
     response.json({ items, nextCursor });
   });
 
-  api.get('/items', async (request, response) => {
+  api.get('/items', withProfile, async (request, response) => {
     const { q: query, cursor, limit, remember, ...filters } = queryOf(request, browseQuery);
     const [page] = await Promise.all([
       browse(context, request.member, { query, filters }, { cursor, limit }),
@@ -63,16 +72,16 @@ function itemRoutes(api, context) {
     response.json(page);
   });
 
-  api.get('/items/vocabulary', async (_request, response) => {
+  api.get('/items/vocabulary', withProfile, async (_request, response) => {
     const { search } = await context.catalog.refresh();
     response.json({ vocabulary: search.vocabulary() });
   });
 
-  api.get('/items/:itemId', async (request, response) => {
+  api.get('/items/:itemId', withTaste, async (request, response) => {
     response.json({ item: await itemFor(context, request.member, itemIdOf(request)) });
   });
 
-  api.get('/items/:itemId/similar', async (request, response) => {
+  api.get('/items/:itemId/similar', withTaste, async (request, response) => {
     const items = await similarItems(context, request.member, itemIdOf(request));
     response.json({ items, nextCursor: null });
   });
@@ -135,7 +144,7 @@ function previewRoutes(api, context) {
 }
 
 export function catalogRoutes(api, context) {
-  for (const addRoutes of [itemRoutes, searchHistoryRoutes, favoriteRoutes, previewRoutes]) {
+  for (const addRoutes of [searchHistoryRoutes, favoriteRoutes, previewRoutes]) {
     addRoutes(api, context);
   }
 }

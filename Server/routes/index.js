@@ -4,7 +4,7 @@ import { jsonBodies } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import { accountRoutes, signInRoutes } from './account.js';
 import { billingRoutes, planRoutes } from './billing.js';
-import { catalogRoutes } from './catalog.js';
+import { catalogRoutes, itemRoutes } from './catalog.js';
 import { closetRoutes } from './closet.js';
 import { feedRoutes } from './feed.js';
 import { photoRoutes, uploadRoutes } from './media.js';
@@ -40,6 +40,7 @@ export function apiRoutes(context) {
     await context.db.rows('select 1');
     response.json({ status: 'ready' });
   });
+  itemRoutes(api, context);
   signInRoutes(api, context);
   photoRoutes(api, context);
   planRoutes(api, context);

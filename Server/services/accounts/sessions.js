@@ -18,10 +18,11 @@ export async function startSession({ db }, member) {
   return { token, member: { ...member, pushToken: null } };
 }
 
-export async function findSession({ db }, token) {
+/** @param columns what to read of the member `m`; adding to them can save a route a query */
+export async function findSession({ db }, token, columns = MEMBER_COLUMNS) {
   const found = await db.one(
     `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
-       s.push_token, ${MEMBER_COLUMNS}
+       s.push_token, ${columns}
      from sessions s join members m on m.id = s.member_id
      where s.token_hash = $1 and s.expires_at > now()`,
     [hashOf(token)],

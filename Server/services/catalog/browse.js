@@ -1,16 +1,15 @@
 import { pageOf } from '../../database/paging.js';
-import { sendableTo } from './recommendations.js';
 
 /** Live items that match a search, newest first. Never-send items stay, marked. */
 export async function browse(context, member, search, { cursor, limit }) {
-  const { search: index } = await context.catalog.refresh();
-  const among = index.matching(search, member.sizes);
-  const found = index.newest({ among, before: cursor && Number(cursor), limit: limit + 1 });
+  const { live, search: index } = await context.catalog.refresh();
+  const matches = index.matching(search, member.sizes);
+  const found = live.newest(matches, { before: cursor && Number(cursor), limit: limit + 1 });
   const { rows, nextCursor } = pageOf(found, limit, 'liveOrder');
-  const isSendable = sendableTo(member);
+  const ruledOut = live.ruledOutBy(member.neverSend);
   return {
-    items: rows.map((item) => ({ ...item, neverSend: !isSendable(item) })),
-    total: among.size(),
+    items: rows.map((item) => ({ neverSend: ruledOut.has(item.liveOrder), ...item })),
+    total: matches.size(),
     nextCursor,
   };
 }

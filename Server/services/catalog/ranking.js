@@ -1,4 +1,10 @@
-import { ratingTerm, scoreOf, scoreTerms, styleTerm } from '@clothing-rental/rules/score';
+import { scoreOf, styleTerm } from '@clothing-rental/rules/score';
+import { eachNewestFirst } from './slotSets.js';
+
+const EITHER = [1, 0];
+const YES_OR_NO_TERMS = EITHER.flatMap((size) =>
+  EITHER.flatMap((favorite) => EITHER.map((wouldRent) => ({ size, favorite, wouldRent }))),
+);
 
 function isAhead(score, liveOrder, other) {
   return score > other.score || (score === other.score && liveOrder > other.liveOrder);
@@ -14,121 +20,85 @@ class Leaders {
   }
 
   hasRoomFor(score, liveOrder) {
-    return this.list.length < this.limit || isAhead(score, liveOrder, this.list.at(-1));
+    return this.list.length < this.limit || isAhead(score, liveOrder, this.list[this.limit - 1]);
   }
 
-  offer(candidate) {
-    const { score, liveOrder } = candidate;
+  offer(score, liveOrder) {
+    if (!this.hasRoomFor(score, liveOrder)) return;
+    const candidate = { score, liveOrder };
     if (this.after && !isAhead(this.after.score, this.after.liveOrder, candidate)) return;
-    let place = this.list.length;
-    while (place > 0 && isAhead(score, liveOrder, this.list[place - 1])) place -= 1;
-    this.list.splice(place, 0, candidate);
-    if (this.list.length > this.limit) this.list.pop();
+    let place = Math.min(this.list.length, this.limit - 1);
+    while (place > 0 && isAhead(score, liveOrder, this.list[place - 1])) {
+      this.list[place] = this.list[place - 1];
+      place -= 1;
+    }
+    this.list[place] = candidate;
   }
 }
 
-/** Items of one category with the same style tags: their style and favorite terms are equal. */
-class Shelf {
-  #items = new Set();
-  #sorted = null;
-
-  constructor({ category, styleTags }) {
-    this.category = category;
-    this.styleTags = styleTags;
+/** The set at each index holds those of `among` that have at least that many of her tags. */
+function sharingAtLeast(live, among, herTags) {
+  const sharing = [among];
+  for (const tag of herTags) {
+    const tagged = live.withAny('styleTag', [tag]);
+    const sharingMore = sharing.at(-1).new_intersection(tagged);
+    for (let count = sharing.length - 1; count > 0; count -= 1) {
+      sharing[count].union(sharing[count - 1].new_intersection(tagged));
+    }
+    if (!sharingMore.isEmpty()) sharing.push(sharingMore);
   }
+  return sharing;
+}
 
-  add(item) {
-    this.#items.add(item);
-    this.#sorted = null;
+/** Every combination of the terms other than the rating, with the best score that it allows. */
+function groupsFor(herTags, mostShared) {
+  const groups = [];
+  for (let shared = 0; shared <= mostShared; shared += 1) {
+    const style = styleTerm(herTags.slice(0, shared), herTags);
+    for (const { size, favorite, wouldRent } of YES_OR_NO_TERMS) {
+      const terms = { style, size, rating: 1, favorite, wouldRent };
+      groups.push({ shared, terms, bestScore: scoreOf(terms) });
+    }
   }
+  return groups.sort((first, second) => second.bestScore - first.bestScore);
+}
 
-  remove(item) {
-    if (this.#items.delete(item)) this.#sorted = null;
-  }
-
-  bestRatedFirst() {
-    this.#sorted ??= [...this.#items].sort(
-      (first, second) =>
-        ratingTerm(second) - ratingTerm(first) || second.liveOrder - first.liveOrder,
-    );
-    return this.#sorted;
-  }
+/** Returns a function that gives the slots of one group. */
+function groupFinder(live, sharing, taste) {
+  const earning = Object.entries({
+    size: live.stockedFor(taste.sizes),
+    favorite: live.withAny('category', taste.favoriteCategories),
+    wouldRent: live.withIds(taste.wouldRentIds),
+  });
+  return ({ shared, terms }) => {
+    const slots = sharing[shared].clone();
+    if (shared + 1 < sharing.length) slots.difference(sharing[shared + 1]);
+    for (const [term, earners] of earning) {
+      if (terms[term]) slots.intersection(earners);
+      else slots.difference(earners);
+    }
+    return slots;
+  };
 }
 
 /**
- * The exact best items by score, without scoring them all: along a shelf the best possible score
- * only falls, so the walk stops at the first item that could not make the page.
+ * The exact best items by score, without scoring them all. Items fall into a few groups within
+ * which only the rating differs, and a group whose best score cannot make the page is not opened.
+ * @param among the slots to choose from
+ * @param after the `score` and `liveOrder` of the last item of the page before
  */
-export class Ranking {
-  #shelves = new Map();
-  #itemsById = new Map();
-
-  add(item) {
-    if (!item.sizes.some(({ stock }) => stock > 0)) return;
-    this.#shelfOf(item).add(item);
-    this.#itemsById.set(item.id, item);
+export function bestItems(live, among, taste, { limit, after }) {
+  const leaders = new Leaders(limit, after);
+  const sharing = sharingAtLeast(live, among, taste.styleTags);
+  const slotsOf = groupFinder(live, sharing, taste);
+  for (const group of groupsFor(taste.styleTags, sharing.length - 1)) {
+    const { terms, bestScore } = group;
+    if (!leaders.hasRoomFor(bestScore, Infinity)) break;
+    eachNewestFirst(slotsOf(group), (slot) => {
+      terms.rating = live.ratingAt(slot);
+      leaders.offer(scoreOf(terms), slot);
+      return leaders.hasRoomFor(bestScore, slot);
+    });
   }
-
-  remove(item) {
-    this.#shelfOf(item).remove(item);
-    this.#itemsById.delete(item.id);
-  }
-
-  /**
-   * @param after the `score` and `liveOrder` of the last item of the page before
-   * @param category keeps to one category
-   * @returns candidates of `item`, `terms`, `score` and `liveOrder`, best first
-   */
-  best(taste, { limit, after, category, accepts }) {
-    const leaders = new Leaders(limit, after);
-    const consider = (item) => {
-      const terms = scoreTerms(item, taste);
-      const score = scoreOf(terms);
-      if (leaders.hasRoomFor(score, item.liveOrder) && accepts(item)) {
-        leaders.offer({ item, terms, score, liveOrder: item.liveOrder });
-      }
-    };
-    const isWanted = (itemOrShelf) => !category || itemOrShelf.category === category;
-
-    // Her "would rent" items are few, and are the only ones that can beat their shelf's bound.
-    for (const itemId of taste.wouldRentIds) {
-      const item = this.#itemsById.get(itemId);
-      if (item && isWanted(item)) consider(item);
-    }
-
-    for (const { shelf, bound } of this.#mostPromisingFirst(taste, isWanted)) {
-      for (const item of shelf.bestRatedFirst()) {
-        bound.rating = ratingTerm(item);
-        if (!leaders.hasRoomFor(scoreOf(bound), item.liveOrder)) break;
-        if (!taste.wouldRentIds.has(item.id)) consider(item);
-      }
-    }
-    return leaders.list;
-  }
-
-  // Visiting likely winners first fills the page early, which cuts the later walks short.
-  #mostPromisingFirst(taste, isWanted) {
-    const groups = new Map();
-    for (const shelf of this.#shelves.values()) {
-      if (!isWanted(shelf)) continue;
-      const bound = {
-        style: styleTerm(shelf.styleTags, taste.styleTags),
-        size: Number(taste.sizes !== null),
-        rating: 0,
-        favorite: Number(taste.favoriteCategories.includes(shelf.category)),
-        wouldRent: 0,
-      };
-      const promise = scoreOf(bound);
-      if (!groups.has(promise)) groups.set(promise, []);
-      groups.get(promise).push({ shelf, bound });
-    }
-    const promises = [...groups.keys()].sort((first, second) => second - first);
-    return promises.flatMap((promise) => groups.get(promise));
-  }
-
-  #shelfOf(item) {
-    const key = [item.category, ...item.styleTags.toSorted()].join();
-    if (!this.#shelves.has(key)) this.#shelves.set(key, new Shelf(item));
-    return this.#shelves.get(key);
-  }
+  return leaders.list.map(({ liveOrder }) => live.at(liveOrder));
 }

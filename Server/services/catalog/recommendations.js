@@ -1,32 +1,23 @@
-import { neverSendMatches, neverSendWords } from '@clothing-rental/rules/catalog';
+import { neverSendMatches } from '@clothing-rental/rules/catalog';
 import { hasFitProfile, reasonsFor, scoreOf, scoreTerms } from '@clothing-rental/rules/score';
-import { stockedSizesFor } from '@clothing-rental/rules/sizes';
-import { fold } from '@clothing-rental/rules/text';
+import { bestItems } from './ranking.js';
 
 const SIMILAR_COUNT = 8;
 
-// A changed item is a new object, so nothing here goes stale.
-const foldedWords = new WeakMap();
+const MARKS = `json_build_object(
+  'favoriteIds', array(select item_id from favorites where member_id = m.id),
+  'wouldRentIds', array(select item_id from preview_ratings where member_id = m.id and would_rent)
+) as marks`;
 
-export function sendableTo(member) {
-  const unwanted = new Set(member.neverSend.map(fold));
-  return (item) => {
-    if (unwanted.size === 0) return true;
-    if (!foldedWords.has(item)) foldedWords.set(item, neverSendWords(item));
-    return !foldedWords.get(item).some((word) => unwanted.has(word));
-  };
-}
+/** All that ranking reads of the member `m`. Signing her in with these saves a query. */
+export const TASTE_COLUMNS = `m.id, m.sizes, to_json(m.style_tags) as style_tags,
+  to_json(m.never_send) as never_send, ${MARKS}`;
 
 /** The current catalog, and everything about her that the score reads. */
 export async function catalogAndTaste(context, member) {
-  const marks = await context.db.one(
-    `select
-       to_json(array(select item_id from favorites where member_id = $1)) as favorite_ids,
-       to_json(array(
-         select item_id from preview_ratings where member_id = $1 and would_rent
-       )) as would_rent_ids`,
-    [member.id],
-  );
+  const { marks } = member.marks
+    ? member
+    : await context.db.one(`select ${MARKS} from members m where id = $1`, [member.id]);
   const catalog = await context.catalog.refresh();
   const categories = marks.favoriteIds.map((itemId) => catalog.item(itemId).category);
   const taste = {
@@ -38,20 +29,9 @@ export async function catalogAndTaste(context, member) {
   return { catalog, taste };
 }
 
-function scored(item, taste) {
-  const terms = scoreTerms(item, taste);
-  return { item, terms, score: scoreOf(terms), liveOrder: item.liveOrder };
-}
-
-function withReasons({ item, terms, score }, taste) {
-  return { ...item, score, reasons: reasonsFor(terms, item, taste) };
-}
-
-function newestArrivals(catalog, taste, { limit, after, accepts }) {
-  const isOffered = (item) => item.sizes.some(({ stock }) => stock > 0) && accepts(item);
-  return catalog.search
-    .newest({ limit, before: after?.liveOrder, accepts: isOffered })
-    .map((item) => scored(item, taste));
+// The item is spread last: V8 takes several times as long to add fields after a spread.
+function withScore(item, taste, terms = scoreTerms(item, taste)) {
+  return { score: scoreOf(terms), reasons: reasonsFor(terms, item, taste), ...item };
 }
 
 /**
@@ -61,38 +41,38 @@ function newestArrivals(catalog, taste, { limit, after, accepts }) {
 export async function forYou(context, member, { cursor, limit }) {
   const { catalog, taste: currentTaste } = await catalogAndTaste(context, member);
   const taste = { ...currentTaste, ...cursor?.inputs };
-  const wanted = { limit: limit + 1, after: cursor?.after, accepts: sendableTo(member) };
+  const { live } = catalog;
+  const offered = live.offeredTo(member);
   const ranked = hasFitProfile(taste)
-    ? catalog.ranking.best(taste, wanted)
-    : newestArrivals(catalog, taste, wanted);
+    ? bestItems(live, offered, taste, { limit: limit + 1, after: cursor?.after })
+    : live.newest(offered, { limit: limit + 1, before: cursor?.after.liveOrder });
 
-  const page = ranked.slice(0, limit);
+  const items = ranked.slice(0, limit).map((item) => withScore(item, taste));
   const { styleTags, sizes, favoriteCategories } = taste;
   const next = ranked.length > limit && {
     inputs: { styleTags, sizes, favoriteCategories },
-    after: { score: page.at(-1).score, liveOrder: page.at(-1).liveOrder },
+    after: { score: items.at(-1).score, liveOrder: items.at(-1).liveOrder },
   };
-  return { items: page.map((candidate) => withReasons(candidate, taste)), next };
+  return { items, next };
 }
 
 export async function itemFor(context, member, itemId) {
   const { catalog, taste } = await catalogAndTaste(context, member);
-  const candidate = scored(catalog.item(itemId), taste);
-  return {
-    ...withReasons(candidate, taste),
-    terms: candidate.terms,
-    neverSend: neverSendMatches(candidate.item, member.neverSend).length > 0,
-  };
+  const item = catalog.item(itemId);
+  const terms = scoreTerms(item, taste);
+  const neverSend = neverSendMatches(item, member.neverSend).length > 0;
+  return { terms, neverSend, ...withScore(item, taste, terms) };
 }
 
 /** Her best pieces that are in stock in her size. */
 export function bestInHerSize({ catalog, taste }, member, { limit, category, exceptIds }) {
-  const isSendable = sendableTo(member);
-  const accepts = (item) =>
-    !exceptIds.includes(item.id) &&
-    stockedSizesFor(item, member.sizes).length > 0 &&
-    isSendable(item);
-  return catalog.ranking.best(taste, { limit, category, accepts }).map(({ item }) => item);
+  const { live } = catalog;
+  const among = live
+    .offeredTo(member)
+    .intersection(live.stockedFor(member.sizes))
+    .difference(live.withIds(exceptIds));
+  if (category) among.intersection(live.withAny('category', [category]));
+  return bestItems(live, among, taste, { limit });
 }
 
 /** Pieces of the same category in her size, ranked as if her style were this item's. */

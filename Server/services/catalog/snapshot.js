@@ -1,6 +1,6 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { compareSizes } from '@clothing-rental/rules/sizes';
-import { Ranking } from './ranking.js';
+import { LiveItems } from './liveItems.js';
 import { SearchIndex } from './searchIndex.js';
 
 // One statement, so that the rows and the database snapshot that they came from agree.
@@ -20,22 +20,28 @@ const itemsQuery = (condition) => `
     )) from items i where ${condition}
   ) as items`;
 
-// The upper bound skips stamps that a restored backup brought from another cluster.
-const NOT_SEEN_YET = `
-  changed_xid >= pg_snapshot_xmin($1::pg_snapshot)
-  and changed_xid < pg_snapshot_xmax(pg_current_snapshot())
-  and not pg_visible_in_snapshot(changed_xid, $1::pg_snapshot)`;
+// Transactions that have ended since the snapshot $1: those begun after it, and those open in it.
+// Naming just these keeps a long transaction, such as an import, from slowing every request.
+// The upper bound also skips stamps that a restored backup brought from another cluster.
+// Both are ranges whose ends the planner can't see, so that it plans once and uses the index
+// even when one import has stamped every row alike.
+const changedIn = (table, idColumn) => `
+  select ${idColumn} from ${table}
+  where changed_xid >= (select pg_snapshot_xmax($1))
+    and changed_xid < (select pg_snapshot_xmax(pg_current_snapshot()))
+  union all
+  select unnest(array(select ${idColumn} from ${table} where changed_xid between xid and xid))
+  from pg_snapshot_xip($1) as xid where pg_visible_in_snapshot(xid, pg_current_snapshot())`;
 
 const ALL_ITEMS = itemsQuery('true');
 const CHANGED_ITEMS = itemsQuery(`i.id = any(array(
-  select id from items where ${NOT_SEEN_YET}
-  union select item_id from item_sizes where ${NOT_SEEN_YET}
+  ${changedIn('items', 'id')} union all ${changedIn('item_sizes', 'item_id')}
 ))`);
 
 /** The whole catalog in this process's memory, with the indexes that rank and search it. */
 export class CatalogSnapshot {
-  ranking = new Ranking();
-  search = new SearchIndex();
+  live = new LiveItems();
+  search = new SearchIndex(this.live);
 
   #db;
   #items = new Map();
@@ -84,7 +90,7 @@ export class CatalogSnapshot {
     item.sizes.sort((first, second) => compareSizes(first.size, second.size));
     const before = this.#items.get(item.id);
     this.#items.set(item.id, item);
-    for (const index of [this.ranking, this.search]) {
+    for (const index of [this.live, this.search]) {
       if (before?.status === 'live') index.remove(before);
       if (item.status === 'live') index.add(item);
     }
