@@ -1,0 +1,25 @@
+import { formatMoney } from '@clothing-rental/rules/money';
+import { Card, Column, Fact, Row } from '../layout/Boxes';
+import { Text } from '../layout/Text';
+import { Pill } from '../status/Notes';
+import { nextBillingFact, STATUS_PILLS } from './billingWording';
+
+export function PlanSummary({ subscription, plans, children }) {
+  return (
+    <Card>
+      <Row spread wrap>
+        <Text variant="title">{`${subscription.planName} plan`}</Text>
+        <Pill {...STATUS_PILLS[subscription.status]} />
+      </Row>
+      <Column gap={8}>
+        <Fact label="Price" value={`${formatMoney(subscription.price)} a month`} />
+        <Fact
+          label="Pieces out"
+          value={`${subscription.itemsOut} of ${subscription.slots} slots`}
+        />
+        <Fact {...nextBillingFact(subscription, plans)} />
+      </Column>
+      {children}
+    </Card>
+  );
+}

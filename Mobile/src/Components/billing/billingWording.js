@@ -1,0 +1,49 @@
+import { formatMoney } from '@clothing-rental/rules/money';
+import { formatDay } from '@clothing-rental/rules/text';
+
+export const SIMULATED = 'Payments are simulated. No real money moves.';
+
+export const STATUS_PILLS = {
+  trialing: { label: 'Trial', tone: 'success' },
+  active: { label: 'Active', tone: 'success' },
+  past_due: { label: 'Payment due', tone: 'danger' },
+  paused: { label: 'Paused', tone: 'warning' },
+  canceled: { label: 'Canceled', tone: 'info' },
+};
+
+export const TEST_CARD_LABELS = {
+  approves: 'Approves',
+  declines: 'Declines',
+  times_out: 'Times out',
+};
+
+export function planTerms({ slots, cadence }) {
+  return cadence === 'monthly'
+    ? [`${slots} pieces at a time`, 'One new box each month']
+    : [`Up to ${slots} pieces at a time`, 'Swap as often as you like, even weekly'];
+}
+
+/** What the end of her period or her overdue payment holds, as a label and a value. */
+export function nextBillingFact(subscription, plans) {
+  const { status, pendingStatus, pendingPlanId, currentPeriodEnd, nextRetryAt } = subscription;
+  if (status === 'past_due') return { label: 'Next payment try', value: formatDay(nextRetryAt) };
+  if (status === 'paused' || status === 'canceled') return { label: 'Next renewal', value: 'None' };
+  const day = formatDay(currentPeriodEnd);
+  if (pendingStatus) return { label: pendingStatus === 'paused' ? 'Pauses' : 'Ends', value: day };
+  const { price } = plans.find((plan) => plan.id === pendingPlanId) ?? subscription;
+  return { label: 'Next renewal', value: `${formatMoney(price)} on ${day}` };
+}
+
+export function pendingChangeText(subscription, plans) {
+  const { pendingPlanId, pendingStatus, currentPeriodEnd, piecesNotSentBack } = subscription;
+  const day = formatDay(currentPeriodEnd);
+  if (pendingStatus === 'canceled') return `Your membership ends on ${day}.`;
+  if (pendingStatus === 'paused') {
+    const condition = piecesNotSentBack > 0 ? ', if your pieces are on their way back by then' : '';
+    return `Your membership pauses on ${day}${condition}.`;
+  }
+  const plan = plans.find((candidate) => candidate.id === pendingPlanId);
+  return (
+    plan && `You move to the ${plan.name} plan on ${day}, at ${formatMoney(plan.price)} a month.`
+  );
+}

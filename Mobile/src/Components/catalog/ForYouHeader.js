@@ -1,0 +1,100 @@
+import { hasFitProfile } from '@clothing-rental/rules/score';
+import { counted } from '@clothing-rental/rules/text';
+import { useNavigation } from '@react-navigation/native';
+import { useCloset } from '../../Context/ClosetContext';
+import { useMember } from '../../Context/SessionContext';
+import { usePages } from '../../hooks/useServerData';
+import { useShipFix } from '../../hooks/useShipFix';
+import { useShipmentList } from '../../hooks/useShipments';
+import { catalogApi } from '../../services/api/catalog';
+import { SlotMeter } from '../closet/SlotMeter';
+import { Button } from '../controls/Button';
+import { MenuCard, MenuRow } from '../controls/MenuRows';
+import { Card, Column, Row, SectionHeading } from '../layout/Boxes';
+import { Text } from '../layout/Text';
+import { nextStepOf, STEPS } from '../shipments/shipmentWording';
+
+const FILLING = [null, 'too_few', 'too_many'];
+
+function BoxCard({ title, message, action, children }) {
+  return (
+    <Card>
+      <Row>
+        <Column gap={2} grow>
+          <Text variant="name">{title}</Text>
+          <Text variant="small" tone="secondary">
+            {message}
+          </Text>
+        </Column>
+        <Button small {...action} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+/** Where her box stands, and the one thing to do next. */
+function BoxStatus() {
+  const navigation = useNavigation();
+  const { gate } = useCloset();
+  const fix = useShipFix();
+  const [shipment] = useShipmentList(true).rows;
+  if (!gate) return null;
+
+  if (shipment && ['items_out', 'return_pending'].includes(gate.reason)) {
+    const open = () => navigation.navigate('ShipmentDetail', { shipmentId: shipment.id });
+    const action = { label: 'View box', kind: 'secondary', onPress: open };
+    return (
+      <BoxCard
+        title={STEPS[shipment.status].title}
+        message={nextStepOf(shipment)}
+        action={action}
+      />
+    );
+  }
+
+  const review = {
+    label: 'Review box',
+    onPress: () => navigation.navigate('Closet', { view: 'closet' }),
+  };
+  const action = fix && gate.reason !== 'too_many' ? { kind: 'secondary', ...fix } : review;
+  return (
+    <BoxCard title="Your next box" message={gate.message} action={action}>
+      {FILLING.includes(gate.reason) && <SlotMeter />}
+    </BoxCard>
+  );
+}
+
+export function ForYouHeader() {
+  const navigation = useNavigation();
+  const hasProfile = hasFitProfile(useMember());
+  const previews = usePages(['previews'], catalogApi.previews, 'items');
+  const waiting = previews.rows.length;
+
+  return (
+    <>
+      <BoxStatus />
+      <MenuCard>
+        {!hasProfile && (
+          <MenuRow
+            icon="tape-measure"
+            title="Make this yours"
+            subtitle="Fill in your fit profile and we’ll rank every piece for you"
+            onPress={() => navigation.navigate('FitProfile')}
+          />
+        )}
+        <MenuRow
+          icon="star-outline"
+          title="Preview & Rate"
+          subtitle={
+            waiting > 0 && !previews.hasNextPage
+              ? `${counted(waiting, 'incoming style')} to rate`
+              : 'See styles before they arrive'
+          }
+          onPress={() => navigation.navigate('Preview')}
+        />
+      </MenuCard>
+      <SectionHeading>{hasProfile ? 'Chosen for you' : 'Newest arrivals'}</SectionHeading>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useChange, usePages } from '../../hooks/useServerData';
+import { catalogApi } from '../../services/api/catalog';
+import { GUTTER } from '../../theme/metrics';
+import { Button } from '../controls/Button';
+import { Column, Row } from '../layout/Boxes';
+import { Text } from '../layout/Text';
+import { EmptyState } from '../status/EmptyState';
+import { Loaded } from '../status/Loaded';
+import { ErrorNote } from '../status/Notes';
+import { RatingControls } from './RatingControls';
+import { PreviewFace, SwipeCard } from './SwipeCard';
+
+export function useRatePreview(item, handlers) {
+  return useChange((rating) => catalogApi.ratePreview(item.id, rating), {
+    refreshes: ['previews', 'ratedPreviews'],
+    ...handlers,
+  });
+}
+
+function TopOfStack({ item, next, onSkip }) {
+  const [rating, setRating] = useState({ stars: 0, wouldRent: false });
+  const [needsStars, setNeedsStars] = useState(false);
+  const save = useRatePreview(item);
+
+  function finish(finished) {
+    setRating(finished);
+    if (finished.stars > 0) save.mutate(finished);
+    else setNeedsStars(true);
+  }
+
+  const isAsking = needsStars && rating.stars === 0;
+  return (
+    <Column grow style={styles.stack}>
+      <GestureHandlerRootView style={styles.cards}>
+        {next && <PreviewFace item={next} style={styles.behind} />}
+        <SwipeCard item={item} onSwipe={(wouldRent) => finish({ ...rating, wouldRent })} />
+      </GestureHandlerRootView>
+      <Text variant="caption" tone={isAsking ? 'danger' : 'secondary'} center aria-live="polite">
+        {isAsking
+          ? 'Give it 1 to 5 stars first.'
+          : 'Give it stars, then swipe right if you’d rent it, or left if not.'}
+      </Text>
+      <RatingControls rating={rating} onChange={setRating} />
+      <ErrorNote error={save.error} />
+      <Row>
+        {next && <Button kind="secondary" label="Skip" onPress={onSkip} />}
+        <Button grow label="Save rating" isBusy={save.isPending} onPress={() => finish(rating)} />
+      </Row>
+    </Column>
+  );
+}
+
+export function PreviewStack({ onSeeRated }) {
+  const previews = usePages(['previews'], catalogApi.previews, 'items');
+  const [skipCount, setSkipCount] = useState(0);
+  const { rows } = previews;
+  const at = (place) => rows[(skipCount + place) % rows.length];
+
+  function skip() {
+    setSkipCount((skipCount % rows.length) + 1);
+    previews.loadMore();
+  }
+
+  return (
+    <Loaded query={previews}>
+      {() =>
+        rows.length > 0 ? (
+          <TopOfStack key={at(0).id} item={at(0)} next={rows.length > 1 && at(1)} onSkip={skip} />
+        ) : (
+          <EmptyState
+            icon="star-check-outline"
+            message="You’ve seen every incoming style. More are on the way."
+            action="See what you rated"
+            onPress={onSeeRated}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { padding: GUTTER, overflow: 'hidden' },
+  cards: { flex: 1, marginBottom: 6 },
+  behind: { transform: [{ scale: 0.95 }, { translateY: 22 }] },
+});

@@ -1,0 +1,51 @@
+import { useMessages } from '../../Context/MessagesContext';
+import { usePages } from '../../hooks/useServerData';
+import { catalogApi } from '../../services/api/catalog';
+import { Card } from '../layout/Boxes';
+import { PagedList } from '../layout/PagedList';
+import { EmptyState } from '../status/EmptyState';
+import { ItemLine } from './ItemLine';
+import { useRatePreview } from './PreviewStack';
+import { RatingControls } from './RatingControls';
+
+function RatedCard({ saved }) {
+  const { showError } = useMessages();
+  const { item, stars, wouldRent } = saved;
+  const save = useRatePreview(item, { onError: showError });
+
+  if (item.status !== 'incoming') {
+    const verdict = `${stars} of 5${wouldRent ? ', would rent' : ''}`;
+    return (
+      <Card>
+        <ItemLine item={item} detail={`${verdict}. Out of preview, so this is final.`} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <ItemLine item={item} />
+      <RatingControls
+        rating={save.isPending ? save.variables : { stars, wouldRent }}
+        onChange={save.mutate}
+      />
+    </Card>
+  );
+}
+
+export function RatedPreviews({ onSeeIncoming }) {
+  const list = usePages(['ratedPreviews'], catalogApi.ratedPreviews, 'ratings');
+  return (
+    <PagedList
+      list={list}
+      renderRow={(saved) => <RatedCard key={saved.itemId} saved={saved} />}
+      empty={
+        <EmptyState
+          icon="star-outline"
+          message="Styles that you rate wait here until they arrive."
+          action="Rate incoming styles"
+          onPress={onSeeIncoming}
+        />
+      }
+    />
+  );
+}

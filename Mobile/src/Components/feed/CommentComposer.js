@@ -1,0 +1,50 @@
+import { COMMENT_LIMIT, QUICK_ANSWERS } from '@clothing-rental/rules/feed';
+import { useState } from 'react';
+import { useChange } from '../../hooks/useServerData';
+import { feedApi } from '../../services/api/feed';
+import { Chip, Strip } from '../controls/Chips';
+import { IconButton } from '../controls/IconButton';
+import { Input } from '../forms/Input';
+import { ErrorNote } from '../status/Notes';
+
+export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
+  const [text, setText] = useState('');
+  const post = useChange((comment) => feedApi.postComment(lookId, comment), {
+    onSuccess(comment, sent) {
+      // She may have gone on typing while it was sent.
+      if (!sent.quickAnswer) setText((typed) => typed.replace(sent.text, ''));
+      onPosted(comment);
+    },
+  });
+  const send = (comment) => !post.isPending && comment.text.trim() && post.mutate(comment);
+
+  return (
+    <>
+      <ErrorNote error={post.error} />
+      {offersQuickAnswers && (
+        <Strip>
+          {Object.entries(QUICK_ANSWERS).map(([quickAnswer, label]) => (
+            <Chip
+              key={quickAnswer}
+              label={label}
+              onPress={() => send({ text: label, quickAnswer })}
+            />
+          ))}
+        </Strip>
+      )}
+      <Input
+        label="Add a comment"
+        hidesLabel
+        placeholder="Add a comment"
+        limit={COMMENT_LIMIT}
+        value={text}
+        onChangeText={setText}
+        enterKeyHint="send"
+        onSubmitEditing={() => send({ text })}
+        trailing={
+          <IconButton icon="send" tone="accent" label="Send" onPress={() => send({ text })} />
+        }
+      />
+    </>
+  );
+}

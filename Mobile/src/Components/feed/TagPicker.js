@@ -1,0 +1,41 @@
+import { usePages } from '../../hooks/useServerData';
+import { feedApi } from '../../services/api/feed';
+import { ItemLineWithCheck } from '../catalog/ItemLine';
+import { Button } from '../controls/Button';
+import { toggled } from '../controls/Chips';
+import { Card, Section } from '../layout/Boxes';
+import { Text } from '../layout/Text';
+import { RowPlaceholders } from '../status/Placeholders';
+
+function Absence({ rented }) {
+  if (!rented.data && rented.fetchStatus === 'fetching') return <RowPlaceholders count={1} />;
+  return (
+    <Text variant="small" tone="secondary">
+      {rented.data
+        ? 'Pieces that you rent can be tagged here.'
+        : 'Your pieces will show once you’re connected.'}
+    </Text>
+  );
+}
+
+export function TagPicker({ value, onChange }) {
+  const rented = usePages(['rentedItems'], feedApi.rentedItems, 'items');
+  return (
+    <Section title="Tag what you’re wearing">
+      <Card>
+        {rented.rows.length === 0 && <Absence rented={rented} />}
+        {rented.rows.map((item) => (
+          <ItemLineWithCheck
+            key={item.id}
+            item={item}
+            isChecked={value.includes(item.id)}
+            onToggle={() => onChange(toggled(value, item.id))}
+          />
+        ))}
+        {rented.hasNextPage && (
+          <Button kind="text" label="Show earlier pieces" onPress={rented.loadMore} />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import { characterCount } from '@clothing-rental/rules/text';
+import { StyleSheet, TextInput } from 'react-native';
+import { useColors } from '../../Context/AppearanceContext';
+import { RADIUS } from '../../theme/metrics';
+import { TYPE } from '../../theme/type';
+import { Column, Row } from '../layout/Boxes';
+import { Text } from '../layout/Text';
+
+/** A label above a control, and its error or hint below. */
+export function Labelled({ label, hint, error, grow, children }) {
+  return (
+    <Column gap={6} grow={grow}>
+      {label && <Text variant="label">{label}</Text>}
+      {children}
+      {error && (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      {!error && hint && (
+        <Text variant="caption" tone="secondary">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/**
+ * @param limit shows how many of this many characters are used. It never cuts her text.
+ * @param trailing a control at the field's end
+ */
+export function Input({ label, hidesLabel, hint, error, limit, grow, trailing, ...input }) {
+  const colors = useColors();
+  const count = limit ? characterCount(input.value.trim()) : 0;
+  const problem = count > limit ? `That’s ${count - limit} over the limit of ${limit}.` : error;
+  const paint = {
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderColor: problem ? colors.danger : colors.outline,
+  };
+
+  return (
+    <Labelled
+      label={hidesLabel ? null : label}
+      hint={count > 0 ? `${count} / ${limit}` : hint}
+      error={problem}
+      grow={grow}
+    >
+      <Row gap={4}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(problem)}
+          placeholderTextColor={colors.secondary}
+          style={[styles.input, input.multiline && styles.multiline, paint]}
+          {...input}
+        />
+        {trailing}
+      </Row>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    fontSize: TYPE.body.fontSize,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});

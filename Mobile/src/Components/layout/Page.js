@@ -1,0 +1,66 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../Context/AppearanceContext';
+import { GUTTER } from '../../theme/metrics';
+import { OfflineNote } from '../status/OfflineNote';
+import { usePullToRefresh } from '../status/usePullToRefresh';
+import { TopBar } from './TopBar';
+
+/**
+ * A screen's frame: the top bar, the offline note, its content, and a sticky `footer`.
+ * Everything stays clear of the keyboard and the home bar.
+ */
+export function Page({ footer, children, ...topBar }) {
+  const colors = useColors();
+  const route = useRoute();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isFirst = useNavigationState((state) => state.routes[0].key === route.key);
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: footer ? colors.card : colors.page, paddingBottom: isTab ? 0 : bottom },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <TopBar hasBack={!isTab && !isFirst} {...topBar} />
+        <OfflineNote />
+        <View style={[styles.fill, { backgroundColor: colors.page }]}>{children}</View>
+        {footer && <View style={[styles.footer, { borderColor: colors.quiet }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A page's scrolling content. Given its `query`, it can be pulled to refresh. */
+export function Scroll({ query, flush, ...props }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(query)}
+      contentContainerStyle={!flush && styles.content}
+      {...props}
+    />
+  );
+}
+
+export function Padded({ style, ...props }) {
+  return <View style={[styles.content, style]} {...props} />;
+}
+
+/** Controls that stay put above a page's list. */
+export function Toolbar({ children }) {
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { padding: GUTTER, gap: 20 },
+  toolbar: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4, gap: 10 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 10, borderTopWidth: 1 },
+});

@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../Context/AppearanceContext';
+import { useOpenUpdate } from '../../hooks/useOpenUpdate';
+import { PushService } from '../../services/push/PushService';
+import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
+import { Card } from '../layout/Boxes';
+import { UpdateSummary } from './UpdateSummary';
+
+const SHOWN_MS = 6000;
+const SHOWN_WHILE_OTHERS_WAIT_MS = 2500;
+
+/** Shows each push in turn at the top of the screen. */
+export function PushBanner() {
+  const { top } = useSafeAreaInsets();
+  const { scrim } = useColors();
+  const openUpdate = useOpenUpdate();
+  const [pushes, setPushes] = useState([]);
+  const [shown] = pushes;
+  const areOthersWaiting = pushes.length > 1;
+  const dismiss = () => setPushes((waiting) => waiting.slice(1));
+
+  useEffect(() => PushService.onReceive((push) => setPushes((waiting) => [...waiting, push])), []);
+
+  useEffect(() => {
+    if (shown) AccessibilityInfo.announceForAccessibility(`${shown.title}. ${shown.body}`);
+  }, [shown]);
+
+  useEffect(() => {
+    if (!shown) return undefined;
+    const timer = setTimeout(dismiss, areOthersWaiting ? SHOWN_WHILE_OTHERS_WAIT_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown, areOthersWaiting]);
+
+  if (!shown) return null;
+
+  function open() {
+    dismiss();
+    openUpdate(shown);
+  }
+
+  return (
+    <Card role="alert" style={[styles.banner, { top: top + 8, boxShadow: `0 4px 20px ${scrim}` }]}>
+      <Touchable onPress={open} style={styles.summary}>
+        <UpdateSummary update={shown} bodyLines={2} />
+      </Touchable>
+      <IconButton icon="close" size={20} label="Dismiss notification" onPress={dismiss} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { position: 'absolute', left: 8, right: 8, flexDirection: 'row', padding: 0, gap: 0 },
+  summary: { flex: 1, padding: 12, paddingRight: 0 },
+});

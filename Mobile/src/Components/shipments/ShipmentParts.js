@@ -1,0 +1,42 @@
+import { addressLines } from '@clothing-rental/rules/address';
+import { ItemLine } from '../catalog/ItemLine';
+import { Card, Column, Section } from '../layout/Boxes';
+import { Text } from '../layout/Text';
+import { Pill } from '../status/Notes';
+import { piecePill } from './shipmentWording';
+
+/* The parts of a shipment's screen that the member and ops share. */
+
+export function TrackingCode({ code }) {
+  if (!code) return null;
+  return (
+    <Column gap={2}>
+      <Text variant="overline" tone="secondary">
+        Tracking code
+      </Text>
+      <Text variant="strong" selectable>
+        {code}
+      </Text>
+    </Column>
+  );
+}
+
+export function PieceLine({ shipment, piece, detail = `Size ${piece.size}`, ...line }) {
+  return (
+    <ItemLine item={piece.item} detail={detail} photoWidth={66} {...line}>
+      <Pill {...piecePill(shipment, piece)} />
+    </ItemLine>
+  );
+}
+
+export function ShippingAddress({ address }) {
+  return (
+    <Section title="Address">
+      <Card>
+        <Text variant="small" selectable>
+          {addressLines(address).join('\n')}
+        </Text>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { OFFLINE_MESSAGE } from '../../services/api/client';
+import { probeServer } from '../../services/connection';
+import { EmptyState } from './EmptyState';
+import { RowPlaceholders } from './Placeholders';
+
+/** Whether the server has said that she may not, or can no longer, see this. */
+export function isWithheld({ error }) {
+  return error?.status === 403 || error?.status === 404;
+}
+
+/** Calls `children` with a query's data once there is any, and until then says why not. */
+export function Loaded({ query, placeholder = <RowPlaceholders padded />, children }) {
+  const { data, error, fetchStatus, refetch } = query;
+  if (isWithheld(query)) return <EmptyState icon="eye-off-outline" message={error.message} />;
+  if (data !== undefined) return children(data);
+  if (fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        message={OFFLINE_MESSAGE}
+        action="Try again"
+        onPress={probeServer}
+      />
+    );
+  }
+  if (error && fetchStatus === 'idle') {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        message={error.message}
+        action="Try again"
+        onPress={refetch}
+      />
+    );
+  }
+  return placeholder;
+}

@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../Context/AppearanceContext';
+import { GUTTER, RADIUS } from '../../theme/metrics';
+import { Touchable } from '../controls/Touchable';
+import { Row } from '../layout/Boxes';
+import { Text } from '../layout/Text';
+
+const TOAST_MS = 2500;
+const TOAST_WITH_ACTION_MS = 7000;
+// High enough to leave a sticky bar's button and the tabs uncovered.
+const ABOVE_BARS = 136;
+
+function Message({ text, action, role }) {
+  const colors = useColors();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  const paint = { backgroundColor: colors.inverse, pointerEvents: action ? 'auto' : 'none' };
+  return (
+    <Row gap={0} role={role} style={[styles.message, paint]}>
+      <Text variant="small" tone="onInverse" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+          <Text variant="label" tone="inverseAccent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+export function MessageBar({ toast, error, onToastGone, onErrorDismissed }) {
+  const { bottom } = useSafeAreaInsets();
+  const expire = useEffectEvent(onToastGone);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => expire(), toast.action ? TOAST_WITH_ACTION_MS : TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const toastAction = toast?.action && {
+    label: toast.action.label,
+    onPress() {
+      onToastGone();
+      toast.action.onPress();
+    },
+  };
+
+  return (
+    <View style={[styles.bar, { bottom: bottom + ABOVE_BARS }]}>
+      {error && (
+        <Message
+          role="alert"
+          text={error}
+          action={{ label: 'Dismiss', onPress: onErrorDismissed }}
+        />
+      )}
+      {toast && <Message role="status" text={toast.text} action={toastAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', left: GUTTER, right: GUTTER, gap: 8, pointerEvents: 'box-none' },
+  message: { minHeight: 48, borderRadius: RADIUS.control },
+  text: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 10 },
+  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,83 @@
+import { applyClosetEdit, isClosetEdit } from '@clothing-rental/rules/closet';
+import { shipGate } from '@clothing-rental/rules/shipGate';
+import { onlineManager, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { pagedQuery } from '../hooks/useServerData';
+import { catalogApi } from '../services/api/catalog';
+import { closetApi } from '../services/api/closet';
+import { EditQueue } from '../services/editQueue';
+import { acceptIntoCache, entriesWith, favoriteIdsWith } from '../services/pendingEdits';
+import { useMessages } from './MessagesContext';
+import { useMember } from './SessionContext';
+
+const ClosetContext = createContext(null);
+
+function useEditQueue() {
+  const member = useMember();
+  const client = useQueryClient();
+  const { showError } = useMessages();
+  const [queue] = useState(() => new EditQueue(member.id));
+
+  useEffect(() => {
+    queue.start({
+      onAccepted: (edit) => acceptIntoCache(client, edit),
+      onRefused(edit, error) {
+        const subject = edit.item?.name ?? 'your closet';
+        showError({ message: `We couldn’t save your change to ${subject}. ${error.message}` });
+      },
+      onEmptied() {
+        for (const key of ['closet', 'favorites', 'favoriteIds', 'item']) {
+          client.invalidateQueries({ queryKey: [key] });
+        }
+      },
+    });
+    const stopWatching = onlineManager.subscribe((isOnline) => isOnline && queue.send());
+    return () => {
+      stopWatching();
+      queue.stop();
+    };
+  }, [queue, client, showError]);
+
+  return [queue, useSyncExternalStore(queue.subscribe, queue.pending)];
+}
+
+/** Her closet and hearts as she last left them: the server's word with unsent edits on top. */
+export function ClosetProvider({ children }) {
+  const { showError } = useMessages();
+  const [queue, edits] = useEditQueue();
+  const query = useQuery({ queryKey: ['closet'], queryFn: closetApi.read });
+  const savedIds = useQuery({ queryKey: ['favoriteIds'], queryFn: catalogApi.favoriteIds }).data;
+  // Kept loaded so that Favorites opens offline even if she has not looked at it lately.
+  useInfiniteQuery({ ...pagedQuery(['favorites'], catalogApi.favorites), notifyOnChangeProps: [] });
+  const { data, error, fetchStatus, refetch } = query;
+
+  const closet = useMemo(() => {
+    const entries = entriesWith(data?.entries ?? [], edits);
+
+    /** Makes an edit, unless the closet's rules refuse it. Returns whether it was made. */
+    function edit(change) {
+      try {
+        if (isClosetEdit(change)) applyClosetEdit(entries, change);
+      } catch (refusal) {
+        showError(refusal);
+        return false;
+      }
+      queue.add(change).catch(() => showError({ message: 'This device is out of storage.' }));
+      return true;
+    }
+
+    return {
+      query: { data, error, fetchStatus, refetch },
+      entries,
+      standing: data?.standing,
+      gate: data && shipGate(data.standing, entries),
+      favoriteIds: new Set(favoriteIdsWith(savedIds ?? [], edits)),
+      edits,
+      edit,
+    };
+  }, [data, error, fetchStatus, refetch, savedIds, edits, queue, showError]);
+
+  return <ClosetContext value={closet}>{children}</ClosetContext>;
+}
+
+export const useCloset = () => use(ClosetContext);

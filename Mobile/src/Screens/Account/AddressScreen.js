@@ -1,0 +1,27 @@
+import { AddressFields, useAddressForm } from '../../Components/account/AddressFields';
+import { SubmitButton } from '../../Components/forms/Fields';
+import { UnsavedGuard } from '../../Components/forms/UnsavedGuard';
+import { Card } from '../../Components/layout/Boxes';
+import { Page, Scroll } from '../../Components/layout/Page';
+import { Text } from '../../Components/layout/Text';
+import { useMessages } from '../../Context/MessagesContext';
+
+export function AddressScreen({ navigation }) {
+  const { confirm } = useMessages();
+  const form = useAddressForm(() => {
+    confirm('Address saved');
+    navigation.goBack();
+  });
+
+  return (
+    <Page title="Shipping address" footer={<SubmitButton form={form} isLong label="Save" />}>
+      <Scroll>
+        <Text tone="secondary">A box that you have already ordered keeps its address.</Text>
+        <Card>
+          <AddressFields form={form} />
+        </Card>
+      </Scroll>
+      <UnsavedGuard form={form} />
+    </Page>
+  );
+}

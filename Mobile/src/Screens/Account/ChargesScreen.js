@@ -1,0 +1,28 @@
+import { SIMULATED } from '../../Components/billing/billingWording';
+import { ChargeCard } from '../../Components/billing/Charges';
+import { Page } from '../../Components/layout/Page';
+import { PagedList } from '../../Components/layout/PagedList';
+import { EmptyState } from '../../Components/status/EmptyState';
+import { Note } from '../../Components/status/Notes';
+import { usePages } from '../../hooks/useServerData';
+import { chargesApi } from '../../services/api/charges';
+
+export function ChargesScreen({ navigation }) {
+  return (
+    <Page title="Charges">
+      <PagedList
+        list={usePages(['charges'], chargesApi.list, 'charges')}
+        header={<Note text={SIMULATED} />}
+        renderRow={(charge) => <ChargeCard charge={charge} />}
+        empty={
+          <EmptyState
+            icon="receipt-text-outline"
+            message="You haven’t been charged anything."
+            action="See plans"
+            onPress={() => navigation.navigate('Plans')}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
+import { formatDay } from '@clothing-rental/rules/text';
+import { useState } from 'react';
+import { SIMULATED } from '../../Components/billing/billingWording';
+import { PendingChange } from '../../Components/billing/PendingChange';
+import { PlanCard } from '../../Components/billing/PlanCard';
+import { QuoteSheet } from '../../Components/billing/QuoteSheet';
+import { Page, Scroll } from '../../Components/layout/Page';
+import { Text } from '../../Components/layout/Text';
+import { Loaded } from '../../Components/status/Loaded';
+import { useMessages } from '../../Context/MessagesContext';
+import { useMembership } from '../../hooks/useBilling';
+import { SkipToHome } from '../../navigation/SkipToHome';
+
+function offerOf(plan, subscription) {
+  if (!subscription) return { action: `Choose ${plan.name}` };
+  if (plan.id === subscription.planId) return { mark: 'Your plan' };
+  const isUpgrade = hasPaidPeriod(subscription) && plan.price > subscription.price;
+  const action = `${isUpgrade ? 'Upgrade' : 'Switch'} to ${plan.name}`;
+  if (plan.id !== subscription.pendingPlanId) return { action };
+  return { mark: `From ${formatDay(subscription.currentPeriodEnd)}`, action: isUpgrade && action };
+}
+
+export function PlansScreen({ navigation }) {
+  const membership = useMembership();
+  const { confirm } = useMessages();
+  const [chosen, setChosen] = useState(null);
+
+  function finish({ kind }) {
+    setChosen(null);
+    confirm(kind === 'at_renewal' ? 'Change scheduled' : `You’re on the ${chosen.name} plan`);
+    if (kind === 'subscribe') navigation.popTo('Tabs');
+  }
+
+  return (
+    <Page title="Plans" actions={!navigation.canGoBack() && <SkipToHome />}>
+      <Loaded query={membership}>
+        {({ subscription, plans }) => (
+          <Scroll query={membership}>
+            <Text tone="secondary">
+              Every plan covers shipping, dry cleaning and minor wear. Change or cancel any time.
+            </Text>
+            {subscription && <PendingChange subscription={subscription} plans={plans} />}
+            {plans.map((plan) => (
+              <PlanCard
+                key={plan.id}
+                plan={plan}
+                onChoose={() => setChosen(plan)}
+                {...offerOf(plan, subscription)}
+              />
+            ))}
+            <Text variant="caption" tone="secondary" center>
+              {SIMULATED}
+            </Text>
+          </Scroll>
+        )}
+      </Loaded>
+      {chosen && <QuoteSheet plan={chosen} onClose={() => setChosen(null)} onDone={finish} />}
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+import { neverSendMatches } from '@clothing-rental/rules/catalog';
+import { useEffect, useMemo } from 'react';
+import { ForYouHeader } from '../../Components/catalog/ForYouHeader';
+import { ItemGrid } from '../../Components/catalog/ItemGrid';
+import { Page } from '../../Components/layout/Page';
+import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
+import { EmptyState } from '../../Components/status/EmptyState';
+import { useMember } from '../../Context/SessionContext';
+import { usePages } from '../../hooks/useServerData';
+import { catalogApi } from '../../services/api/catalog';
+
+export function ForYouScreen({ navigation }) {
+  const { neverSend, sizes, styleTags } = useMember();
+  // The order holds still while she looks at pieces. It is asked for again when she asks.
+  const queryKey = ['forYou', { sizes, styleTags }];
+  const list = usePages(queryKey, catalogApi.forYou, 'items', { staleTime: Infinity });
+  const { refetch } = list;
+
+  useEffect(
+    () => navigation.addListener('tabPress', () => navigation.isFocused() && refetch()),
+    [navigation, refetch],
+  );
+
+  const rows = useMemo(
+    () => list.rows.filter((item) => neverSendMatches(item, neverSend).length === 0),
+    [list.rows, neverSend],
+  );
+
+  return (
+    <Page title="CLOTHING RENTAL" isWordmark actions={<UpdatesBell />}>
+      <ItemGrid
+        list={list}
+        rows={rows}
+        showsReason
+        header={<ForYouHeader />}
+        empty={
+          <EmptyState
+            icon="hanger"
+            message="Nothing is in stock for you right now."
+            action="Browse everything"
+            onPress={() => navigation.navigate('Browse')}
+          />
+        }
+      />
+    </Page>
+  );
+}

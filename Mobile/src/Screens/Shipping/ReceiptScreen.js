@@ -1,0 +1,44 @@
+import { SIMULATED } from '../../Components/billing/billingWording';
+import { ChargeLines } from '../../Components/billing/Charges';
+import { ItemLine } from '../../Components/catalog/ItemLine';
+import { Button } from '../../Components/controls/Button';
+import { Card, Fact } from '../../Components/layout/Boxes';
+import { Page, Scroll } from '../../Components/layout/Page';
+import { Text } from '../../Components/layout/Text';
+import { Loaded } from '../../Components/status/Loaded';
+import { Pill } from '../../Components/status/Notes';
+import { useRecord } from '../../hooks/useServerData';
+import { shipmentsApi } from '../../services/api/shipments';
+import { formatDate } from '../../theme/formats';
+
+export function ReceiptScreen({ navigation, route }) {
+  const { purchaseId } = route.params;
+  const query = useRecord(['receipt', purchaseId], () => shipmentsApi.receipt(purchaseId));
+
+  return (
+    <Page title="Receipt" footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <Loaded query={query}>
+        {(purchase) => (
+          <Scroll>
+            <Text variant="display" center>
+              It’s yours
+            </Text>
+            <Card>
+              <ItemLine item={purchase.item} photoWidth={120}>
+                <Pill tone="success" label="Owned" />
+              </ItemLine>
+            </Card>
+            <Card>
+              <ChargeLines lines={purchase.lines} total={purchase.price} totalLabel="Paid" />
+              <Fact label="Date" value={formatDate(purchase.createdAt)} />
+              <Fact label="Reference" value={purchase.externalRef} />
+            </Card>
+            <Text variant="caption" tone="secondary" center>
+              {SIMULATED}
+            </Text>
+          </Scroll>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

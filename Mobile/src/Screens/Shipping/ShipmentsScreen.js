@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { Segments } from '../../Components/controls/Segments';
+import { Page, Toolbar } from '../../Components/layout/Page';
+import { PagedList } from '../../Components/layout/PagedList';
+import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
+import { MemberAction } from '../../Components/shipments/MemberActions';
+import { ShipmentCard } from '../../Components/shipments/ShipmentCard';
+import { nextStepOf } from '../../Components/shipments/shipmentWording';
+import { EmptyState } from '../../Components/status/EmptyState';
+import { useShipmentList } from '../../hooks/useShipments';
+
+const VIEWS = { current: 'Current', past: 'Past' };
+
+const EMPTY_MESSAGES = {
+  current: 'Nothing is out right now. Fill your closet and ship a box.',
+  past: 'Boxes that you have finished with will be kept here.',
+};
+
+export function ShipmentsScreen({ navigation }) {
+  const [view, setView] = useState('current');
+  const list = useShipmentList(view === 'current');
+
+  const renderRow = (shipment) => (
+    <ShipmentCard
+      key={shipment.id}
+      shipment={shipment}
+      photoWidth={72}
+      summary={nextStepOf(shipment)}
+      onOpen={() => navigation.navigate('ShipmentDetail', { shipmentId: shipment.id })}
+    >
+      {shipment.status !== 'queued' && <MemberAction shipment={shipment} />}
+    </ShipmentCard>
+  );
+
+  return (
+    <Page title="Shipments" actions={<UpdatesBell />}>
+      <Toolbar>
+        <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
+      </Toolbar>
+      <PagedList
+        list={list}
+        topKey={view}
+        renderRow={renderRow}
+        empty={
+          <EmptyState
+            icon="package-variant-closed"
+            message={EMPTY_MESSAGES[view]}
+            action="Go to my closet"
+            onPress={() => navigation.navigate('Closet', { view: 'closet' })}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { Prices } from '../../Components/catalog/ItemFacts';
+import { ItemLine } from '../../Components/catalog/ItemLine';
+import { IconButton } from '../../Components/controls/IconButton';
+import { Segments } from '../../Components/controls/Segments';
+import { Card, Column, Row } from '../../Components/layout/Boxes';
+import { Page } from '../../Components/layout/Page';
+import { PagedList } from '../../Components/layout/PagedList';
+import { Text } from '../../Components/layout/Text';
+import { ItemStatusMoves, ItemStatusPill } from '../../Components/staff/ItemStatus';
+import { conditionLabel } from '../../Components/staff/PieceCheck';
+import { StockCounts } from '../../Components/staff/StockCounts';
+import { Loaded } from '../../Components/status/Loaded';
+import { usePages } from '../../hooks/useServerData';
+import { useStaffItem } from '../../hooks/useStaffData';
+import { staffApi } from '../../services/api/staff';
+import { formatMoment } from '../../theme/formats';
+
+const REASONS = {
+  import: 'Imported',
+  count: 'Counted',
+  shipped: 'Shipped',
+  canceled: 'Box canceled',
+  cleaned: 'Cleaned',
+};
+
+function HistoryCard({ title, details, figure }) {
+  return (
+    <Card>
+      <Row>
+        <Column gap={2} grow>
+          <Text variant="label">{title}</Text>
+          <Text variant="caption" tone="secondary">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        <Text variant="strong">{figure}</Text>
+      </Row>
+    </Card>
+  );
+}
+
+const HISTORIES = {
+  ledger: {
+    field: 'entries',
+    none: 'No stock has moved yet.',
+    renderRow: ({ reason, size, change, stockAfter, actorName, createdAt }) => (
+      <HistoryCard
+        title={`${REASONS[reason]}, size ${size}`}
+        details={[formatMoment(createdAt), actorName, `${stockAfter} left`]}
+        figure={`${change > 0 ? '+' : '−'}${Math.abs(change)}`}
+      />
+    ),
+  },
+  damage: {
+    field: 'flags',
+    none: 'No damage has been flagged.',
+    renderRow: ({ condition, size, retired, receivedAt }) => (
+      <HistoryCard
+        title={`${conditionLabel(condition)}, size ${size}`}
+        details={[formatMoment(receivedAt), retired && 'Garment retired']}
+      />
+    ),
+  },
+};
+
+export function StockItemScreen({ navigation, route }) {
+  const { itemId } = route.params;
+  const query = useStaffItem(itemId);
+  const [view, setView] = useState('ledger');
+  const { field, none, renderRow } = HISTORIES[view];
+  const history = usePages(['staff', view, itemId], staffApi[view](itemId), field);
+
+  const renderHeader = (item) => (
+    <>
+      <Card>
+        <ItemLine item={item} photoWidth={96} detail={item.styleCode}>
+          <ItemStatusPill item={item} />
+        </ItemLine>
+        <ItemStatusMoves item={item} />
+      </Card>
+      <Prices item={item} />
+      <StockCounts item={item} />
+      <Segments
+        label="History"
+        options={{ ledger: 'Ledger', damage: 'Damage flags' }}
+        value={view}
+        onChange={setView}
+      />
+    </>
+  );
+
+  const edit = () => navigation.navigate('ItemForm', { itemId });
+  return (
+    <Page
+      title="Style"
+      actions={
+        <IconButton icon="pencil-outline" tone="onHeader" label="Edit style" onPress={edit} />
+      }
+    >
+      <Loaded query={query}>
+        {(item) => (
+          <PagedList
+            list={history}
+            header={renderHeader(item)}
+            renderRow={renderRow}
+            empty={<Text tone="secondary">{none}</Text>}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CredentialsForm } from '../Components/account/CredentialsForm';
+import { Segments } from '../Components/controls/Segments';
+import { Column } from '../Components/layout/Boxes';
+import { IconCircle } from '../Components/layout/Icon';
+import { Text } from '../Components/layout/Text';
+import { useColors } from '../Context/AppearanceContext';
+import { GUTTER, RADIUS } from '../theme/metrics';
+
+const MODES = { signUp: 'I’m new', signIn: 'I’m a member' };
+
+export function WelcomeScreen() {
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  const [mode, setMode] = useState('signUp');
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: top + 32, paddingBottom: bottom + 24 },
+        ]}
+      >
+        <Column style={styles.mark}>
+          <IconCircle name="hanger" size={84} tone="onAccent" fill="accent" />
+          <Text variant="wordmark" tone="accent" role="heading" center style={styles.wordmark}>
+            CLOTHING RENTAL
+          </Text>
+          <Text variant="name" center>
+            Designer pieces, chosen for you. Wear them, send them back, or keep the ones you love.
+          </Text>
+        </Column>
+        <Column gap={16} style={[styles.panel, { backgroundColor: colors.panel }]}>
+          <Segments label="Sign up or sign in" options={MODES} value={mode} onChange={setMode} />
+          <CredentialsForm isNew={mode === 'signUp'} />
+        </Column>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 28, paddingHorizontal: GUTTER },
+  mark: { alignItems: 'center', paddingHorizontal: 12 },
+  wordmark: { fontSize: 24, lineHeight: 32 },
+  panel: { padding: 20, borderRadius: RADIUS.sheet },
+});

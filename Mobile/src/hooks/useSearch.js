@@ -1,0 +1,45 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useDebounce, useDebouncedCallback } from 'use-debounce';
+import { catalogApi } from '../services/api/catalog';
+import { useOnline } from './useOnline';
+import { useChange, usePages } from './useServerData';
+
+const TYPING_PAUSE_MS = 200;
+const SETTLED_AFTER_MS = 3000;
+const FRESH_FOR_MS = 60_000;
+
+/** Browse's search. Each search is a query of its own, so a late reply cannot replace a newer one. */
+export function useSearch() {
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState({});
+  const query = text.trim();
+  const [pausedQuery] = useDebounce(query, TYPING_PAUSE_MS);
+
+  const search = useMemo(() => ({ query: pausedQuery, filters }), [pausedQuery, filters]);
+  const results = usePages(['search', search], catalogApi.search(search), 'items', {
+    // Offline, the last search's results would pass for this one's.
+    placeholderData: useOnline() ? keepPreviousData : undefined,
+    staleTime: FRESH_FOR_MS,
+  });
+
+  const { mutate } = useChange(catalogApi.rememberSearch, { refreshes: ['searchHistory'] });
+  const remember = useDebouncedCallback(mutate, SETTLED_AFTER_MS);
+  const isBlank = !query && Object.keys(filters).length === 0;
+
+  useEffect(() => {
+    if (isBlank) remember.cancel();
+    else remember({ query, filters });
+  }, [query, filters, isBlank, remember]);
+
+  /** She has settled on the search: she submitted it, opened a result, or is replacing it. */
+  const settle = remember.flush;
+
+  function replace(next) {
+    settle();
+    setText(next.query);
+    setFilters(next.filters);
+  }
+
+  return { text, setText, filters, setFilters, isBlank, search, results, settle, replace };
+}

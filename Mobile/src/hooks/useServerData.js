@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  onlineManager,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+/* A screen's data rests while another screen is over it, and is refreshed on the way back. */
+
+export function useRecord(queryKey, queryFn, options) {
+  return useQuery({ queryKey, queryFn, subscribed: useIsFocused(), ...options });
+}
+
+export function pagedQuery(queryKey, fetchPage) {
+  return {
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+export const idOf = (row) => row.id ?? row.itemId;
+
+/**
+ * A paged list, with its `rows` joined and repeated ids dropped.
+ * @param field the name of the list in each reply
+ */
+export function usePages(queryKey, fetchPage, field, options) {
+  const query = useInfiniteQuery({
+    ...pagedQuery(queryKey, fetchPage),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+  const { data, error, fetchStatus, refetch, hasNextPage, isFetchingNextPage } = query;
+
+  const rows = useMemo(() => {
+    const all = data?.pages.flatMap((page) => page[field]) ?? [];
+    return [...new Map(all.map((row) => [idOf(row), row])).values()];
+  }, [data, field]);
+
+  return {
+    data,
+    error,
+    fetchStatus,
+    refetch,
+    rows,
+    firstPage: data?.pages[0],
+    hasNextPage,
+    isFetchingNextPage,
+    loadMore: () => hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+  };
+}
+
+// A refresh that loses the network waits for it to return, and a finished change must not.
+function untilDoneOrOffline(refreshing) {
+  let stopWatching;
+  const offline = new Promise((resolve) => {
+    stopWatching = onlineManager.subscribe(resolve);
+  });
+  return Promise.race([refreshing, offline]).finally(stopWatching);
+}
+
+/**
+ * A change on the server. The kinds of data in `refreshes` are fetched again even if it fails,
+ * since a failure often means that they have changed.
+ */
+export function useChange(mutationFn, { refreshes = [], onSuccess, onError } = {}) {
+  const client = useQueryClient();
+  const refresh = () =>
+    Promise.all(refreshes.map((key) => client.invalidateQueries({ queryKey: [key] })));
+
+  return useMutation({
+    mutationFn,
+    async onSuccess(result, input) {
+      await untilDoneOrOffline(refresh());
+      onSuccess?.(result, input);
+    },
+    onError(error, input) {
+      refresh();
+      onError?.(error, input);
+    },
+  });
+}

@@ -1,0 +1,15 @@
+import { shipmentsApi } from '../services/api/shipments';
+import { useChange, usePages, useRecord } from './useServerData';
+
+export function useShipmentList(current) {
+  return usePages(['shipments', current], shipmentsApi.list({ current }), 'shipments');
+}
+
+export function useShipment(shipmentId) {
+  return useRecord(['shipment', shipmentId], () => shipmentsApi.read(shipmentId));
+}
+
+export function useShipmentChange(change, handlers) {
+  const refreshes = ['shipment', 'shipments', 'closet', 'subscription', 'staff'];
+  return useChange(change, { refreshes, ...handlers });
+}

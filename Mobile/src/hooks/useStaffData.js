@@ -1,0 +1,35 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { staffApi } from '../services/api/staff';
+import { usePages, useRecord } from './useServerData';
+
+const TYPING_PAUSE_MS = 200;
+
+/** Work arrives without anyone asking, so staff lists look again by themselves. */
+export const KEPT_CURRENT = { refetchInterval: 10_000 };
+
+export function useWorkCounts() {
+  return useRecord(['staff', 'counts'], staffApi.counts, KEPT_CURRENT);
+}
+
+export function useStaffItem(itemId) {
+  return useRecord(['staff', 'item', itemId], () => staffApi.item(itemId), {
+    enabled: Boolean(itemId),
+  });
+}
+
+/**
+ * A staff list with a search box.
+ * @param filtersFor gives the list's other parameters for the words searched
+ */
+export function useStaffSearch(field, fetchPages, filtersFor, options) {
+  const [text, setText] = useState('');
+  const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
+  const params = { q, ...filtersFor(q) };
+  const list = usePages(['staff', field, params], fetchPages(params), field, {
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+  return { list, params, searchBox: { value: text, onChange: setText } };
+}

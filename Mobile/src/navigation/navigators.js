@@ -1,0 +1,74 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../Components/layout/Icon';
+import { useColors } from '../Context/AppearanceContext';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 56;
+
+/** @param screens a component for each route's name */
+export function StackOf({ screens, initialRouteName }) {
+  const screenOptions = {
+    headerShown: false,
+    contentStyle: { backgroundColor: useColors().page },
+    // On the web a covered screen is otherwise hidden, and its list loses its place.
+    presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+  };
+  return (
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={screenOptions}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+/** @param tabs each has a `name`, `component`, `icon`, and perhaps a `title` and a `badge` */
+export function TabsOf({ tabs }) {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarLabelPosition: 'below-icon',
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+    tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.accent, color: colors.onAccent }],
+  };
+
+  const optionsOf = ({ name, title = name, icon, badge }) => ({
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarBadge: badge || undefined,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        tone={focused ? 'accent' : 'secondary'}
+      />
+    ),
+  });
+
+  return (
+    <Tabs.Navigator screenOptions={screenOptions}>
+      {tabs.map((tab) => (
+        <Tabs.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={optionsOf(tab)}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: 10, lineHeight: 14, marginHorizontal: -5 },
+  badge: { fontSize: 11, fontWeight: '700' },
+});

@@ -1,0 +1,103 @@
+import { Refusal } from '@clothing-rental/rules/refusal';
+import { onlineManager } from '@tanstack/react-query';
+import { create, isCancel } from 'axios';
+import { randomId } from '../device/randomId';
+import { SERVER_URL } from '../device/serverAddress';
+
+export const OFFLINE_MESSAGE = "You're offline — try again when connected.";
+
+const TIMEOUT_MS = 10_000;
+const SAME_ATTEMPT_MS = 60 * 60 * 1000;
+
+export const http = create({ baseURL: `${SERVER_URL}/api`, timeout: TIMEOUT_MS });
+
+let signedIn = null;
+let unanswered = null;
+
+/** @param session `{ token, onEnded }`, or null when signed out */
+export function setSession(session) {
+  signedIn = session;
+  unanswered = null;
+}
+
+export function authHeaders() {
+  return signedIn ? { Authorization: `Bearer ${signedIn.token}` } : {};
+}
+
+/** Whether the server may or may not have acted, so that the request should be sent again. */
+export function isOutcomeUnknown(error) {
+  return error.code === 'offline' || error.status >= 500;
+}
+
+function toRefusal(error) {
+  if (isCancel(error)) return error;
+  const { response, config } = error;
+  onlineManager.setOnline(Boolean(response));
+  if (!response) {
+    return new Refusal('offline', OFFLINE_MESSAGE, {
+      status: 0,
+      timedOut: error.code === 'ECONNABORTED',
+    });
+  }
+  // A late 401 for an earlier account must not sign out the present one.
+  if (response.status === 401 && config.headers.Authorization === authHeaders().Authorization) {
+    signedIn?.onEnded();
+  }
+  const {
+    code = 'server_error',
+    message = 'Something went wrong. Please try again.',
+    ...details
+  } = response.data?.code ? response.data : {};
+  return new Refusal(code, message, { ...details, status: response.status });
+}
+
+http.interceptors.request.use(
+  (config) => {
+    config.headers.set(authHeaders());
+    return config;
+  },
+  null,
+  { synchronous: true },
+);
+
+http.interceptors.response.use(
+  (response) => {
+    onlineManager.setOnline(true);
+    return response.data;
+  },
+  (error) => Promise.reject(toRefusal(error)),
+);
+
+export function sendWithKey(key, method, url, data) {
+  return http.request({ method, url, data, headers: { 'Idempotency-Key': key } });
+}
+
+/**
+ * Sends a request that must not take effect twice. Until it is answered, trying it again uses
+ * the same key, so a lost reply never means a second box or charge.
+ */
+export async function sendOnce(method, url, data) {
+  const request = JSON.stringify([method, url, data]);
+  if (unanswered?.request !== request || Date.now() - unanswered.sentAt > SAME_ATTEMPT_MS) {
+    unanswered = { request, key: randomId(), sentAt: Date.now() };
+  }
+  const { key } = unanswered;
+  const send = () => sendWithKey(key, method, url, data);
+  try {
+    const reply = await send().catch((error) => {
+      // After a timeout she has waited long enough, and can try again herself.
+      if (!isOutcomeUnknown(error) || error.details.timedOut) throw error;
+      return send();
+    });
+    unanswered = null;
+    return reply;
+  } catch (error) {
+    if (!isOutcomeUnknown(error)) unanswered = null;
+    throw error;
+  }
+}
+
+/** A function that fetches one page of the list at `url`. */
+export function pagesOf(url, params) {
+  return (cursor, signal) => http.get(url, { params: { ...params, cursor }, signal });
+}

@@ -1,0 +1,18 @@
+import { http, pagesOf, sendOnce, sendWithKey } from './client';
+
+export const feedApi = {
+  looks: (params) => pagesOf('/looks', params),
+  look: (lookId) => http.get(`/looks/${lookId}`).then((reply) => reply.look),
+  postLook: (key, look) => sendWithKey(key, 'post', '/looks', look),
+  deleteLook: (lookId) => http.delete(`/looks/${lookId}`),
+  rentedItems: pagesOf('/members/me/rented-items'),
+
+  comments: (lookId) => pagesOf(`/looks/${lookId}/comments`, { limit: 100 }),
+  postComment: (lookId, comment) =>
+    sendOnce('post', `/looks/${lookId}/comments`, comment).then((reply) => reply.comment),
+  deleteComment: ({ lookId, id }) => http.delete(`/looks/${lookId}/comments/${id}`),
+
+  blocked: pagesOf('/blocks'),
+  block: (memberId) => http.put(`/blocks/${memberId}`),
+  unblock: (memberId) => http.delete(`/blocks/${memberId}`),
+};

@@ -1,0 +1,25 @@
+import { photoFile } from '../device/photoFile';
+import { http } from './client';
+
+async function upload(uri) {
+  const form = new FormData();
+  form.append('file', await photoFile(uri));
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return (await http.post('/media', form, { headers })).url;
+}
+
+export const mediaApi = {
+  /**
+   * Uploads each `{ uri, url }` that has no `url` yet, and resolves to all the urls.
+   * @param onUploaded gets the list after each one, so that a retry sends only the rest
+   */
+  async uploadAll(photos, onUploaded) {
+    const uploaded = [...photos];
+    for (const [index, photo] of photos.entries()) {
+      if (photo.url) continue;
+      uploaded[index] = { ...photo, url: await upload(photo.uri) };
+      onUploaded([...uploaded]);
+    }
+    return uploaded.map((photo) => photo.url);
+  },
+};

@@ -1,0 +1,28 @@
+import { http, pagesOf, sendOnce } from './client';
+
+const itemOf = (reply) => reply.item;
+
+export const staffApi = {
+  counts: () => http.get('/staff/counts').then((reply) => reply.counts),
+  queue: (params) => pagesOf('/staff/shipments', params),
+  moveShipment: (shipmentId, step) => http.patch(`/staff/shipments/${shipmentId}`, step),
+  settlePiece: ({ shipmentId, itemId }, state) =>
+    http.patch(`/staff/shipments/${shipmentId}/items/${itemId}`, { state }),
+  packingSlip: (shipmentId) =>
+    http.get(`/staff/shipments/${shipmentId}/packing-slip`, { responseType: 'arraybuffer' }),
+  receiveReturn: (returnId, items) => http.post(`/staff/returns/${returnId}/receive`, { items }),
+  cleanReturn: (returnId) => http.post(`/staff/returns/${returnId}/clean`),
+
+  items: (params) => pagesOf('/staff/items', params),
+  item: (itemId) => http.get(`/staff/items/${itemId}`).then(itemOf),
+  createItem: (item) => sendOnce('post', '/staff/items', item).then(itemOf),
+  updateItem: (itemId, changes) => http.patch(`/staff/items/${itemId}`, changes).then(itemOf),
+  setStock: (itemId, count) => http.put(`/staff/items/${itemId}/stock`, count),
+  ledger: (itemId) => pagesOf(`/staff/items/${itemId}/ledger`),
+  damage: (itemId) => pagesOf(`/staff/items/${itemId}/damage`),
+
+  members: (params) => pagesOf('/staff/members', params),
+  member: (memberId) => http.get(`/staff/members/${memberId}`),
+  charges: (memberId) => pagesOf(`/staff/members/${memberId}/charges`),
+  announce: (announcement) => sendOnce('post', '/staff/announcements', announcement),
+};

@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { http } from './api/client';
+import { SERVER_URL } from './device/serverAddress';
+
+const PROBE_EVERY_MS = 3000;
+
+/** The API client records whether the server answered, so asking is all that it takes. */
+export function probeServer() {
+  http.get('/health').catch(() => {});
+}
+
+/** Keeps Query's ideas of "online" and "in the foreground" true. Returns a function that stops. */
+export function watchConnection() {
+  // By default NetInfo polls a Google host on iOS.
+  NetInfo.configure({
+    reachabilityUrl: `${SERVER_URL}/api/health`,
+    reachabilityTest: async (response) => response.ok,
+  });
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false || !onlineManager.isOnline()) probeServer();
+  });
+  const prober = setInterval(() => {
+    if (!onlineManager.isOnline()) probeServer();
+  }, PROBE_EVERY_MS);
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+  });
+
+  return () => {
+    stopNetInfo();
+    clearInterval(prober);
+    appState.remove();
+  };
+}

@@ -1,0 +1,95 @@
+import { isOutcomeUnknown } from './api/client';
+import { closetApi } from './api/closet';
+import { randomId } from './device/randomId';
+import { storage } from './device/storage';
+
+const FORMAT_VERSION = 1;
+const RETRY_MS = 3000;
+
+function isWorthRetrying(error) {
+  return isOutcomeUnknown(error) || error.status === 401 || error.status === 429;
+}
+
+/**
+ * One account's closet edits and hearts that the server has not confirmed. They are stored on the
+ * device, and sent one at a time, in order, each with a key that makes a repeat harmless.
+ */
+export class EditQueue {
+  #storageKey;
+  #edits = [];
+  #listeners = new Set();
+  #handlers = null;
+  #loaded = null;
+  #isSending = false;
+  #retryTimer = null;
+
+  constructor(memberId) {
+    this.#storageKey = `edits:${memberId}`;
+  }
+
+  pending = () => this.#edits;
+
+  subscribe = (listener) => {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  };
+
+  /** @param handlers `onAccepted(edit)`, `onRefused(edit, error)` and `onEmptied()` */
+  start(handlers) {
+    this.#handlers = handlers;
+    this.#loaded ??= storage.read(this.#storageKey).then((stored) => {
+      this.#show([...(stored?.edits ?? []), ...this.#edits]);
+    });
+    this.send();
+  }
+
+  stop() {
+    this.#handlers = null;
+    clearTimeout(this.#retryTimer);
+  }
+
+  async add(edit) {
+    this.#show([...this.#edits, { ...edit, key: randomId() }]);
+    await this.#save().finally(() => this.send());
+  }
+
+  async send() {
+    await this.#loaded;
+    if (this.#isSending || this.#edits.length === 0) return;
+    clearTimeout(this.#retryTimer);
+    this.#isSending = true;
+    try {
+      while (this.#handlers && this.#edits.length > 0) await this.#sendFirst();
+      this.#handlers?.onEmptied();
+    } catch {
+      if (this.#handlers) this.#retryTimer = setTimeout(() => this.send(), RETRY_MS);
+    } finally {
+      this.#isSending = false;
+    }
+  }
+
+  async #sendFirst() {
+    const [edit] = this.#edits;
+    try {
+      await closetApi.sendEdit(edit);
+      await this.#handlers?.onAccepted(edit);
+    } catch (error) {
+      if (isWorthRetrying(error)) throw error;
+      this.#handlers?.onRefused(edit, error);
+    }
+    // Once stopped, the stored queue may be a later sign-in's, which will send this again.
+    if (!this.#handlers) return;
+    this.#show(this.#edits.slice(1));
+    await this.#save();
+  }
+
+  #show(edits) {
+    this.#edits = edits;
+    this.#listeners.forEach((listener) => listener());
+  }
+
+  async #save() {
+    await this.#loaded;
+    await storage.write(this.#storageKey, { version: FORMAT_VERSION, edits: this.#edits });
+  }
+}

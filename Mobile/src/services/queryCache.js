@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { isOutcomeUnknown } from './api/client';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// How many queries of each kind are kept for offline use. Android caps a stored value at 2 MB.
+const KEPT_OFFLINE = {
+  closet: 1,
+  favorites: 1,
+  favoriteIds: 1,
+  forYou: 1,
+  vocabulary: 1,
+  subscription: 1,
+  shipments: 2,
+  shipment: 5,
+  search: 6,
+  item: 60,
+};
+const PAGES_KEPT = { favorites: 12, forYou: 6, search: 3, shipments: 1 };
+
+function asStored(query) {
+  const { data } = query.state;
+  const pageCount = PAGES_KEPT[query.queryKey[0]];
+  const trimmed = pageCount
+    ? { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) }
+    : data;
+  // A failed refresh does not make the last good data any less useful.
+  const settled = { status: 'success', error: null, fetchFailureReason: null };
+  return { ...query, promise: undefined, state: { ...query.state, ...settled, data: trimmed } };
+}
+
+function serialize(client) {
+  const newestFirst = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = Object.entries(KEPT_OFFLINE)
+    .flatMap(([kind, count]) =>
+      newestFirst.filter((query) => query.queryKey[0] === kind).slice(0, count),
+    )
+    .map(asStored);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** One account's server data, in memory and on the device. */
+export function createAccountCache(memberId) {
+  const key = `cache:${memberId}`;
+  let isDiscarded = false;
+
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: DAY_MS,
+        retry: (failures, error) => failures < 2 && isOutcomeUnknown(error),
+      },
+      // A change is tried at once and fails aloud. Only closet edits wait for the network.
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  const persister = createAsyncStoragePersister({
+    key,
+    serialize,
+    throttleTime: 500,
+    storage: {
+      getItem: AsyncStorage.getItem,
+      removeItem: AsyncStorage.removeItem,
+      // A throttled write can come after sign-out.
+      setItem: async (...entry) => isDiscarded || AsyncStorage.setItem(...entry),
+    },
+  });
+
+  return {
+    client,
+    persistOptions: {
+      persister,
+      maxAge: Infinity,
+      dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    },
+    /** What comes back from the device is shown at once, and then fetched again. */
+    markStale: () => client.invalidateQueries({ refetchType: 'none' }),
+    async discard() {
+      isDiscarded = true;
+      await AsyncStorage.removeItem(key);
+    },
+  };
+}
