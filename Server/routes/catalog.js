@@ -8,7 +8,7 @@ import { SIZES } from '@clothing-rental/rules/sizes';
 import { z } from 'zod';
 import { membersOnly, signedIn } from '../middleware/access.js';
 import { BAD_CURSOR, bodyOf, idOf, pageQuery, queryFlag, queryOf } from '../middleware/input.js';
-import { browse } from '../services/catalog/browse.js';
+import { browse, BROWSE_COLUMNS } from '../services/catalog/browse.js';
 import {
   addFavorites,
   favoriteIds,
@@ -54,7 +54,7 @@ const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
 
 /** These do their own signing in, so they are added ahead of the router's. */
 export function itemRoutes(api, context) {
-  const withProfile = signedIn(context);
+  const withProfile = signedIn(context, BROWSE_COLUMNS);
   const withTaste = signedIn(context, TASTE_COLUMNS);
 
   api.get('/items/for-you', withTaste, async (request, response) => {

@@ -1,5 +1,6 @@
 import { neverSendMatches } from '@clothing-rental/rules/catalog';
 import { hasFitProfile, reasonsFor, scoreOf, scoreTerms } from '@clothing-rental/rules/score';
+import { BROWSE_COLUMNS } from './browse.js';
 import { bestItems } from './ranking.js';
 
 const SIMILAR_COUNT = 8;
@@ -10,8 +11,7 @@ const MARKS = `json_build_object(
 ) as marks`;
 
 /** All that ranking reads of the member `m`. Signing her in with these saves a query. */
-export const TASTE_COLUMNS = `m.id, m.sizes, to_json(m.style_tags) as style_tags,
-  to_json(m.never_send) as never_send, ${MARKS}`;
+export const TASTE_COLUMNS = `${BROWSE_COLUMNS}, to_json(m.style_tags) as style_tags, ${MARKS}`;
 
 /** The current catalog, and everything about her that the score reads. */
 export async function catalogAndTaste(context, member) {
