@@ -40,6 +40,7 @@ create table shipment_items (
   foreign key (item_id, size) references item_sizes
 );
 create index shipment_items_by_item on shipment_items (item_id);
+create index shipment_items_out on shipment_items (shipment_id) where state in ('out', 'kept');
 create index shipment_items_kept on shipment_items (shipment_id) where state = 'kept';
 
 create table shipment_events (

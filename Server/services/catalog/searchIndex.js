@@ -1,10 +1,15 @@
-import { compareSizes, sizesMatching } from '@clothing-rental/rules/sizes';
+import { compareSizes, ONE_SIZE, sizesMatching } from '@clothing-rental/rules/sizes';
 import { WordIndex, wordsOf } from './wordIndex.js';
 
 const FILLER_WORDS = new Set(['a', 'an', 'and', 'the', 'for', 'in', 'with']);
 
 function searchableText(item) {
   return [item.name, item.brand, item.category, ...item.colors, ...item.occasions].join(' ');
+}
+
+// "One size" fits everyone, but someone who asks for it does not mean every size.
+function sizesForFilter(size) {
+  return size === ONE_SIZE ? [size] : sizesMatching(size);
 }
 
 /** Finds live items by words and filters. */
@@ -31,7 +36,7 @@ export class SearchIndex {
     for (const facet of ['category', 'brand', 'color', 'occasion']) {
       if (filters[facet]) matches.intersection(live.withAny(facet, [filters[facet]]));
     }
-    if (filters.size) matches.intersection(live.withAny('size', sizesMatching(filters.size)));
+    if (filters.size) matches.intersection(live.withAny('size', sizesForFilter(filters.size)));
     if (filters.inMySize) matches.intersection(live.stockedFor(profileSizes));
 
     const words = wordsOf(query);

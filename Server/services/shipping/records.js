@@ -3,10 +3,12 @@ import { isOut } from '@clothing-rental/rules/shipmentSteps';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { PIECES_OUT } from './standing.js';
 
-export const SHIPMENTS = `
-  select s.id, s.seq, s.member_id, m.display_name as member_name, s.status, s.address,
-    s.tracking_code, s.period_start, s.created_at, s.shipped_at, s.delivered_at
-  from shipments s join members m on m.id = s.member_id`;
+export const SHIPMENT_COLUMNS = `s.id, s.seq, s.member_id, m.display_name as member_name, s.status,
+  s.address, s.tracking_code, s.period_start, s.created_at, s.shipped_at, s.delivered_at`;
+
+export const SHIPMENTS_WITH_MEMBERS = 'shipments s join members m on m.id = s.member_id';
+
+const SHIPMENTS = `select ${SHIPMENT_COLUMNS} from ${SHIPMENTS_WITH_MEMBERS}`;
 
 const PIECES = `
   select piece.shipment_id, piece.item_id, piece.size, piece.state, bought.id as purchase_id

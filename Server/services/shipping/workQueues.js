@@ -1,10 +1,10 @@
 import { fold } from '@clothing-rental/rules/text';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
-import { presentShipments, SHIPMENTS } from './records.js';
+import { presentShipments, SHIPMENT_COLUMNS, SHIPMENTS_WITH_MEMBERS } from './records.js';
 import { OVERDUE } from './standing.js';
 
 const hasReturn = (status) =>
-  `s.id in (select shipment_id from returns where status = '${status}')`;
+  `s.id = any(array(select shipment_id from returns where status = '${status}'))`;
 
 // Returns are found by their own status: an older one can await cleaning while a newer one travels.
 const IN_QUEUE = {
@@ -27,21 +27,32 @@ export function countWork({ db }) {
   );
 }
 
+const oldestReturn = (status) =>
+  `(select min(seq) from returns where shipment_id = s.id and status = '${status}')`;
+
+// A return has waited since it was started, however old its box is.
+const PLACE_IN_QUEUE = { returning: oldestReturn('started'), cleaning: oldestReturn('received') };
+
+const MATCHES_SEARCH = `(
+  s.member_id in (select id from members where strpos(search_text, $3) > 0)
+  or s.seq::text = ltrim($3, '#')
+  or strpos(replace(lower(s.tracking_code), ' ', ''), replace($3, ' ', '')) > 0
+)`;
+
 /** A queue runs oldest first; 'all' is for looking things up, and runs newest first. */
 export async function listQueue(context, viewer, { queue, q = '', cursor, limit }) {
-  const isWork = queue in IN_QUEUE;
-  const [place, firstCursor] = isWork
-    ? [`${IN_QUEUE[queue]} and s.seq > $1 order by s.seq`, 0]
-    : ['s.seq < $1 order by s.seq desc', BEFORE_ALL];
+  const words = fold(q);
+  const place = PLACE_IN_QUEUE[queue] ?? 's.seq';
+  const [range, firstCursor] =
+    queue in IN_QUEUE
+      ? [`${IN_QUEUE[queue]} and ${place} > $1 order by place`, 0]
+      : ['s.seq < $1 order by place desc', BEFORE_ALL];
   const rows = await context.db.rows(
-    `${SHIPMENTS}
-     where (
-       strpos(m.search_text, $2) > 0 or s.seq::text = ltrim($2, '#')
-       or strpos(replace(lower(s.tracking_code), ' ', ''), replace($2, ' ', '')) > 0
-     ) and ${place} limit $3`,
-    [cursor ?? firstCursor, fold(q), limit + 1],
+    `select ${SHIPMENT_COLUMNS}, ${place} as place from ${SHIPMENTS_WITH_MEMBERS}
+     where ${words ? `${MATCHES_SEARCH} and` : ''} ${range} limit $2`,
+    [cursor ?? firstCursor, limit + 1, ...(words ? [words] : [])],
   );
-  const page = pageOf(rows, limit);
+  const page = pageOf(rows, limit, 'place');
   const shipments = await presentShipments(context, viewer, page.rows);
   return { shipments, nextCursor: page.nextCursor };
 }

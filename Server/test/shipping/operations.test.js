@@ -139,6 +139,13 @@ describe('work queues', () => {
     await assert.rejects(found('queue=nonsense'), { status: 422 });
   });
 
+  test('a return waits from when it was started, however old its box is', async () => {
+    const older = await memberWithBox('delivered', 'Older Returner');
+    const newer = await memberWithBox('delivered', 'Newer Returner');
+    for (const { her, box } of [newer, older]) await startReturn(her, box);
+    assert.deepEqual(await found('queue=returning&q=returner'), [newer.box.id, older.box.id]);
+  });
+
   test('a box is in every queue that has work for it, and the tiles count them', async () => {
     const { her, box } = await memberWithBox('delivered', 'Three Queues');
     const [missingId, laterId] = idsOf(box.items);
