@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../Components/layout/Icon';
 import { useColors } from '../Context/AppearanceContext';
+import { TabIcon, TabLabel } from './TabParts';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -33,10 +33,7 @@ export function TabsOf({ tabs }) {
   const { bottom } = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
-    tabBarInactiveTintColor: colors.secondary,
     tabBarLabelPosition: 'below-icon',
-    tabBarAllowFontScaling: false,
-    tabBarLabelStyle: styles.label,
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
     tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.accent, color: colors.onAccent }],
   };
@@ -45,13 +42,8 @@ export function TabsOf({ tabs }) {
     title,
     tabBarAccessibilityLabel: title,
     tabBarBadge: badge || undefined,
-    tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? icon : `${icon}-outline`}
-        size={24}
-        tone={focused ? 'accent' : 'secondary'}
-      />
-    ),
+    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
+    tabBarLabel: ({ focused }) => <TabLabel title={title} isFocused={focused} />,
   });
 
   return (
@@ -69,6 +61,5 @@ export function TabsOf({ tabs }) {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 10, lineHeight: 14, marginHorizontal: -5 },
-  badge: { fontSize: 11, fontWeight: '700' },
+  badge: { end: -10, fontSize: 11, fontWeight: '700' },
 });

@@ -25,7 +25,7 @@ export function ItemTitle({ item }) {
   );
 }
 
-export function Prices({ item }) {
+export function Prices({ item, note }) {
   const price = (label, cents, tone) => (
     <Column gap={2} grow>
       <Text variant="overline" tone="secondary">
@@ -42,6 +42,11 @@ export function Prices({ item }) {
         {price('Retail', item.retailPrice, 'secondary')}
         {price('Member price', item.purchasePrice)}
       </Row>
+      {note && (
+        <Text variant="caption" tone="secondary">
+          {note}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -41,7 +41,7 @@ function TopOfStack({ item, next, onSkip }) {
       <Text variant="caption" tone={isAsking ? 'danger' : 'secondary'} center aria-live="polite">
         {isAsking
           ? 'Give it 1 to 5 stars first.'
-          : 'Give it stars, then swipe right if you’d rent it, or left if not.'}
+          : 'Rate it, then swipe right to rent or left to pass.'}
       </Text>
       <RatingControls rating={rating} onChange={setRating} />
       <ErrorNote error={save.error} />

@@ -13,7 +13,13 @@ const DEGREES_PER_POINT = 0.04;
 export function PreviewFace({ item, style }) {
   return (
     <Card style={[styles.face, style]}>
-      <Photo url={item.photoUrls[0]} size="full" label={item.name} style={styles.photo} />
+      <Photo
+        url={item.photoUrls[0]}
+        size="full"
+        fit="contain"
+        label={item.name}
+        style={styles.photo}
+      />
       <Column gap={2} style={styles.words}>
         <Text variant="overline" tone="secondary">
           {item.brand}

@@ -2,6 +2,7 @@ import { formatAge } from '../../theme/formats';
 import { Avatar } from '../account/Avatar';
 import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
+import { Pill } from '../status/Notes';
 
 export function Byline({ post: { author, createdAt }, children }) {
   return (
@@ -17,5 +18,17 @@ export function Byline({ post: { author, createdAt }, children }) {
       </Column>
       {children}
     </Row>
+  );
+}
+
+export function LookByline({ look }) {
+  return (
+    <Byline post={look}>
+      {look.askFeedback && (
+        <Column>
+          <Pill tone="warning" label={`Fit check · size ${look.feedbackSize}`} />
+        </Column>
+      )}
+    </Byline>
   );
 }

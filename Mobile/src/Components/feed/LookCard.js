@@ -5,14 +5,7 @@ import { Touchable } from '../controls/Touchable';
 import { Card, Column } from '../layout/Boxes';
 import { Photo } from '../layout/Photo';
 import { Text } from '../layout/Text';
-import { Pill } from '../status/Notes';
-import { Byline } from './Byline';
-
-export function FitRequestPill({ look }) {
-  return (
-    look.askFeedback && <Pill tone="warning" label={`Fit check · size ${look.feedbackSize}`} />
-  );
-}
+import { LookByline } from './Byline';
 
 export function LookCard({ look }) {
   const navigation = useNavigation();
@@ -26,11 +19,7 @@ export function LookCard({ look }) {
     <Card style={styles.card}>
       <Touchable role="link" onPress={() => navigation.navigate('LookDetail', { lookId: look.id })}>
         <View style={styles.part}>
-          <Byline post={look}>
-            <View>
-              <FitRequestPill look={look} />
-            </View>
-          </Byline>
+          <LookByline look={look} />
         </View>
         <Photo url={look.photoUrls[0]} size="full" isPrivate />
         <Column gap={4} style={styles.part}>

@@ -12,10 +12,10 @@ import { PagedList } from '../layout/PagedList';
 import { PhotoPager } from '../layout/PhotoPager';
 import { Text } from '../layout/Text';
 import { isWithheld, Loaded } from '../status/Loaded';
-import { Byline } from './Byline';
+import { LookByline } from './Byline';
 import { CommentComposer } from './CommentComposer';
 import { AnswerTally, CommentCard } from './Comments';
-import { FitRequestPill } from './LookCard';
+
 import { PostMenu } from './PostMenu';
 
 function LookHeader({ look, comments, TaggedItem }) {
@@ -24,8 +24,7 @@ function LookHeader({ look, comments, TaggedItem }) {
       <View style={styles.photos}>
         <PhotoPager urls={look.photoUrls} label={`Look by ${look.author.displayName}`} isPrivate />
       </View>
-      <Byline post={look} />
-      <FitRequestPill look={look} />
+      <LookByline look={look} />
       {look.caption !== '' && <Text>{look.caption}</Text>}
       {look.taggedItems.length > 0 && (
         <Section title="In this Look">

@@ -13,7 +13,7 @@ const WIDTHS = { thumbnail: 160, card: 480, full: 960 };
  * @param url a photo on the server; `isPrivate` if it is a member's
  * @param localUri a photo on this device, shown instead
  */
-export function Photo({ url, localUri, size = 'card', isPrivate, label, style }) {
+export function Photo({ url, localUri, size = 'card', fit, isPrivate, label, style }) {
   const source = useMemo(() => {
     if (localUri) return { uri: localUri };
     const headers = isPrivate ? authHeaders() : undefined;
@@ -28,6 +28,7 @@ export function Photo({ url, localUri, size = 'card', isPrivate, label, style })
           key={source.uri}
           source={source}
           accessibilityLabel={label ?? ''}
+          contentFit={fit}
           cachePolicy="memory-disk"
           draggable={false}
           style={StyleSheet.absoluteFill}

@@ -12,9 +12,7 @@ import { ItemLineWithCheck } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';
 import { toggled } from '../controls/Chips';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
-import { Note } from '../status/Notes';
-
-export const COVERED = 'Dry cleaning and minor wear are covered. Send pieces back as they are.';
+import { CoveredNote } from './ShipmentParts';
 
 function useStep(send, confirmation, onClose) {
   const { confirm } = useMessages();
@@ -77,7 +75,7 @@ function ReturnSheet({ shipment, onClose }) {
           onToggle={() => setChosenIds(toggled(chosenIds, itemId))}
         />
       ))}
-      <Note tone="success" icon="shield-check-outline" text={COVERED} />
+      <CoveredNote />
     </ConfirmSheet>
   );
 }

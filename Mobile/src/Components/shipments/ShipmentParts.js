@@ -2,10 +2,13 @@ import { addressLines } from '@clothing-rental/rules/address';
 import { ItemLine } from '../catalog/ItemLine';
 import { Card, Column, Section } from '../layout/Boxes';
 import { Text } from '../layout/Text';
-import { Pill } from '../status/Notes';
+import { Note, Pill } from '../status/Notes';
 import { piecePill } from './shipmentWording';
 
-/* The parts of a shipment's screen that the member and ops share. */
+export function CoveredNote() {
+  const text = 'Dry cleaning and minor wear are covered. Send pieces back as they are.';
+  return <Note tone="success" icon="shield-check-outline" text={text} />;
+}
 
 export function TrackingCode({ code }) {
   if (!code) return null;

@@ -70,7 +70,10 @@ export function ItemDetailScreen({ route }) {
                   {sizePicker}
                 </Section>
               )}
-              <Prices item={item} />
+              <Prices
+                item={item}
+                note="Renting is part of your plan. Pay the member price only if you keep it."
+              />
               {item.terms && hasFitProfile(member) && <WhyThisPiece item={item} />}
               <TaggedLooks itemId={item.id} />
               <ItemDetails item={item} />

@@ -5,13 +5,18 @@ import { Card, Section } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { PushInvitation } from '../../Components/notifications/PushInvitation';
-import { COVERED, MemberAction } from '../../Components/shipments/MemberActions';
+import { MemberAction } from '../../Components/shipments/MemberActions';
 import { ShipmentHeading } from '../../Components/shipments/ShipmentCard';
-import { PieceLine, ShippingAddress, TrackingCode } from '../../Components/shipments/ShipmentParts';
+import {
+  CoveredNote,
+  PieceLine,
+  ShippingAddress,
+  TrackingCode,
+} from '../../Components/shipments/ShipmentParts';
 import { boxName, nextStepOf, STEPS } from '../../Components/shipments/shipmentWording';
 import { Timeline } from '../../Components/shipments/Timeline';
 import { Loaded } from '../../Components/status/Loaded';
-import { Note } from '../../Components/status/Notes';
+
 import { useShipment } from '../../hooks/useShipments';
 
 function Piece({ shipment, piece, navigation }) {
@@ -70,7 +75,7 @@ export function ShipmentDetailScreen({ navigation, route }) {
                   />
                 ))}
               </Card>
-              <Note tone="success" icon="shield-check-outline" text={COVERED} />
+              {shipment.isCurrent && <CoveredNote />}
             </Section>
             <Timeline shipment={shipment} />
             <ShippingAddress address={shipment.address} />

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { closetOnScreen, closetOnServer, editEntry, inSizeM } from './support/closet.js';
+import { eventually, setStage } from './support/stage.js';
+
+const stage = setStage();
+
+async function closetOf(items) {
+  const member = await stage.member();
+  await stage.fillCloset(member, items);
+  const device = await stage.deviceOf(member);
+  await device.tab('Closet');
+  await eventually(() => closetOnScreen(device), inSizeM(items));
+  return { member, device };
+}
+
+async function expectCloset({ member, device }, expected) {
+  await eventually(() => closetOnScreen(device), expected);
+  await eventually(() => closetOnServer(member), expected);
+}
+
+test('Ship is disabled with three pieces, and enabled once Fill my box adds a fourth', async () => {
+  const [, ...three] = await stage.items(4);
+  const { device } = await closetOf(three);
+  assert.equal(await device.control('button', 'Ship').isDisabled(), true);
+
+  await device.tap('Fill my box');
+  await device.see('4 of 4 slots');
+  assert.equal(await device.control('button', 'Ship').isEnabled(), true);
+});
+
+test('she drags, moves, removes and restores entries', async () => {
+  const [first, second, third] = await stage.items(3);
+  const closet = await closetOf([first, second, third]);
+  const { page } = closet.device;
+
+  await page.getByTestId('drag-handle').first().hover();
+  const { x, y } = await page.getByTestId('drag-handle').last().boundingBox();
+  await page.mouse.down();
+  // The row lifts a moment after it is pressed.
+  await eventually(
+    async () => (await page.getByTestId('drag-handle').first().boundingBox()).x > x + 2,
+    true,
+  );
+  await page.mouse.move(x + 20, y + 60, { steps: 30 });
+  await eventually(() => closetOnScreen(closet.device), inSizeM([second, third, first]));
+  await page.mouse.up();
+  await expectCloset(closet, inSizeM([second, third, first]));
+
+  await editEntry(closet.device, third, 'Move up');
+  await expectCloset(closet, inSizeM([third, second, first]));
+
+  await editEntry(closet.device, second, 'Remove');
+  await eventually(() => closetOnScreen(closet.device), inSizeM([third, first]));
+  await closet.device.tap('Undo');
+  await expectCloset(closet, inSizeM([third, second, first]));
+});
+
+test('with too many pieces, one tap keeps the top and moves the rest to Favorites', async () => {
+  const items = await stage.items(5);
+  const closet = await closetOf(items);
+  await closet.device.tap('Keep top 4');
+
+  await expectCloset(closet, inSizeM(items.slice(0, 4)));
+  await closet.device.tap('Favorites', 'radio');
+  assert.equal(
+    await closet.device.control('checkbox', `Favorite ${items[4].name}`).isChecked(),
+    true,
+  );
+});
+
+test('when ops sets a size to 0 the entry is unavailable, she is pushed, and can swap it', async () => {
+  const skirt = (name) => stage.item({ name, category: 'skirt' });
+  const [wanted, similar] = [await skirt('Tulip Skirt'), await skirt('Column Skirt')];
+  const closet = await closetOf([wanted]);
+  await closet.device.tap('Notify me');
+  const tokens = () =>
+    stage.context.db.one('select count(push_token)::int from sessions where member_id = $1', [
+      closet.member.id,
+    ]);
+  await eventually(tokens, { count: 1 });
+
+  const ops = await stage.opsDevice();
+  await ops.tab('Stock');
+  await ops.field('Name, brand or style code').fill('tulip');
+  await ops.open('Tulip Skirt');
+  await ops.tap('Size M: 5 on the shelf');
+  await ops.field('Garments on the shelf').fill('0');
+  await Promise.all([closet.device.see('A piece in your closet sold out'), ops.tap('Set stock')]);
+
+  await eventually(() => closetOnScreen(closet.device), ['Tulip Skirt, size M, unavailable']);
+  await closet.device.tap('See other sizes and similar pieces');
+  await closet.device.tap('Swap in Column Skirt');
+  await expectCloset(closet, inSizeM([similar]));
+});
+
+test('a piece that sells out behind the confirm sheet is named, and nothing ships', async () => {
+  const items = await stage.items(4);
+  const { member, device } = await closetOf(items);
+  await device.tap('Ship');
+  await stage.ops.put(`/staff/items/${items[2].id}/stock`, { size: 'M', stock: 0 });
+  await device.tap('Confirm and ship');
+
+  await device.see(/^No longer available$/);
+  assert.deepEqual((await member.get('/shipments')).shipments, []);
+});
+
+test('she cancels a queued box and its pieces are back in her closet', async () => {
+  const items = await stage.items(4);
+  const closet = await closetOf(items);
+  await closet.device.tap('Ship');
+  await closet.device.tap('Confirm and ship');
+  await closet.device.tap('Cancel box');
+  await closet.device.tap('Yes, cancel it');
+  await closet.device.see('This box didn’t count as your shipment.');
+  await closet.device.tap('Back');
+
+  await expectCloset(closet, inSizeM(items));
+});

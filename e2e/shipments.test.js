@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { samplePhoto } from '../testing/photos.js';
+import { eventually, setStage } from './support/stage.js';
+
+const stage = setStage();
+
+async function pieceStates(member, box) {
+  const { shipment } = await member.get(`/shipments/${box.id}`);
+  return shipment.items.map((piece) => piece.state);
+}
+
+async function openBox(status) {
+  const member = await stage.member();
+  const box = await stage.box(member, { status });
+  const device = await stage.deviceOf(member);
+  await device.tab('Shipments');
+  await device.open(`Box #${box.seq}`);
+  return { member, box, device };
+}
+
+test('she buys a delivered piece: it is paid, owned, and no longer out', async () => {
+  const { member, box, device } = await openBox('delivered');
+  await device.tap(`Buy: ${box.items[0].item.name}`);
+  await device.see('$400');
+
+  await device.tap('Declines', 'radio');
+  await eventually(async () => (await member.get('/members/me')).member.testCard, 'declines');
+  await device.tap('Pay $199');
+  await device.see('Your card was declined.');
+  assert.equal((await member.get('/subscription')).subscription.itemsOut, 4);
+
+  await device.tap('Approves', 'radio');
+  await eventually(async () => (await member.get('/members/me')).member.testCard, 'approves');
+  await device.tap('Pay $199');
+  await device.tap('Done');
+  await device.see('Owned');
+
+  assert.deepEqual(await pieceStates(member, box), ['purchased', 'out', 'out', 'out']);
+  assert.equal((await member.get('/subscription')).subscription.itemsOut, 3);
+  const [charge] = (await member.get('/charges')).charges;
+  assert.deepEqual([charge.kind, charge.amount, charge.status], ['purchase', 19900, 'paid']);
+});
+
+test('she confirms delivery, returns some pieces, and takes that return back', async () => {
+  const { member, box, device } = await openBox('shipped');
+  await device.tap('It’s arrived');
+  await device.tap('Yes, it’s here');
+  await device.tap('Start a return');
+  await device.tap(box.items[0].item.name, 'checkbox');
+  await device.tap('Return 3 pieces');
+  await device.see('We’re expecting 3 pieces back.');
+  assert.equal(await device.text('On its way back').count(), 3);
+
+  await device.tap('Take back this return');
+  await device.tap('Keep the pieces');
+  await device.see('You have 4 pieces to wear');
+  assert.equal((await member.get(`/shipments/${box.id}`)).shipment.status, 'delivered');
+});
+
+test('ops finds a box by its tracking code, checks it in, and writes off what is missing', async () => {
+  const member = await stage.member({ name: 'Sample Inès' });
+  const box = await stage.box(member);
+  await member.post(`/shipments/${box.id}/returns`);
+  const [missing, torn] = box.items.map((piece) => piece.item);
+  const ops = await stage.opsDevice();
+  const checkOf = (item) => ops.control('group', item.name);
+
+  await ops.field('Member, box or tracking code').fill(box.trackingCode.toLowerCase());
+  await ops.tap('Check in return');
+  await checkOf(missing).getByRole('radio', { name: 'Missing' }).click();
+  await checkOf(torn).getByRole('radio', { name: 'Major damage' }).click();
+  await ops.tap('Retire this garment', 'switch');
+  await ops.tap('Check in 4 pieces');
+  await ops.control('heading', 'Work').waitFor();
+  await ops.open('Sample Inès');
+  await ops.tap('Write off');
+  await ops.tap('Write it off');
+  await ops.tap('Mark cleaned');
+
+  await eventually(
+    () => pieceStates(member, box),
+    ['written_off', 'returned', 'returned', 'returned'],
+  );
+  await ops.open(torn.name);
+  await ops.see('Size M: 4 on the shelf');
+  await ops.tap('Damage flags', 'radio');
+  await ops.see('Garment retired');
+});
+
+test('ops adds a style with a photo, stocks it and makes it live', async () => {
+  const ops = await stage.opsDevice();
+  await ops.tab('Stock');
+  await ops.tap('Add a style');
+  await ops.choosePhotos([await samplePhoto('olive')]);
+  await ops.field('Brand').fill('Sample Atelier');
+  await ops.field('Name').fill('Olive Cape');
+  await ops.field('Colors').fill('Olive, gold');
+  await ops.field('Retail price ($)').fill('$1,250');
+  await ops.field('Member price ($)').fill('499,50');
+  await ops.tap('Outerwear', 'radio');
+  await ops.tap('Save and add stock');
+  await ops.tap('Add a size');
+  await ops.tap('M', 'radio');
+  await ops.field('Garments on the shelf').fill('3');
+  await ops.tap('Set stock');
+  await ops.see('Counted, size M');
+  await ops.tap('Go live');
+  await ops.control('dialog').getByRole('button', { name: 'Go live' }).click();
+  await ops.see(/^Live$/);
+
+  const [item] = (await stage.ops.get('/items?q=cape')).items;
+  assert.deepEqual(
+    [item.retailPrice, item.purchasePrice, item.colors, item.sizes, item.photoUrls.length],
+    [125000, 49950, ['olive', 'gold'], [{ size: 'M', stock: 3 }], 1],
+  );
+});

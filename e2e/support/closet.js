@@ -1,0 +1,26 @@
+/** The closet as the screen shows it, top to bottom: each entry's name and size. */
+export async function closetOnScreen(device) {
+  const rows = await device.control('button', /^Edit .*, size/).evaluateAll((buttons) =>
+    buttons.map((button) => ({
+      top: button.getBoundingClientRect().top,
+      label: button.ariaLabel,
+    })),
+  );
+  return rows
+    .sort((first, second) => first.top - second.top)
+    .map(({ label }) => label.slice('Edit '.length));
+}
+
+export async function closetOnServer(member) {
+  const { entries } = await member.get('/closet');
+  return entries.map(({ item, size }) => `${item.name}, size ${size}`);
+}
+
+export function inSizeM(items) {
+  return items.map((item) => `${item.name}, size M`);
+}
+
+export async function editEntry(device, item, action) {
+  await device.tap(new RegExp(`^Edit ${item.name},`));
+  await device.tap(action);
+}
