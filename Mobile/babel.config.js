@@ -3,5 +3,7 @@ module.exports = {
   env: {
     // Bundles only the Paper components that the app uses.
     production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, which has no import().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
 };

@@ -1,0 +1,32 @@
+const FIREBASE = '@react-native-firebase/crashlytics';
+
+function startWith(firebase) {
+  jest.resetModules();
+  jest.doMock(FIREBASE, firebase);
+  const crashReports = require('../src/services/device/crashReports');
+  crashReports.startCrashReports();
+  return crashReports;
+}
+
+test('without Firebase’s native module, reporting does nothing and the app goes on', () => {
+  const { setCrashReportMember, reportCrash } = startWith(() => jest.requireActual(FIREBASE));
+  expect(() => setCrashReportMember('a-member')).not.toThrow();
+  expect(() => reportCrash(new Error('A fault'))).not.toThrow();
+});
+
+test('with it, a report carries the error and the member’s id, which goes at sign-out', () => {
+  const crashlytics = {};
+  const firebase = {
+    getCrashlytics: () => crashlytics,
+    setUserId: jest.fn().mockRejectedValue(new Error('Could not send')),
+    recordError: jest.fn(),
+  };
+  const { setCrashReportMember, reportCrash } = startWith(() => firebase);
+  const error = new Error('A fault');
+  setCrashReportMember('a-member');
+  reportCrash(error);
+  setCrashReportMember(null);
+
+  expect(firebase.recordError).toHaveBeenCalledWith(crashlytics, error);
+  expect(firebase.setUserId.mock.calls.map(([, memberId]) => memberId)).toEqual(['a-member', '']);
+});

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { openWorld, PASSWORD } from '../../../testing/world';
+import App from '../../App';
+import { SERVER_URL } from '../../src/services/device/serverAddress';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** The helpers of `openWorld`, once the tests run. */
+export const world = {};
+
+beforeAll(async () => {
+  // Replies and pushes from a real server arrive when they will, not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  Object.assign(world, await openWorld(SERVER_URL));
+});
+
+beforeEach(() => AsyncStorage.clear());
+
+export async function press(name) {
+  const matches = await screen.findAllByLabelText(name);
+  fireEvent.press(matches[matches.length - 1]);
+}
+
+export async function pressText(text) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function launch() {
+  render(<App />);
+}
+
+export async function launchAs({ email }) {
+  launch();
+  await press('I’m a member');
+  await type('Email', email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  await screen.findByLabelText('Account');
+}

@@ -1,0 +1,38 @@
+/* Stands in for the phone's native modules. The server, and the network to it, are real. */
+
+const workerIndex = process.env.JEST_WORKER_ID - 1;
+process.env.EXPO_PUBLIC_SERVER_URL = process.env.STAND_IN_URLS.split(',')[workerIndex];
+
+globalThis.WebSocket = require('ws');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screen = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: screen,
+    measureFirstChildLayout: screen,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 200 }),
+  };
+});
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});
+
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
