@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { uploadPhoto } from '../testing/photos.js';
+import { upload } from '../testing/photos.js';
 import { eventually, setStage } from './support/stage.js';
 
 const photoOf = new Map();
 
 const stage = setStage(async () => {
   for (let number = 1; number <= 60; number += 1) {
-    const photoUrls = [await uploadPhoto(stage.ops, { r: number * 4, g: 90, b: 120 })];
+    const photoUrls = [await upload(stage.ops)];
     const item = await stage.item({ name: `Day Dress ${number}`, photoUrls });
     photoOf.set(item.name, photoUrls[0]);
   }

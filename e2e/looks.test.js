@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { samplePhoto, uploadPhoto } from '../testing/photos.js';
+import { samplePhoto, upload } from '../testing/photos.js';
 import { closetOnServer } from './support/closet.js';
 import { eventually, setStage } from './support/stage.js';
 
@@ -23,7 +23,7 @@ async function startLook(member, photos, caption) {
 async function twoDevicesOnOneLook(caption) {
   const author = await stage.member({ name: `Sample ${caption}` });
   await author.post('/looks', {
-    photoUrls: [await uploadPhoto(author)],
+    photoUrls: [await upload(author)],
     caption,
     askFeedback: true,
   });
@@ -86,11 +86,18 @@ test('posting offline says so and loses nothing, and a retry posts once', async 
   assert.equal((await looksBy(author)).length, 1);
 });
 
+test('her words outlive a restart of the app', async () => {
+  const device = await startLook(await stage.member(), [await samplePhoto()], 'Half a thought');
+  await device.page.waitForFunction(() => JSON.stringify(localStorage).includes('Half a thought'));
+  await device.page.reload();
+  assert.equal(await device.field('Caption').inputValue(), 'Half a thought');
+});
+
 test('a comment reaches another device over the socket, with no request of its own', async () => {
   const [author, reader] = await twoDevicesOnOneLook('Live');
   await comment(reader, 'First, to be sure that both are listening');
   await author.see('First, to be sure');
-  await author.page.route('**/comments?*', (route) => route.abort());
+  await author.page.route('**/comments?*', () => {});
   await comment(reader, 'Lovely <b>color</b>');
   await reader.tap('Size down');
 

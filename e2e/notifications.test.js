@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { uploadPhoto } from '../testing/photos.js';
+import { upload } from '../testing/photos.js';
 import { PASSWORD } from '../testing/world.js';
 import { eventually, setStage } from './support/stage.js';
 
@@ -25,7 +25,7 @@ test('a fit request is pushed to her size, opens its Look, and is under “My si
   const postAs = async (dress, caption) => {
     const author = await stage.member({ profile: { sizes: { dress } } });
     await author.post('/looks', {
-      photoUrls: [await uploadPhoto(author)],
+      photoUrls: [await upload(author)],
       caption,
       askFeedback: true,
     });

@@ -42,6 +42,21 @@ test('she buys a delivered piece: it is paid, owned, and no longer out', async (
   assert.deepEqual([charge.kind, charge.amount, charge.status], ['purchase', 19900, 'paid']);
 });
 
+test('a payment that is answered after she has left does not move her', async () => {
+  const { box, device } = await openBox('delivered');
+  await device.tap(`Buy: ${box.items[0].item.name}`);
+  const slowRoute = new Promise((resolve) => device.page.route('**/api/purchases', resolve));
+  await device.tap('Pay $199');
+  const held = await slowRoute;
+  await device.tap('Back');
+  await device.tap('Back');
+  await held.continue();
+
+  await device.see('You have 3 pieces to wear');
+  await device.tab('Account');
+  assert.equal(await device.control('heading', 'Receipt').count(), 0);
+});
+
 test('she confirms delivery, returns some pieces, and takes that return back', async () => {
   const { member, box, device } = await openBox('shipped');
   await device.tap('It’s arrived');

@@ -120,7 +120,7 @@ function endPeriod(account, piecesNotSentBack) {
 }
 
 /** When the passing of time next changes this subscription, or null. */
-export function dueAt(subscription) {
+function dueAt(subscription) {
   if (hasPaidPeriod(subscription)) return subscription.currentPeriodEnd;
   return subscription?.nextRetryAt ?? null;
 }

@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import sharp from 'sharp';
+import { plainPicture } from '../../testing/photos.js';
 
 const ROW = {
   'Style code': 'A-1',
@@ -26,9 +26,7 @@ export function csvOf(rows, delimiter = ',') {
 }
 
 export function plainPhoto(background) {
-  return sharp({ create: { width: 30, height: 40, channels: 3, background } })
-    .png()
-    .toBuffer();
+  return plainPicture(30, 40, background).png().toBuffer();
 }
 
 /** A temporary folder. `write` returns the path of the file that it makes there. */

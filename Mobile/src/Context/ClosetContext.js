@@ -25,6 +25,12 @@ function useEditQueue() {
         const subject = edit.item?.name ?? 'your closet';
         showError({ message: `We couldn’t save your change to ${subject}. ${error.message}` });
       },
+      onStuck() {
+        showError({
+          message:
+            'We can’t save your closet right now. Your changes are kept, and we’ll keep trying.',
+        });
+      },
       onEmptied() {
         for (const key of ['closet', 'favorites', 'favoriteIds', 'item']) {
           client.invalidateQueries({ queryKey: [key] });

@@ -58,8 +58,11 @@ function createSessionActions(setAccount) {
     signUp: (account) =>
       accountApi.signUp(account).then((reply) => begin({ ...reply, isNew: true })),
     signIn: (credentials) => accountApi.signIn(credentials).then(begin),
-    // Offline too, she is signed out here: the token leaves the device.
-    signOut: () => accountApi.signOut().then(leave, leave),
+    // She does not wait for the server: offline too, the token leaves the device.
+    signOut() {
+      accountApi.signOut().catch(() => {});
+      return leave();
+    },
     refreshMember: () => accountApi.read().then(keepMember, () => {}),
     updateMember: (changes) => accountApi.update(changes).then(keepMember),
     setNeverSend: (entry, listed) => accountApi.setNeverSend(entry, listed).then(keepMember),

@@ -3,8 +3,11 @@ import { createContext, use, useEffect, useMemo, useRef, useState } from 'react'
 import { usePushPermission } from '../hooks/usePushPermission';
 import { updatesApi } from '../services/api/updates';
 import { PushService } from '../services/push/PushService';
+import { fetchAfresh } from '../services/refreshing';
 import { useLiveTopic } from './LiveContext';
 import { useSession } from './SessionContext';
+
+const LATEST = ['latestUpdates'];
 
 // What an update may be about.
 const SUBJECTS = ['updates', 'closet', 'shipments', 'shipment', 'subscription', 'charges', 'item'];
@@ -42,10 +45,7 @@ export function UpdatesProvider({ children }) {
   const { member, refreshMember } = useSession();
   const client = useQueryClient();
   const push = usePushPermission();
-  const { data: latest, refetch } = useQuery({
-    queryKey: ['latestUpdates'],
-    queryFn: updatesApi.latest,
-  });
+  const { data: latest } = useQuery({ queryKey: LATEST, queryFn: updatesApi.latest });
   const arrive = useArrivals(latest);
 
   useLiveTopic(`member:${member.id}`, {
@@ -53,12 +53,12 @@ export function UpdatesProvider({ children }) {
       if (type === 'push') arrive(notification);
       if (type === 'changed' && subject === 'member') refreshMember();
       if (type === 'changed' && subject === 'updates') {
-        refetch();
+        fetchAfresh(client, LATEST);
         client.invalidateQueries({ queryKey: ['updates'] });
       }
     },
     catchUp() {
-      refetch({ cancelRefetch: false });
+      fetchAfresh(client, LATEST);
       refreshMember();
     },
   });

@@ -14,6 +14,18 @@ export function useClosetActions() {
     confirm(`Moved ${counted(items.length, 'piece')} to Favorites`);
   }
 
+  const removeItem = (itemId) => edit({ type: 'remove', itemIds: [itemId] });
+
+  function undoRemovalOf({ item, size, position }, makeRoom) {
+    // A piece that has left the collection cannot be added back.
+    if (item.status !== 'live') return undefined;
+    function onPress() {
+      makeRoom?.();
+      edit({ type: 'put', item, size, position });
+    }
+    return { label: 'Undo', onPress };
+  }
+
   return {
     moveToFavorites,
 
@@ -23,17 +35,16 @@ export function useClosetActions() {
       confirm(isNew ? `Added to your closet in size ${size}` : `Changed to size ${size}`);
     },
 
-    remove({ item, size, position }) {
-      edit({ type: 'remove', itemIds: [item.id] });
-      // A piece that has left the collection cannot be added back.
-      const undo = { label: 'Undo', onPress: () => edit({ type: 'put', item, size, position }) };
-      confirm(`Removed ${item.name}`, item.status === 'live' ? undo : undefined);
+    remove(entry) {
+      removeItem(entry.itemId);
+      confirm(`Removed ${entry.item.name}`, undoRemovalOf(entry));
     },
 
     replace(entry, item, size) {
-      edit({ type: 'remove', itemIds: [entry.itemId] });
+      removeItem(entry.itemId);
       edit({ type: 'put', item, size, position: entry.position });
-      confirm(`Swapped for ${item.name} in size ${size}`);
+      const undo = undoRemovalOf(entry, () => removeItem(item.id));
+      confirm(`Swapped for ${item.name} in size ${size}`, undo);
     },
 
     move(entry, steps) {

@@ -1,45 +1,42 @@
-import { useMemo, useRef, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import { useLiveTopic } from '../Context/LiveContext';
 import { feedApi } from '../services/api/feed';
+import { fetchAfresh } from '../services/refreshing';
 import { useRecord } from './useServerData';
 
-async function fetchAfter(lookId, cursor) {
+async function fetchFrom(lookId, cursor) {
   const { comments, nextCursor } = await feedApi.comments(lookId)(cursor);
-  return nextCursor ? [...comments, ...(await fetchAfter(lookId, nextCursor))] : comments;
+  return nextCursor ? [...comments, ...(await fetchFrom(lookId, nextCursor))] : comments;
 }
+
+const without = (comments, commentId) => comments.filter(({ id }) => id !== commentId);
 
 /** A Look's comments, oldest first, kept current over the socket or by polling. */
 export function useComments(lookId) {
-  const query = useRecord(['comments', lookId], () => fetchAfter(lookId), { gcTime: 0 });
-  const [arrived, setArrived] = useState([]);
-  const [deletedIds, setDeletedIds] = useState([]);
-  // Only a fetch moves this on: the socket may have skipped comments before one that it brings.
-  const fetchedUpTo = useRef(null);
+  const client = useQueryClient();
+  const queryKey = ['comments', lookId];
+  const { data, error, fetchStatus, refetch } = useRecord(queryKey, () => fetchFrom(lookId));
+  const catchUp = () => fetchAfresh(client, queryKey);
 
-  const add = (...comments) => setArrived((earlier) => [...earlier, ...comments]);
-  const remove = (commentId) => setDeletedIds((earlier) => [...earlier, commentId]);
+  function apply(change) {
+    client.setQueryData(queryKey, (comments) => comments && change(comments));
+    // A reply that is on its way may be from before this change.
+    if (client.isFetching({ queryKey })) catchUp();
+  }
+
+  function add(comment) {
+    apply((comments) =>
+      [...without(comments, comment.id), comment].sort((first, second) => first.id - second.id),
+    );
+  }
 
   useLiveTopic(`look:${lookId}`, {
+    catchUp,
     onMessage({ type, comment, commentId }) {
       if (type === 'comment' && comment.lookId === lookId) add(comment);
-      if (type === 'comment_deleted') remove(commentId);
-    },
-    async catchUp() {
-      const cursor = fetchedUpTo.current ?? query.data?.at(-1)?.id;
-      const missed = await fetchAfter(lookId, cursor).catch(() => []);
-      if (missed.length === 0) return;
-      fetchedUpTo.current = missed.at(-1).id;
-      add(...missed);
+      if (type === 'comment_deleted') apply((comments) => without(comments, commentId));
     },
   });
 
-  const rows = useMemo(() => {
-    const byId = new Map([...(query.data ?? []), ...arrived].map((row) => [row.id, row]));
-    return [...byId.values()]
-      .filter((comment) => !deletedIds.includes(comment.id))
-      .sort((first, second) => first.id - second.id);
-  }, [query.data, arrived, deletedIds]);
-
-  const { data, error, fetchStatus, refetch } = query;
-  return { data, error, fetchStatus, refetch, rows, add, remove };
+  return { data, error, fetchStatus, refetch, rows: data ?? [], add };
 }

@@ -1,51 +1,66 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { isOutcomeUnknown } from '../services/api/client';
 import { feedApi } from '../services/api/feed';
 import { mediaApi } from '../services/api/media';
+import { isOnDevice } from '../services/device/photoFile';
 import { randomId } from '../services/device/randomId';
 import { useChange } from './useServerData';
 
 const DRAFT = ['lookDraft'];
+const BLANK = { key: null, photos: [], caption: '', taggedItemIds: [], askFeedback: false };
+const ALREADY_POSTED =
+  'Your earlier try was posted after all. Check the feed before posting again.';
 
-function newDraft() {
-  return { key: randomId(), photos: [], caption: '', taggedItemIds: [], askFeedback: false };
+function changeDraft(client, changes) {
+  client.setQueryData(DRAFT, (draft) => ({ ...BLANK, ...draft, ...changes }));
 }
 
-/** The Look that she is writing. It waits in her account's cache if she leaves the screen. */
-export function useLookDraft(onPosted) {
+async function dropVanishedPhotos(client) {
+  const photos = client.getQueryData(DRAFT)?.photos ?? [];
+  const areUsable = await Promise.all(photos.map(({ uri }) => isOnDevice(uri)));
+  if (!areUsable.every(Boolean))
+    changeDraft(client, { photos: photos.filter((_photo, index) => areUsable[index]) });
+}
+
+async function postDraft(client, { key: earlierKey, photos, ...words }) {
+  // The key stays for as long as an earlier try might have gone through.
+  const key = earlierKey ?? randomId();
+  changeDraft(client, { key });
+  const photoUrls = await mediaApi.uploadAll(photos, (uploaded) =>
+    changeDraft(client, { photos: uploaded }),
+  );
+  try {
+    await feedApi.postLook(key, { ...words, photoUrls });
+  } catch (error) {
+    if (!isOutcomeUnknown(error))
+      changeDraft(client, { key: null, photos: photos.map(({ uri }) => ({ uri })) });
+    if (error.code === 'key_reused') error.message = ALREADY_POSTED;
+    throw error;
+  }
+}
+
+/** The Look that she is writing. It is stored with her account's cache, so it outlives the screen. */
+export function useLookDraft({ onPosted, onFailed }) {
   const client = useQueryClient();
-  const [draft, setDraft] = useState(() => client.getQueryData(DRAFT) ?? newDraft());
-  const change = (changes) => setDraft((earlier) => ({ ...earlier, ...changes }));
+  // Not useQuery, which reports a change a tick late and would make the caption's cursor jump.
+  const draft = useSyncExternalStore(
+    client.getQueryCache().subscribe,
+    () => client.getQueryData(DRAFT) ?? BLANK,
+  );
 
   useEffect(() => {
-    client.setQueryData(DRAFT, draft);
-  }, [client, draft]);
+    dropVanishedPhotos(client);
+  }, [client]);
 
-  async function send({ key, photos, ...words }) {
-    const photoUrls = await mediaApi.uploadAll(photos, (uploaded) => change({ photos: uploaded }));
-    try {
-      await feedApi.postLook(key, { ...words, photoUrls });
-    } catch (error) {
-      if (error.code === 'key_reused') {
-        error.message =
-          'Your earlier try was posted after all. Look in the feed before posting again.';
-      }
-      // The key stays for as long as an earlier try might have gone through.
-      if (!isOutcomeUnknown(error)) {
-        change({ key: randomId(), photos: photos.map(({ uri }) => ({ uri })) });
-      }
-      throw error;
-    }
-  }
-
-  const post = useChange(() => send(draft), {
+  const post = useChange(() => postDraft(client, draft), {
     refreshes: ['looks'],
+    onError: onFailed,
     onSuccess() {
-      client.removeQueries({ queryKey: DRAFT });
+      changeDraft(client, BLANK);
       onPosted();
     },
   });
 
-  return { draft, change, post };
+  return { draft, change: (changes) => changeDraft(client, changes), post };
 }

@@ -1,11 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { useDebounce, useDebouncedCallback } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 import { catalogApi } from '../services/api/catalog';
 import { useOnline } from './useOnline';
+import { usePausedText } from './usePausedText';
 import { useChange, usePages } from './useServerData';
 
-const TYPING_PAUSE_MS = 200;
 const SETTLED_AFTER_MS = 3000;
 const FRESH_FOR_MS = 60_000;
 
@@ -14,7 +14,7 @@ export function useSearch() {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState({});
   const query = text.trim();
-  const [pausedQuery] = useDebounce(query, TYPING_PAUSE_MS);
+  const pausedQuery = usePausedText(text);
 
   const search = useMemo(() => ({ query: pausedQuery, filters }), [pausedQuery, filters]);
   const results = usePages(['search', search], catalogApi.search(search), 'items', {

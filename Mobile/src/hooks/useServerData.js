@@ -1,12 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  onlineManager,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { untilDoneOrOffline } from '../services/refreshing';
 
 /* A screen's data rests while another screen is over it, and is refreshed on the way back. */
 
@@ -53,15 +48,6 @@ export function usePages(queryKey, fetchPage, field, options) {
     isFetchingNextPage,
     loadMore: () => hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
   };
-}
-
-// A refresh that loses the network waits for it to return, and a finished change must not.
-function untilDoneOrOffline(refreshing) {
-  let stopWatching;
-  const offline = new Promise((resolve) => {
-    stopWatching = onlineManager.subscribe(resolve);
-  });
-  return Promise.race([refreshing, offline]).finally(stopWatching);
 }
 
 /**

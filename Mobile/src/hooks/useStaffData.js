@@ -1,10 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
-import { staffApi } from '../services/api/staff';
-import { usePages, useRecord } from './useServerData';
 
-const TYPING_PAUSE_MS = 200;
+import { staffApi } from '../services/api/staff';
+import { usePausedText } from './usePausedText';
+import { usePages, useRecord } from './useServerData';
 
 /** Work arrives without anyone asking, so staff lists look again by themselves. */
 export const KEPT_CURRENT = { refetchInterval: 10_000 };
@@ -25,7 +24,7 @@ export function useStaffItem(itemId) {
  */
 export function useStaffSearch(field, fetchPages, filtersFor, options) {
   const [text, setText] = useState('');
-  const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
+  const q = usePausedText(text);
   const params = { q, ...filtersFor(q) };
   const list = usePages(['staff', field, params], fetchPages(params), field, {
     placeholderData: keepPreviousData,

@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
 import { useAppearance } from '../Context/AppearanceContext';
@@ -29,6 +30,10 @@ function Navigation({ links, hasTopBar, children }) {
   );
 }
 
+function AfterRestore({ children }) {
+  return useIsRestoring() ? null : children;
+}
+
 export function RootNavigator() {
   const { token, member, cache } = useSession();
   if (!member) {
@@ -48,13 +53,15 @@ export function RootNavigator() {
       persistOptions={cache.persistOptions}
       onSuccess={cache.markStale}
     >
-      <MessagesProvider>
-        <LiveProvider>
-          <Navigation links={isStaff ? STAFF_LINKS : MEMBER_LINKS} hasTopBar>
-            {isStaff ? <StaffNavigator /> : <MemberNavigator />}
-          </Navigation>
-        </LiveProvider>
-      </MessagesProvider>
+      <AfterRestore>
+        <MessagesProvider>
+          <LiveProvider>
+            <Navigation links={isStaff ? STAFF_LINKS : MEMBER_LINKS} hasTopBar>
+              {isStaff ? <StaffNavigator /> : <MemberNavigator />}
+            </Navigation>
+          </LiveProvider>
+        </MessagesProvider>
+      </AfterRestore>
     </PersistQueryClientProvider>
   );
 }

@@ -14,6 +14,8 @@ const TAB_BAR_HEIGHT = 56;
 export function StackOf({ screens, initialRouteName }) {
   const screenOptions = {
     headerShown: false,
+    // iOS 26 would otherwise take any swipe to the right, such as rating a preview, as Back.
+    fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: useColors().page },
     // On the web a covered screen is otherwise hidden, and its list loses its place.
     presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',

@@ -3,8 +3,10 @@ import { closetApi } from './api/closet';
 import { randomId } from './device/randomId';
 import { storage } from './device/storage';
 
+// Stored with the queue, so that a later format can tell it from its own.
 const FORMAT_VERSION = 1;
 const RETRY_MS = 3000;
+const FAULTS_BEFORE_TELLING = 3;
 
 function isWorthRetrying(error) {
   return isOutcomeUnknown(error) || error.status === 401 || error.status === 429;
@@ -22,6 +24,7 @@ export class EditQueue {
   #loaded = null;
   #isSending = false;
   #retryTimer = null;
+  #serverFaults = 0;
 
   constructor(memberId) {
     this.#storageKey = `edits:${memberId}`;
@@ -34,7 +37,7 @@ export class EditQueue {
     return () => this.#listeners.delete(listener);
   };
 
-  /** @param handlers `onAccepted(edit)`, `onRefused(edit, error)` and `onEmptied()` */
+  /** @param handlers `onAccepted(edit)`, `onRefused(edit, error)`, `onStuck()` and `onEmptied()` */
   start(handlers) {
     this.#handlers = handlers;
     this.#loaded ??= storage.read(this.#storageKey).then((stored) => {
@@ -60,8 +63,11 @@ export class EditQueue {
     this.#isSending = true;
     try {
       while (this.#handlers && this.#edits.length > 0) await this.#sendFirst();
+      this.#serverFaults = 0;
       this.#handlers?.onEmptied();
-    } catch {
+    } catch (error) {
+      this.#serverFaults = error.status >= 500 ? this.#serverFaults + 1 : 0;
+      if (this.#serverFaults === FAULTS_BEFORE_TELLING) this.#handlers?.onStuck();
       if (this.#handlers) this.#retryTimer = setTimeout(() => this.send(), RETRY_MS);
     } finally {
       this.#isSending = false;

@@ -3,10 +3,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { isOutcomeUnknown } from './api/client';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MUTATION_KEPT_MS = 500;
 
 // How many queries of each kind are kept for offline use. Android caps a stored value at 2 MB.
 const KEPT_OFFLINE = {
+  lookDraft: 1,
   closet: 1,
   favorites: 1,
   favoriteIds: 1,
@@ -51,11 +52,12 @@ export function createAccountCache(memberId) {
   const client = new QueryClient({
     defaultOptions: {
       queries: {
-        gcTime: DAY_MS,
+        // Whatever leaves memory also leaves the offline copy.
+        gcTime: Infinity,
         retry: (failures, error) => failures < 2 && isOutcomeUnknown(error),
       },
       // A change is tried at once and fails aloud. Only closet edits wait for the network.
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: MUTATION_KEPT_MS },
     },
   });
 

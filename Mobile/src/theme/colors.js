@@ -20,7 +20,7 @@ export const LIGHT = {
   danger: '#B3261E',
   dangerFill: '#FCE9E7',
   info: '#4F4980',
-  infoFill: '#E9E7F6',
+  infoFill: '#EEECFB',
   heart: '#C62852',
   star: '#B07400',
   badge: '#C62852',

@@ -113,6 +113,7 @@ describe('search', () => {
     await assertFinds({ occasion: 'work', q: 'silk' }, ['blouse']);
     await assertFinds({ size: '8' }, ['cape', 'gown']);
     await assertFinds({ size: 'medium' }, LIVE);
+    await assertFinds({ size: 'one size' }, ['cape']);
     await assertFinds({ inMySize: true }, ['cape', 'blouse', 'gown']);
     await assertFinds({ inMySize: false, category: '' }, LIVE);
   });

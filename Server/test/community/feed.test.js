@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import {
-  comment,
-  hideLook,
-  postLook,
-  setStatus,
-  startQuietWorld,
-  updatesOf,
-  upload,
-} from './support.js';
+import { upload } from '../../../testing/photos.js';
+import { comment, hideLook, postLook, setStatus, startQuietWorld, updatesOf } from './support.js';
 
 const world = await startQuietWorld();
 

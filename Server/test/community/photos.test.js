@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { plainPicture, postLook, startQuietWorld, upload } from './support.js';
+import { plainPicture, upload } from '../../../testing/photos.js';
+import { postLook, startQuietWorld } from './support.js';
 
 const world = await startQuietWorld();
 const her = await world.member();

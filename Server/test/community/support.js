@@ -1,6 +1,6 @@
 import { after } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import sharp from 'sharp';
+import { upload } from '../../../testing/photos.js';
 import { startWorld } from '../../../testing/server.js';
 import { FIT_PROFILE } from '../../../testing/world.js';
 
@@ -36,17 +36,6 @@ export async function setStatus(world, her, status) {
 
 export async function hideLook(world, look, status = 'reported') {
   await world.context.db.rows('update looks set status = $2 where id = $1', [look.id, status]);
-}
-
-export function plainPicture(width = 30, height = 40) {
-  return sharp({ create: { width, height, channels: 3, background: 'navy' } });
-}
-
-export async function upload(her, bytes) {
-  const form = new FormData();
-  const content = bytes ?? (await plainPicture().jpeg().toBuffer());
-  form.append('file', new Blob([content], { type: 'image/jpeg' }), 'photo.jpg');
-  return (await her.post('/media', form)).url;
 }
 
 export async function postLook(her, fields) {

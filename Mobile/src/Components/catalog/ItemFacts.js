@@ -4,6 +4,10 @@ import { Card, Column, Fact, Row, Section } from '../layout/Boxes';
 import { Icon } from '../layout/Icon';
 import { Text } from '../layout/Text';
 
+export function ratingText({ avgRating, ratingCount }) {
+  return `${avgRating.toFixed(1)} from ${counted(ratingCount, 'rating')}`;
+}
+
 export function ItemTitle({ item }) {
   return (
     <Column gap={4}>
@@ -17,7 +21,7 @@ export function ItemTitle({ item }) {
         <Row gap={4}>
           <Icon name="star" size={16} tone="star" />
           <Text variant="small" tone="secondary">
-            {`${item.avgRating.toFixed(1)} from ${counted(item.ratingCount, 'rating')}`}
+            {ratingText(item)}
           </Text>
         </Row>
       )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useChange, usePages } from '../../hooks/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { GUTTER } from '../../theme/metrics';
@@ -31,17 +32,16 @@ function TopOfStack({ item, next, onSkip }) {
     else setNeedsStars(true);
   }
 
-  const isAsking = needsStars && rating.stars === 0;
+  const reminder = needsStars && rating.stars === 0 && 'Give it 1 to 5 stars first.';
+  useAnnouncement(reminder);
   return (
     <Column grow style={styles.stack}>
       <GestureHandlerRootView style={styles.cards}>
         {next && <PreviewFace item={next} style={styles.behind} />}
         <SwipeCard item={item} onSwipe={(wouldRent) => finish({ ...rating, wouldRent })} />
       </GestureHandlerRootView>
-      <Text variant="caption" tone={isAsking ? 'danger' : 'secondary'} center aria-live="polite">
-        {isAsking
-          ? 'Give it 1 to 5 stars first.'
-          : 'Rate it, then swipe right to rent or left to pass.'}
+      <Text variant="caption" tone={reminder ? 'danger' : 'secondary'} center aria-live="polite">
+        {reminder || 'Rate it, then swipe right to rent or left to pass.'}
       </Text>
       <RatingControls rating={rating} onChange={setRating} />
       <ErrorNote error={save.error} />

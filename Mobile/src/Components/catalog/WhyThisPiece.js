@@ -1,11 +1,12 @@
 import { WEIGHTS } from '@clothing-rental/rules/score';
-import { counted } from '@clothing-rental/rules/text';
+
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
 import { useMember } from '../../Context/SessionContext';
 import { Card, Column, Row, Section } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
+import { ratingText } from './ItemFacts';
 
 function explain(item, member) {
   const shared = item.styleTags.filter((tag) => member.styleTags.includes(tag));
@@ -18,9 +19,7 @@ function explain(item, member) {
     size: ['Your size', size ? 'In stock' : 'Not in stock'],
     rating: [
       'Member rating',
-      item.ratingCount > 0
-        ? `${item.avgRating.toFixed(1)} from ${counted(item.ratingCount, 'rating')}`
-        : 'Not rated yet, so it counts as 3 stars',
+      item.ratingCount > 0 ? ratingText(item) : 'Not rated yet, so it counts as 3 stars',
     ],
     favorite: ['Your favorites', favorite ? 'You favor this category' : 'None in this category'],
     wouldRent: ['Your preview', wouldRent ? 'You said you’d rent it' : 'No “would rent” from you'],

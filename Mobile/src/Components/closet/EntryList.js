@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -59,6 +60,9 @@ function EntryCard({ entry, onEdit }) {
 export function EntryList({ onEdit, children }) {
   const { entries, edit, query } = useCloset();
   const scroller = useAnimatedRef();
+  // On iOS, gesture-handler 2 can leave a drag stuck once its screen has been away.
+  const isFocused = useIsFocused();
+  const gridKey = Platform.select({ ios: String(isFocused) });
 
   function reorder({ data, fromIndex, toIndex }) {
     if (fromIndex !== toIndex) edit({ type: 'order', itemIds: data.map((entry) => entry.itemId) });
@@ -72,6 +76,7 @@ export function EntryList({ onEdit, children }) {
         contentContainerStyle={styles.content}
       >
         <Sortable.Grid
+          key={gridKey}
           customHandle
           data={entries}
           keyExtractor={(entry) => entry.itemId}

@@ -23,17 +23,12 @@ export function AnswerTally({ comments }) {
   );
 }
 
-export function CommentCard({ comment, onGone }) {
+export function CommentCard({ comment }) {
   return (
     <Card>
       <Column gap={6}>
         <Byline post={comment}>
-          <PostMenu
-            post={comment}
-            what="comment"
-            remove={() => feedApi.deleteComment(comment)}
-            onGone={onGone}
-          />
+          <PostMenu post={comment} what="comment" remove={() => feedApi.deleteComment(comment)} />
         </Byline>
         <Text>{comment.text}</Text>
       </Column>

@@ -61,7 +61,7 @@ export function LookThread({ lookId, mayComment, TaggedItem }) {
       what="Look"
       tone="onHeader"
       remove={() => feedApi.deleteLook(lookId)}
-      onGone={navigation.goBack}
+      onGone={() => navigation.isFocused() && navigation.goBack()}
     />
   );
   const composer = look && mayComment && (
@@ -80,13 +80,7 @@ export function LookThread({ lookId, mayComment, TaggedItem }) {
             ref={list}
             list={comments}
             header={<LookHeader look={look} comments={comments.rows} TaggedItem={TaggedItem} />}
-            renderRow={(comment) => (
-              <CommentCard
-                key={comment.id}
-                comment={comment}
-                onGone={() => comments.remove(comment.id)}
-              />
-            )}
+            renderRow={(comment) => <CommentCard key={comment.id} comment={comment} />}
             empty={<Text tone="secondary">No comments yet.</Text>}
           />
         )}

@@ -40,7 +40,7 @@ export function PostMenu({ onGone, tone, ...subject }) {
     onSuccess() {
       setIsOpen(false);
       confirm(done);
-      onGone();
+      onGone?.();
     },
   });
   if (member.role !== 'member') return null;

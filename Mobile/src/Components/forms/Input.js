@@ -1,6 +1,7 @@
 import { characterCount } from '@clothing-rental/rules/text';
 import { StyleSheet, TextInput } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS } from '../../theme/metrics';
 import { TYPE } from '../../theme/type';
 import { Column, Row } from '../layout/Boxes';
@@ -8,6 +9,7 @@ import { Text } from '../layout/Text';
 
 /** A label above a control, and its error or hint below. */
 export function Labelled({ label, hint, error, grow, children }) {
+  useAnnouncement(error);
   return (
     <Column gap={6} grow={grow}>
       {label && <Text variant="label">{label}</Text>}

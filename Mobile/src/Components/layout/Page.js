@@ -38,11 +38,12 @@ export function Page({ footer, children, ...topBar }) {
 }
 
 /** A page's scrolling content. Given its `query`, it can be pulled to refresh. */
-export function Scroll({ query, flush, ...props }) {
+export function Scroll({ query, flush, isLocked, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(query)}
+      style={isLocked && styles.locked}
       contentContainerStyle={!flush && styles.content}
       {...props}
     />
@@ -60,6 +61,7 @@ export function Toolbar({ children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  locked: { pointerEvents: 'none', opacity: 0.6 },
   content: { padding: GUTTER, gap: 20 },
   toolbar: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4, gap: 10 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 10, borderTopWidth: 1 },

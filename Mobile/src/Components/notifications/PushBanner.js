@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenUpdate } from '../../hooks/useOpenUpdate';
 import { PushService } from '../../services/push/PushService';
 import { IconButton } from '../controls/IconButton';
@@ -24,9 +25,7 @@ export function PushBanner() {
 
   useEffect(() => PushService.onReceive((push) => setPushes((waiting) => [...waiting, push])), []);
 
-  useEffect(() => {
-    if (shown) AccessibilityInfo.announceForAccessibility(`${shown.title}. ${shown.body}`);
-  }, [shown]);
+  useAnnouncement(shown && `${shown.title}. ${shown.body}`);
 
   useEffect(() => {
     if (!shown) return undefined;

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, RADIUS } from '../../theme/metrics';
 import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Boxes';
@@ -15,9 +16,7 @@ const ABOVE_BARS = 136;
 function Message({ text, action, role }) {
   const colors = useColors();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   const paint = { backgroundColor: colors.inverse, pointerEvents: action ? 'auto' : 'none' };
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS } from '../../theme/metrics';
 import { Column, Row } from '../layout/Boxes';
 import { Icon } from '../layout/Icon';
@@ -22,6 +23,7 @@ export function Note({ tone = 'info', icon = 'information-outline', text, childr
 }
 
 export function ErrorNote({ error, children }) {
+  useAnnouncement(error?.message);
   if (!error) return null;
   const icon = error.code === 'offline' ? 'wifi-off' : 'alert-circle-outline';
   return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
 import { probeServer } from '../../services/connection';
+import { untilDoneOrOffline } from '../../services/refreshing';
 
 /** The `refreshControl` for a query's list. Browsers have none. */
 export function usePullToRefresh(query) {
@@ -12,8 +13,8 @@ export function usePullToRefresh(query) {
 
   async function refresh() {
     setIsRefreshing(true);
-    // Offline, a refetch would wait for the network and leave the spinner turning.
-    await (onlineManager.isOnline() ? query.refetch() : probeServer());
+    if (onlineManager.isOnline()) await untilDoneOrOffline(query.refetch());
+    else probeServer();
     setIsRefreshing(false);
   }
 

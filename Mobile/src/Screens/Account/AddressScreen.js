@@ -10,7 +10,7 @@ export function AddressScreen({ navigation }) {
   const { confirm } = useMessages();
   const form = useAddressForm(() => {
     confirm('Address saved');
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

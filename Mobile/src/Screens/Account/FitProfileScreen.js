@@ -37,9 +37,10 @@ export function FitProfileScreen({ navigation }) {
     await updateMember({ ...profile, units });
     client.resetQueries({ queryKey: ['forYou'] });
     client.invalidateQueries({ queryKey: ['search'] });
-    if (isOnboarding) return navigation.replace('Plans');
-    confirm('Fit profile saved');
-    navigation.goBack();
+    if (!isOnboarding) confirm('Fit profile saved');
+    if (!navigation.isFocused()) return;
+    if (isOnboarding) navigation.replace('Plans');
+    else navigation.goBack();
   });
 
   return (

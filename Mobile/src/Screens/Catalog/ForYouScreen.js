@@ -9,11 +9,20 @@ import { useMember } from '../../Context/SessionContext';
 import { usePages } from '../../hooks/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 
+const LONG_ABSENCE_MS = 15 * 60 * 1000;
+
+// The order holds still while she looks at pieces, until she asks again or has been away.
+const HOLDS_STILL = {
+  staleTime: Infinity,
+  refetchOnWindowFocus: ({ state }) =>
+    Date.now() - state.dataUpdatedAt > LONG_ABSENCE_MS ? 'always' : true,
+};
+
 export function ForYouScreen({ navigation }) {
   const { neverSend, sizes, styleTags } = useMember();
-  // The order holds still while she looks at pieces. It is asked for again when she asks.
+
   const queryKey = ['forYou', { sizes, styleTags }];
-  const list = usePages(queryKey, catalogApi.forYou, 'items', { staleTime: Infinity });
+  const list = usePages(queryKey, catalogApi.forYou, 'items', HOLDS_STILL);
   const { refetch } = list;
 
   useEffect(

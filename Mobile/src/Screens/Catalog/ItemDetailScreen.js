@@ -19,11 +19,11 @@ import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
 import { useItem } from '../../hooks/useCatalog';
 
-export function ItemDetailScreen({ route }) {
+function ItemDetail({ itemId }) {
   const member = useMember();
-  const query = useItem(route.params.itemId);
+  const query = useItem(itemId);
   const item = query.data;
-  const entry = useCloset().entries.find(({ itemId }) => itemId === item?.id);
+  const entry = useCloset().entries.find((candidate) => candidate.itemId === itemId);
   const [chosenSize, setChosenSize] = useState(null);
   const [openSheet, setOpenSheet] = useState(null);
   const size = chosenSize ?? entry?.size ?? (item && preferredSize(item, member));
@@ -90,4 +90,9 @@ export function ItemDetailScreen({ route }) {
       )}
     </Page>
   );
+}
+
+// A banner can put another item on this screen, and her choice of size must not carry over.
+export function ItemDetailScreen({ route: { params } }) {
+  return <ItemDetail key={params.itemId} itemId={params.itemId} />;
 }

@@ -14,10 +14,16 @@ import { useLookDraft } from '../../hooks/useLookDraft';
 
 export function NewLookScreen({ navigation }) {
   const dressSize = useMember().sizes?.dress;
-  const { confirm } = useMessages();
-  const { draft, change, post } = useLookDraft(() => {
-    confirm('Your Look is posted');
-    navigation.popTo('Tabs', { screen: 'Feed', params: { postedAt: Date.now() } });
+  const { confirm, showError } = useMessages();
+  const { draft, change, post } = useLookDraft({
+    onPosted() {
+      confirm('Your Look is posted');
+      if (navigation.isFocused())
+        navigation.popTo('Tabs', { screen: 'Feed', params: { postedAt: Date.now() } });
+    },
+    onFailed({ message }) {
+      if (!navigation.isFocused()) showError({ message: `Your Look is still a draft. ${message}` });
+    },
   });
   const isComplete =
     draft.photos.length > 0 && characterCount(draft.caption.trim()) <= CAPTION_LIMIT;
@@ -36,7 +42,7 @@ export function NewLookScreen({ navigation }) {
 
   return (
     <Page title="New Look" footer={footer}>
-      <Scroll>
+      <Scroll isLocked={post.isPending}>
         <PhotoChooser
           photos={draft.photos}
           limit={LOOK_PHOTO_LIMIT}
@@ -46,6 +52,7 @@ export function NewLookScreen({ navigation }) {
           label="Caption"
           placeholder="Where are you wearing it? How does it fit?"
           multiline
+          readOnly={post.isPending}
           limit={CAPTION_LIMIT}
           value={draft.caption}
           onChangeText={(caption) => change({ caption })}

@@ -15,7 +15,8 @@ export function PurchaseScreen({ navigation, route }) {
   const { shipmentId, itemId } = route.params;
   const query = useShipment(shipmentId);
   const piece = query.data?.items.find((candidate) => candidate.itemId === itemId);
-  const showReceipt = (purchaseId) => navigation.replace('Receipt', { purchaseId });
+  const showReceipt = (purchaseId) =>
+    navigation.isFocused() && navigation.replace('Receipt', { purchaseId });
 
   const pay = useShipmentChange((price) => createPaymentService(shipmentId).charge(itemId, price), {
     onSuccess: ({ status, purchase }) => status === 'paid' && showReceipt(purchase.id),

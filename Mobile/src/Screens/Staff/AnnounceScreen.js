@@ -17,7 +17,7 @@ export function AnnounceScreen({ navigation }) {
     async (update) => {
       await staffApi.announce(update);
       confirm('Your update is on its way');
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   );
 

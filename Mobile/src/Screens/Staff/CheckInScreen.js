@@ -26,7 +26,7 @@ export function CheckInScreen({ navigation, route }) {
     {
       onSuccess() {
         confirm(`${boxName(shipment)} is checked in`);
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       },
     },
   );

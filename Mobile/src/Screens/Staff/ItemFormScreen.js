@@ -23,7 +23,7 @@ function ItemForm({ item, navigation }) {
     const saved = await (item
       ? staffApi.updateItem(item.id, changes)
       : staffApi.createItem(changes));
-    navigation.popTo('StockItem', { itemId: saved.id });
+    if (navigation.isFocused()) navigation.popTo('StockItem', { itemId: saved.id });
   }
 
   const choice = { form, labelOf: capitalize };
@@ -32,7 +32,7 @@ function ItemForm({ item, navigation }) {
       title={item ? 'Edit style' : 'New style'}
       footer={<SubmitButton form={form} isLong label={item ? 'Save' : 'Save and add stock'} />}
     >
-      <Scroll>
+      <Scroll isLocked={form.isSubmitting}>
         <PhotoChooser photos={photos.value} limit={ITEM_PHOTO_LIMIT} onChange={photos.onChange} />
         <Card>
           <TextField form={form} name="brand" label="Brand" autoCapitalize="words" />

@@ -7,6 +7,7 @@ import { SERVER_URL } from '../device/serverAddress';
 export const OFFLINE_MESSAGE = "You're offline — try again when connected.";
 
 const TIMEOUT_MS = 10_000;
+const QUICK_FAILURE_MS = 3000;
 const SAME_ATTEMPT_MS = 60 * 60 * 1000;
 
 export const http = create({ baseURL: `${SERVER_URL}/api`, timeout: TIMEOUT_MS });
@@ -33,12 +34,7 @@ function toRefusal(error) {
   if (isCancel(error)) return error;
   const { response, config } = error;
   onlineManager.setOnline(Boolean(response));
-  if (!response) {
-    return new Refusal('offline', OFFLINE_MESSAGE, {
-      status: 0,
-      timedOut: error.code === 'ECONNABORTED',
-    });
-  }
+  if (!response) return new Refusal('offline', OFFLINE_MESSAGE, { status: 0 });
   // A late 401 for an earlier account must not sign out the present one.
   if (response.status === 401 && config.headers.Authorization === authHeaders().Authorization) {
     signedIn?.onEnded();
@@ -82,11 +78,12 @@ export async function sendOnce(method, url, data) {
     unanswered = { request, key: randomId(), sentAt: Date.now() };
   }
   const { key } = unanswered;
+  const startedAt = Date.now();
   const send = () => sendWithKey(key, method, url, data);
   try {
     const reply = await send().catch((error) => {
-      // After a timeout she has waited long enough, and can try again herself.
-      if (!isOutcomeUnknown(error) || error.details.timedOut) throw error;
+      // After a long wait she is told at once, and can try again herself.
+      if (!isOutcomeUnknown(error) || Date.now() - startedAt > QUICK_FAILURE_MS) throw error;
       return send();
     });
     unanswered = null;

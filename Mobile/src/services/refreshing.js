@@ -1,0 +1,17 @@
+import { onlineManager } from '@tanstack/react-query';
+
+/** A refresh that loses the network waits for it to return. Whoever awaits this does not. */
+export function untilDoneOrOffline(refreshing) {
+  let stopWatching;
+  const offline = new Promise((resolve) => {
+    stopWatching = onlineManager.subscribe(resolve);
+  });
+  return Promise.race([refreshing, offline]).finally(stopWatching);
+}
+
+/** Fetches data that is newer than this call: a fetch already under way may have missed something. */
+export async function fetchAfresh(client, queryKey) {
+  const joinOrFetch = () => client.refetchQueries({ queryKey }, { cancelRefetch: false });
+  if (client.isFetching({ queryKey })) await joinOrFetch();
+  await joinOrFetch();
+}
