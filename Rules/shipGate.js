@@ -3,14 +3,9 @@ import { counted, formatDay } from './text.js';
 
 /*
  * A member's `standing` is what decides whether she can ship, apart from her closet:
- * { subscription (with slots and cadence) or null, itemsOut, returnPending, returnedSinceLastShipment }
+ * { subscription (with slots and cadence) or null, itemsOut, piecesNotSentBack, returnPending,
+ *   returnedSinceLastShipment }
  */
-
-const BILLING_MESSAGES = {
-  past_due: 'Your last payment didn’t go through. Pay now to ship again.',
-  paused: 'Your membership is paused. Resume it to ship again.',
-  canceled: 'Your membership has ended. Restart it to ship again.',
-};
 
 export function isMonthlyShipmentUsed(subscription) {
   return (
@@ -43,22 +38,39 @@ export function boxSize({ subscription, itemsOut }) {
   return { min: 1, max: itemsOut < slots ? slots - itemsOut : slots };
 }
 
-function holdMessage(hold, { subscription, itemsOut }, timeZone) {
+function billingMessage({ subscription, piecesNotSentBack }) {
+  if (subscription.status === 'past_due') {
+    return 'Your last payment didn’t go through. Pay now to ship again.';
+  }
+  const [state, remedy] =
+    subscription.status === 'paused' ? ['is paused', 'Resume'] : ['has ended', 'Restart'];
+  const owed =
+    piecesNotSentBack > 0 ? ` Please send back ${counted(piecesNotSentBack, 'piece')}.` : '';
+  return `Your membership ${state}.${owed} ${remedy} it to ship again.`;
+}
+
+function monthlyLimitMessage({ pendingStatus }, day) {
+  if (!pendingStatus) return `You’ve had this month’s box. Your next one can ship on ${day}.`;
+  const stops = pendingStatus === 'paused' ? 'pauses' : 'ends';
+  return `You’ve had this month’s box, and your membership ${stops} on ${day}. Keep it to ship again that day.`;
+}
+
+// Names every condition that is left, so that meeting the first is not taken for a promise.
+function holdMessage(hold, { subscription, itemsOut, piecesNotSentBack }, timeZone) {
+  const day = formatDay(subscription.currentPeriodEnd, timeZone);
+  if (hold === 'monthly_limit') return monthlyLimitMessage(subscription, day);
+
+  const isMonthly = subscription.cadence === 'monthly';
+  const from = isMonthlyShipmentUsed(subscription) ? ` from ${day},` : '';
+  const nextBox = (condition) => `Your next box can ship${from} once ${condition}.`;
   if (hold === 'return_pending') {
-    return 'Your return is on its way. You can ship again as soon as we receive it.';
+    const rest =
+      isMonthly && piecesNotSentBack > 0
+        ? ` and your other ${counted(piecesNotSentBack, 'piece')}`
+        : '';
+    return `Your return is on its way. ${nextBox(`we receive it${rest}`)}`;
   }
-  if (hold === 'monthly_limit') {
-    const day = formatDay(subscription.currentPeriodEnd, timeZone);
-    if (subscription.pendingStatus) {
-      const stops = subscription.pendingStatus === 'paused' ? 'pauses' : 'ends';
-      return `You’ve had this month’s box, and your membership ${stops} on ${day}. Keep it to ship again that day.`;
-    }
-    return `You’ve had this month’s box. Your next one can ship on ${day}.`;
-  }
-  const wayForward =
-    subscription.cadence === 'monthly'
-      ? `Your next box can ship once ${itemsOut === 1 ? 'it’s' : 'they’re'} back.`
-      : 'Send at least one back to swap.';
+  const wayForward = isMonthly ? nextBox('everything is back') : 'Send at least one back to swap.';
   return `You have ${counted(itemsOut, 'piece')} out. ${wayForward}`;
 }
 
@@ -70,7 +82,7 @@ function closed(reason, message) {
 export function standingBlock(standing, timeZone) {
   const { subscription } = standing;
   if (!subscription) return closed('no_plan', 'Choose a plan to ship your first box.');
-  if (!hasPaidPeriod(subscription)) return closed('billing', BILLING_MESSAGES[subscription.status]);
+  if (!hasPaidPeriod(subscription)) return closed('billing', billingMessage(standing));
   const hold = holdOn(standing);
   return hold ? closed(hold, holdMessage(hold, standing, timeZone)) : null;
 }

@@ -25,7 +25,7 @@ test('Ship is disabled with three pieces, and enabled once Fill my box adds a fo
   assert.equal(await device.control('button', 'Ship').isDisabled(), true);
 
   await device.tap('Fill my box');
-  await device.see('4 of 4 slots');
+  await device.see('4 of 4 picked');
   assert.equal(await device.control('button', 'Ship').isEnabled(), true);
 });
 
@@ -67,6 +67,16 @@ test('with too many pieces, one tap keeps the top and moves the rest to Favorite
     await closet.device.control('checkbox', `Favorite ${items[4].name}`).isChecked(),
     true,
   );
+});
+
+test('a full closet opens, and keeping its top can be undone', async () => {
+  const items = await stage.items(50);
+  const closet = await closetOf(items);
+  await closet.device.tap('Keep top 4');
+  await closet.device.tap('Undo');
+
+  await expectCloset(closet, inSizeM(items));
+  await eventually(async () => (await closet.member.get('/favorites')).items, []);
 });
 
 test('when ops sets a size to 0 the entry is unavailable, she is pushed, and can swap it', async () => {

@@ -46,6 +46,8 @@ test('a new member who completes her fit profile sees three plans', async () => 
 
 test('a waist of −5 gets an inline error and is not saved', async () => {
   const device = await signUp('waist@example.com');
+  await device.tap('Save and see plans');
+  await device.see('Height is needed.');
   await fillFitProfile(device);
   await device.field('Waist (optional)').fill('−5');
   await device.tap('Save and see plans');

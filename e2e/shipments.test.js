@@ -103,6 +103,32 @@ test('ops finds a box by its tracking code, checks it in, and writes off what is
   await ops.see('Garment retired');
 });
 
+test('ops’ double tap moves one box, not the next member’s too', async () => {
+  const boxes = [];
+  for (const name of ['Sample First', 'Sample Second']) {
+    boxes.push(await stage.box(await stage.member({ name }), { status: 'queued' }));
+  }
+  const ops = await stage.opsDevice();
+  await ops.page.clock.install();
+  const button = ops.control('button', 'Start packing').first();
+  await button.hover();
+  await ops.page.clock.pauseAt(Date.now() + 60_000);
+  const tapInPlace = () => ops.page.mouse.down().then(() => ops.page.mouse.up());
+
+  await tapInPlace();
+  // The app's clock barely moves while the list catches up, as between two halves of a double tap.
+  await eventually(async () => {
+    await ops.page.clock.runFor(1);
+    return ops.text('Sample First').count();
+  }, 0);
+  await tapInPlace();
+  await ops.page.clock.resume();
+
+  await ops.tap('To ship: 1', 'radio');
+  await ops.see('Sample First');
+  assert.equal((await stage.ops.get(`/shipments/${boxes[1].id}`)).shipment.status, 'queued');
+});
+
 test('ops adds a style with a photo, stocks it and makes it live', async () => {
   const ops = await stage.opsDevice();
   await ops.tab('Stock');

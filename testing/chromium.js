@@ -1,3 +1,4 @@
+import { chromium } from 'playwright-core';
 import which from 'which';
 
 export const NO_CHROMIUM =
@@ -9,4 +10,11 @@ export function findChromium() {
     .filter(Boolean)
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
+}
+
+export function launchBrowser() {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--disable-background-networking', '--disable-sync'],
+  });
 }

@@ -28,26 +28,36 @@ export const signUpSchema = z.object({
 
 export const displayNameSchema = z.object({ displayName });
 
-export const addressSchema = z.object(
-  {
-    name: line('Full name', 100),
-    line1: line('Street address', 120),
-    line2: text('Apartment or suite', 120).nullish(),
-    city: line('City', 80),
-    region: line('State', 80),
-    postalCode: line('ZIP code', 16),
-    country: line('Country', 60),
-  },
-  'An address is needed.',
-);
+const UNITED_STATES = /^(u\.?s\.?(a\.?)?|united states( of america)?)$/i;
+const ZIP_CODE = /^\d{5}([ -]?\d{4})?$/;
+
+export const addressSchema = z
+  .object(
+    {
+      name: line('Full name', 100),
+      line1: line('Street address', 120),
+      line2: text('Apartment or suite', 120).nullish(),
+      city: line('City', 80),
+      region: line('State', 80),
+      postalCode: line('ZIP code', 16),
+      country: line('Country', 60),
+    },
+    'An address is needed.',
+  )
+  .refine(({ country, postalCode }) => !UNITED_STATES.test(country) || ZIP_CODE.test(postalCode), {
+    path: ['postalCode'],
+    message: 'Enter a 5-digit ZIP code.',
+  });
 
 function measurement(field, unit) {
-  const needed = `${MEASUREMENTS[field].label} is needed.`;
-  return z.union([z.string().max(30), z.number()], needed).transform((typed, context) => {
-    const { cm, problem } = readMeasurement(field, typed, unit);
-    if (problem) context.addIssue(problem);
-    return cm;
-  });
+  const { label } = MEASUREMENTS[field];
+  return z
+    .union([text(label, 30), z.number()], `${label} is needed.`)
+    .transform((typed, context) => {
+      const { cm, problem } = readMeasurement(field, typed, unit);
+      if (problem) context.addIssue(problem);
+      return cm;
+    });
 }
 
 const blankAsNull = (schema) =>

@@ -75,3 +75,18 @@ test('a queued box is canceled by her or by ops, never by a stylist', () => {
   const mayCancel = ['member', 'ops', 'stylist'].map((role) => canMove(role, 'queued', 'canceled'));
   assert.deepEqual(mayCancel, [true, true, false]);
 });
+
+test('a hold names every condition that is left before her next box', () => {
+  const used = { ...SEVEN, swapsUsedThisPeriod: 1 };
+  const oneReturning = { itemsOut: 7, piecesNotSentBack: 6, returnPending: true };
+  assert.match(
+    gate(used, 0, oneReturning).message,
+    /from May 1, once we receive it and your other 6 pieces\./,
+  );
+  assert.match(gate(UNLIMITED, 0, oneReturning).message, /can ship once we receive it\.$/);
+  assert.match(gate(used, 0, { itemsOut: 7 }).message, /from May 1, once everything is back\./);
+  assert.match(
+    gate({ ...used, status: 'canceled' }, 0, oneReturning).message,
+    /send back 6 pieces/,
+  );
+});

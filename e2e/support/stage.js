@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, afterEach, before } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { launchBrowser } from '../../testing/chromium.js';
 import { startWorld } from '../../testing/server.js';
 import { PASSWORD } from '../../testing/world.js';
 import { createAccount } from '../../Server/services/accounts/credentials.js';
-import { launchBrowser } from './browser.js';
+
 import { openDevice } from './device.js';
 
 const WEB_BUILD = path.resolve(import.meta.dirname, '../../Mobile/dist');

@@ -1,5 +1,7 @@
-import { createContext, use, useMemo, useState } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { MessageBar } from '../Components/status/MessageBar';
+import { OFFLINE_MESSAGE } from '../services/api/client';
 
 const MessagesContext = createContext(null);
 
@@ -7,11 +9,22 @@ const MessagesContext = createContext(null);
 export function MessagesProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [errors, setErrors] = useState([]);
+  const [barsHeight, setBarsHeight] = useState(0);
+
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) setErrors((shown) => shown.filter((message) => message !== OFFLINE_MESSAGE));
+      }),
+    [],
+  );
 
   const messages = useMemo(
     () => ({
       /** @param action an optional `{ label, onPress }` */
       confirm: (text, action) => setToast({ text, action }),
+      /** How much of the screen's bottom a message must leave uncovered. */
+      setBarsHeight,
       showError: ({ message }) => setErrors((shown) => [...new Set([...shown, message])]),
     }),
     [],
@@ -21,6 +34,7 @@ export function MessagesProvider({ children }) {
     <MessagesContext value={messages}>
       {children}
       <MessageBar
+        above={barsHeight}
         toast={toast}
         error={errors[0]}
         onToastGone={() => setToast(null)}

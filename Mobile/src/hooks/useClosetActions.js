@@ -5,13 +5,23 @@ import { useMessages } from '../Context/MessagesContext';
 
 /** The closet's edits, each with its confirmation. */
 export function useClosetActions() {
-  const { entries, standing, edit } = useCloset();
+  const { entries, standing, favoriteIds, edit } = useCloset();
   const { confirm } = useMessages();
 
   function moveToFavorites(moved) {
     const items = moved.map((entry) => entry.item);
     edit({ type: 'toFavorites', itemIds: items.map((item) => item.id), items });
-    confirm(`Moved ${counted(items.length, 'piece')} to Favorites`);
+    function undo() {
+      for (const { item, size, position } of moved) {
+        edit({ type: 'put', item, size, position });
+        if (!favoriteIds.has(item.id)) edit({ type: 'heart', item, isFavorite: false });
+      }
+    }
+    const canUndo = items.every((item) => item.status === 'live');
+    confirm(
+      `Moved ${counted(items.length, 'piece')} to Favorites`,
+      canUndo && { label: 'Undo', onPress: undo },
+    );
   }
 
   const removeItem = (itemId) => edit({ type: 'remove', itemIds: [itemId] });

@@ -29,8 +29,11 @@ export function useShipFix() {
   const open = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) });
   const FIXES = {
     no_plan: () => open('Choose a plan', 'Plans'),
-    billing: () =>
-      open(standing.subscription.status === 'past_due' ? 'Pay now' : 'Resume', 'Membership'),
+    billing() {
+      const { subscription, piecesNotSentBack } = standing;
+      if (subscription.status === 'past_due') return open('Pay now', 'Membership');
+      return piecesNotSentBack > 0 ? FIXES.items_out() : open('Resume', 'Membership');
+    },
     return_pending: () => open('See my return', 'Tabs', { screen: 'Shipments' }),
     items_out: () => open('See my pieces', 'Tabs', { screen: 'Shipments' }),
     monthly_limit: () => open('See Unlimited', 'Plans'),

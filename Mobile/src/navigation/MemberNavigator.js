@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { PushBanner } from '../Components/notifications/PushBanner';
 import { ClosetProvider, useCloset } from '../Context/ClosetContext';
 import { useSession } from '../Context/SessionContext';
@@ -20,11 +19,11 @@ import { PurchaseScreen } from '../Screens/Shipping/PurchaseScreen';
 import { ReceiptScreen } from '../Screens/Shipping/ReceiptScreen';
 import { ShipmentDetailScreen } from '../Screens/Shipping/ShipmentDetailScreen';
 import { ShipmentsScreen } from '../Screens/Shipping/ShipmentsScreen';
-import { lazily } from './lazily';
+import { lazyModule } from './lazyModule';
 import { StackOf, TabsOf } from './navigators';
 
-const loadGestureScreens = () => import('./gestureScreens');
-const ClosetScreen = lazily(loadGestureScreens, 'ClosetScreen');
+const gestureScreens = lazyModule('gestureScreens', () => import('./gestureScreens'));
+const ClosetScreen = gestureScreens.component('ClosetScreen');
 
 function MemberTabs() {
   const { entries } = useCloset();
@@ -44,11 +43,11 @@ const SCREENS = {
   FitProfile: FitProfileScreen,
   Plans: PlansScreen,
   ItemDetail: ItemDetailScreen,
-  Preview: lazily(loadGestureScreens, 'PreviewScreen'),
+  Preview: gestureScreens.component('PreviewScreen'),
   ShipmentDetail: ShipmentDetailScreen,
   Purchase: PurchaseScreen,
   Receipt: ReceiptScreen,
-  NewLook: lazily(loadGestureScreens, 'NewLookScreen'),
+  NewLook: gestureScreens.component('NewLookScreen'),
   LookDetail: LookDetailScreen,
   Updates: UpdatesScreen,
   Membership: MembershipScreen,
@@ -61,9 +60,7 @@ export function MemberNavigator() {
   const { isNew } = useSession();
 
   // Fetched behind the first screen, so that they are there if she goes offline.
-  useEffect(() => {
-    loadGestureScreens().catch(() => {});
-  }, []);
+  gestureScreens.useModule();
 
   return (
     <ClosetProvider>

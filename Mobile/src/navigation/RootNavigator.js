@@ -7,12 +7,13 @@ import { LiveProvider } from '../Context/LiveContext';
 import { MessagesProvider } from '../Context/MessagesContext';
 import { useSession } from '../Context/SessionContext';
 import { navigationTheme } from '../theme/libraryThemes';
-import { lazily } from './lazily';
+import { lazyModule } from './lazyModule';
 import { MEMBER_LINKS, SIGNED_OUT_LINKS, STAFF_LINKS } from './links';
 import { MemberNavigator } from './MemberNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
-const StaffNavigator = lazily(() => import('./StaffNavigator'), 'StaffNavigator');
+const staffScreens = lazyModule('staffScreens', () => import('./StaffNavigator'));
+const StaffNavigator = staffScreens.component('StaffNavigator');
 
 const DOCUMENT_TITLE = { formatter: () => 'Clothing Rental' };
 

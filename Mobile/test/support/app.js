@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { openWorld, PASSWORD } from '../../../testing/world';
 import App from '../../App';
 import { SERVER_URL } from '../../src/services/device/serverAddress';
@@ -18,8 +18,13 @@ beforeAll(async () => {
 beforeEach(() => AsyncStorage.clear());
 
 export async function press(name) {
-  const matches = await screen.findAllByLabelText(name);
-  fireEvent.press(matches[matches.length - 1]);
+  const control = await waitFor(() => {
+    const match = screen.getAllByLabelText(name).at(-1);
+    // Buttons let the second half of a double tap pass.
+    expect(match).not.toHaveStyle({ pointerEvents: 'none' });
+    return match;
+  });
+  fireEvent.press(control);
 }
 
 export async function pressText(text) {

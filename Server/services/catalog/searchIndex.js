@@ -4,7 +4,8 @@ import { WordIndex, wordsOf } from './wordIndex.js';
 const FILLER_WORDS = new Set(['a', 'an', 'and', 'the', 'for', 'in', 'with']);
 
 function searchableText(item) {
-  return [item.name, item.brand, item.category, ...item.colors, ...item.occasions].join(' ');
+  const { name, brand, category, colors, occasions, styleTags } = item;
+  return [name, brand, category, ...colors, ...occasions, ...styleTags].join(' ');
 }
 
 // "One size" fits everyone, but someone who asks for it does not mean every size.

@@ -52,7 +52,8 @@ export function packingSlip(shipment) {
   for (const piece of shipment.items) pieceRow(pdf, piece);
 
   heading(pdf, 'Sending it back');
-  pdf.text('Start a return under Shipments in the app. Dry cleaning and minor wear are on us.');
+  pdf.text('Start a return under Shipments in the app, then use a prepaid label from this box.');
+  pdf.text('Dry cleaning and minor wear are on us.');
   pdf.end();
   return pdf;
 }

@@ -97,6 +97,8 @@ describe('search', () => {
     });
   }
 
+  test('a style tag is a search word too', () => assertFinds({ q: 'classic' }, LIVE));
+
   test('odd input is harmless, and nothing lists every live piece', async () => {
     const odd = ['%', '_', `'`, '"', '\\', '👗', '.*', '(', '__proto__', 'constructor', '日本語'];
     for (const q of [...odd, 'x'.repeat(200)]) await assertFinds({ q }, []);

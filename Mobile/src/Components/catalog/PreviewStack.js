@@ -11,7 +11,7 @@ import { Text } from '../layout/Text';
 import { EmptyState } from '../status/EmptyState';
 import { Loaded } from '../status/Loaded';
 import { ErrorNote } from '../status/Notes';
-import { RatingControls } from './RatingControls';
+import { Stars, WouldRent } from './RatingControls';
 import { PreviewFace, SwipeCard } from './SwipeCard';
 
 export function useRatePreview(item, handlers) {
@@ -35,19 +35,29 @@ function TopOfStack({ item, next, onSkip }) {
   const reminder = needsStars && rating.stars === 0 && 'Give it 1 to 5 stars first.';
   useAnnouncement(reminder);
   return (
-    <Column grow style={styles.stack}>
+    <Column grow gap={6} style={styles.stack}>
       <GestureHandlerRootView style={styles.cards}>
         {next && <PreviewFace item={next} style={styles.behind} />}
         <SwipeCard item={item} onSwipe={(wouldRent) => finish({ ...rating, wouldRent })} />
       </GestureHandlerRootView>
       <Text variant="caption" tone={reminder ? 'danger' : 'secondary'} center aria-live="polite">
-        {reminder || 'Rate it, then swipe right to rent or left to pass.'}
+        {reminder || 'Give it stars. Swipe right for “would rent”.'}
       </Text>
-      <RatingControls rating={rating} onChange={setRating} />
+      <Column style={styles.centered}>
+        <Stars rating={rating} onChange={setRating} />
+      </Column>
       <ErrorNote error={save.error} />
-      <Row>
-        {next && <Button kind="secondary" label="Skip" onPress={onSkip} />}
-        <Button grow label="Save rating" isBusy={save.isPending} onPress={() => finish(rating)} />
+      <Row gap={8}>
+        {' '}
+        {next && <Button kind="text" label="Skip" onPress={onSkip} />}{' '}
+        <WouldRent rating={rating} onChange={setRating} />{' '}
+        <Button
+          grow
+          small
+          label="Save rating"
+          isBusy={save.isPending}
+          onPress={() => finish(rating)}
+        />
       </Row>
     </Column>
   );
@@ -84,6 +94,7 @@ export function PreviewStack({ onSeeRated }) {
 
 const styles = StyleSheet.create({
   stack: { padding: GUTTER, overflow: 'hidden' },
-  cards: { flex: 1, marginBottom: 6 },
+  cards: { flex: 1, marginBottom: 12 },
+  centered: { alignItems: 'center' },
   behind: { transform: [{ scale: 0.95 }, { translateY: 22 }] },
 });

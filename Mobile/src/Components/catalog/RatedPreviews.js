@@ -1,12 +1,12 @@
 import { useMessages } from '../../Context/MessagesContext';
 import { usePages } from '../../hooks/useServerData';
 import { catalogApi } from '../../services/api/catalog';
-import { Card } from '../layout/Boxes';
+import { Card, Row } from '../layout/Boxes';
 import { PagedList } from '../layout/PagedList';
 import { EmptyState } from '../status/EmptyState';
 import { ItemLine } from './ItemLine';
 import { useRatePreview } from './PreviewStack';
-import { RatingControls } from './RatingControls';
+import { Stars, WouldRent } from './RatingControls';
 
 function RatedCard({ saved }) {
   const { showError } = useMessages();
@@ -21,13 +21,14 @@ function RatedCard({ saved }) {
       </Card>
     );
   }
+  const rating = save.isPending ? save.variables : { stars, wouldRent };
   return (
     <Card>
       <ItemLine item={item} />
-      <RatingControls
-        rating={save.isPending ? save.variables : { stars, wouldRent }}
-        onChange={save.mutate}
-      />
+      <Row wrap spread gap={4}>
+        <Stars rating={rating} onChange={save.mutate} />
+        <WouldRent rating={rating} onChange={save.mutate} />
+      </Row>
     </Card>
   );
 }

@@ -14,14 +14,12 @@ import { Sheet } from '../layout/Sheet';
 import { Text } from '../layout/Text';
 import { ErrorNote, Pill } from '../status/Notes';
 
-function Pieces({ pieces, unavailable }) {
+function Pieces({ pieces, refusedIds }) {
   return (
     <Section title={counted(pieces.length, 'piece')}>
       {pieces.map(({ itemId, item, size }) => (
         <ItemLine key={itemId} item={item} detail={`Size ${size}`}>
-          {unavailable.some((piece) => piece.itemId === itemId) && (
-            <Pill tone="danger" label="No longer available" />
-          )}
+          {refusedIds.includes(itemId) && <Pill tone="danger" label="No longer available" />}
         </ItemLine>
       ))}
     </Section>
@@ -38,6 +36,8 @@ export function ShipSheet({ pieces, onClose, onShipped }) {
   if (!pieces) return null;
 
   const needsAddress = !shippingAddress || isChangingAddress;
+  const refusedIds = ship.error?.details?.unavailable?.map(({ itemId }) => itemId) ?? [];
+  const gone = pieces.filter(({ itemId }) => refusedIds.includes(itemId));
   const isRefused = ship.error?.status === 409;
 
   function close() {
@@ -61,7 +61,13 @@ export function ShipSheet({ pieces, onClose, onShipped }) {
     <SubmitButton form={addressForm} label="Use this address" />
   ) : (
     <>
-      <ErrorNote error={ship.error} />
+      <ErrorNote error={ship.error}>
+        {gone.map(({ itemId, item }) => (
+          <Text key={itemId} variant="label" tone="danger">
+            {item.name}
+          </Text>
+        ))}
+      </ErrorNote>
       {shipButton}
     </>
   );
@@ -84,7 +90,7 @@ export function ShipSheet({ pieces, onClose, onShipped }) {
           <Text variant="small">{addressLines(shippingAddress).join('\n')}</Text>
         )}
       </Section>
-      <Pieces pieces={pieces} unavailable={ship.error?.details?.unavailable ?? []} />
+      <Pieces pieces={pieces} refusedIds={refusedIds} />
     </Sheet>
   );
 }

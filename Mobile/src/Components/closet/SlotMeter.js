@@ -22,7 +22,7 @@ export function SlotMeter() {
         />
       ))}
       <Text variant="tag" tone="secondary" style={styles.count}>
-        {`${filled} of ${slots} slots`}
+        {`${filled} of ${slots} picked`}
       </Text>
     </Row>
   );

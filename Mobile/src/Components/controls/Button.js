@@ -4,6 +4,7 @@ import { useColors } from '../../Context/AppearanceContext';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { Icon } from '../layout/Icon';
 import { Text } from '../layout/Text';
+import { noteTap, useWasJustTapped } from './doubleTaps';
 import { Touchable } from './Touchable';
 
 const KINDS = {
@@ -27,15 +28,21 @@ export function Button({
   onPress,
 }) {
   const colors = useColors();
+  const wasJustTapped = useWasJustTapped();
   const { fill, border, tone } = disabled ? DISABLED : KINDS[kind];
   const paint = { backgroundColor: colors[fill], borderColor: colors[border] };
+
+  function press() {
+    noteTap();
+    onPress();
+  }
 
   return (
     <Touchable
       label={fullLabel ?? label}
       aria-busy={Boolean(isBusy)}
       disabled={Boolean(disabled || isBusy)}
-      onPress={() => onPress()}
+      onPress={press}
       style={[
         styles.button,
         paint,
@@ -43,6 +50,7 @@ export function Button({
         small && styles.small,
         kind === 'text' && styles.text,
         grow && styles.grow,
+        wasJustTapped && styles.deaf,
       ]}
     >
       {isBusy && <ActivityIndicator size={16} color={colors[tone]} />}
@@ -70,5 +78,6 @@ const styles = StyleSheet.create({
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: 14 },
   text: { paddingHorizontal: 6 },
   grow: { flex: 1 },
+  deaf: { pointerEvents: 'none' },
   label: { flexShrink: 1 },
 });

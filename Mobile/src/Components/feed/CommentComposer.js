@@ -2,7 +2,8 @@ import { COMMENT_LIMIT, QUICK_ANSWERS } from '@clothing-rental/rules/feed';
 import { useState } from 'react';
 import { useChange } from '../../hooks/useServerData';
 import { feedApi } from '../../services/api/feed';
-import { Chip, Strip } from '../controls/Chips';
+import { Button } from '../controls/Button';
+import { Strip } from '../controls/Chips';
 import { IconButton } from '../controls/IconButton';
 import { Input } from '../forms/Input';
 import { ErrorNote } from '../status/Notes';
@@ -24,8 +25,10 @@ export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
       {offersQuickAnswers && (
         <Strip>
           {Object.entries(QUICK_ANSWERS).map(([quickAnswer, label]) => (
-            <Chip
+            <Button
               key={quickAnswer}
+              kind="secondary"
+              small
               label={label}
               onPress={() => send({ text: label, quickAnswer })}
             />

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import { use } from 'react';
+import { useFocusEffect, useNavigationState, useRoute } from '@react-navigation/native';
+import { use, useCallback, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
+import { useMessages } from '../../Context/MessagesContext';
 import { GUTTER } from '../../theme/metrics';
 import { OfflineNote } from '../status/OfflineNote';
 import { usePullToRefresh } from '../status/usePullToRefresh';
@@ -16,9 +17,14 @@ import { TopBar } from './TopBar';
 export function Page({ footer, children, ...topBar }) {
   const colors = useColors();
   const route = useRoute();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
   const isFirst = useNavigationState((state) => state.routes[0].key === route.key);
   const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { setBarsHeight } = useMessages();
+  const barsHeight = (tabBarHeight ?? bottom) + (footer ? footerHeight : 0);
+  useFocusEffect(useCallback(() => setBarsHeight(barsHeight), [setBarsHeight, barsHeight]));
 
   return (
     <View
@@ -31,7 +37,14 @@ export function Page({ footer, children, ...topBar }) {
         <TopBar hasBack={!isTab && !isFirst} {...topBar} />
         <OfflineNote />
         <View style={[styles.fill, { backgroundColor: colors.page }]}>{children}</View>
-        {footer && <View style={[styles.footer, { borderColor: colors.quiet }]}>{footer}</View>}
+        {footer && (
+          <View
+            style={[styles.footer, { borderColor: colors.quiet }]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

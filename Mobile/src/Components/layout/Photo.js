@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
+import { useOnline } from '../../hooks/useOnline';
 import { authHeaders } from '../../services/api/client';
 import { SERVER_URL } from '../../services/device/serverAddress';
 import { PHOTO_RATIO } from '../../theme/metrics';
@@ -20,9 +21,14 @@ export function Photo({ url, localUri, size = 'card', fit, isPrivate, label, sty
     return url && { uri: `${SERVER_URL}${url}?w=${WIDTHS[size]}`, headers };
   }, [url, localUri, size, isPrivate]);
 
+  // One that could not load is tried again when the network is back.
+  const [failedUri, setFailedUri] = useState(null);
+  const isOnline = useOnline();
+  const isWaiting = !isOnline && failedUri === source?.uri;
+
   return (
     <View style={[styles.frame, { backgroundColor: useColors().quiet }, style]}>
-      {source ? (
+      {source && !isWaiting ? (
         <Image
           // A recycled cell must go blank, not keep the last item's photo while it loads.
           key={source.uri}
@@ -31,6 +37,7 @@ export function Photo({ url, localUri, size = 'card', fit, isPrivate, label, sty
           contentFit={fit}
           cachePolicy="memory-disk"
           draggable={false}
+          onError={() => setFailedUri(source.uri)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

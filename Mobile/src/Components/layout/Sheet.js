@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
@@ -11,6 +13,10 @@ export function Sheet({ title, onClose, isBusy, footer, children }) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const close = () => !isBusy && onClose();
+
+  // A browser's Back button can leave the screen from under its sheet.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Modal

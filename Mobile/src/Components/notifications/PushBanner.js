@@ -13,6 +13,15 @@ import { UpdateSummary } from './UpdateSummary';
 const SHOWN_MS = 6000;
 const SHOWN_WHILE_OTHERS_WAIT_MS = 2500;
 
+const BELOW_TOP_BAR = 62;
+
+// Newer news of a box makes the older wrong.
+function withPush(waiting, push) {
+  const shipmentId = push.data?.shipmentId;
+  const stillTrue = waiting.filter(({ data }) => !shipmentId || data?.shipmentId !== shipmentId);
+  return [...stillTrue, push];
+}
+
 /** Shows each push in turn at the top of the screen. */
 export function PushBanner() {
   const { top } = useSafeAreaInsets();
@@ -23,7 +32,10 @@ export function PushBanner() {
   const areOthersWaiting = pushes.length > 1;
   const dismiss = () => setPushes((waiting) => waiting.slice(1));
 
-  useEffect(() => PushService.onReceive((push) => setPushes((waiting) => [...waiting, push])), []);
+  useEffect(
+    () => PushService.onReceive((push) => setPushes((waiting) => withPush(waiting, push))),
+    [],
+  );
 
   useAnnouncement(shown && `${shown.title}. ${shown.body}`);
 
@@ -41,7 +53,10 @@ export function PushBanner() {
   }
 
   return (
-    <Card role="alert" style={[styles.banner, { top: top + 8, boxShadow: `0 4px 20px ${scrim}` }]}>
+    <Card
+      role="alert"
+      style={[styles.banner, { top: top + BELOW_TOP_BAR, boxShadow: `0 4px 20px ${scrim}` }]}
+    >
       <Touchable onPress={open} style={styles.summary}>
         <UpdateSummary update={shown} bodyLines={2} />
       </Touchable>

@@ -22,14 +22,22 @@ export function ShipmentHeading({ shipment, title = boxName(shipment), subtitle 
 }
 
 /** @param children a next action, beneath the part that opens the shipment */
-export function ShipmentCard({ shipment, summary, photoWidth, onOpen, children, ...heading }) {
+export function ShipmentCard({
+  shipment,
+  pieces = shipment.items,
+  summary,
+  photoWidth,
+  onOpen,
+  children,
+  ...heading
+}) {
   return (
     <Card>
       <Touchable role="link" onPress={onOpen}>
         <Column>
           <ShipmentHeading shipment={shipment} {...heading} />
           <Row wrap gap={6}>
-            {shipment.items.map(({ itemId, item }) => (
+            {pieces.map(({ itemId, item }) => (
               <Thumbnail key={itemId} item={item} width={photoWidth} />
             ))}
           </Row>

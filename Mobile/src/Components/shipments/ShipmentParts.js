@@ -15,7 +15,7 @@ export function TrackingCode({ code }) {
   return (
     <Column gap={2}>
       <Text variant="overline" tone="secondary">
-        Tracking code
+        Delivery tracking code
       </Text>
       <Text variant="strong" selectable>
         {code}

@@ -64,9 +64,16 @@ const NEXT_STEPS = {
 export function nextStepOf(shipment) {
   if (shipment.status in NEXT_STEPS) return NEXT_STEPS[shipment.status];
   const travelling = returnWithStatus(shipment, 'started');
-  if (travelling) return `We’re expecting ${counted(travelling.itemIds.length, 'piece')} back.`;
-  const atHome = piecesAtHome(shipment).length;
-  if (atHome > 0) return `You have ${counted(atHome, 'piece')} to wear, send back or buy.`;
+  if (travelling) {
+    return `We’re expecting ${counted(travelling.itemIds.length, 'piece')} back. Use a prepaid return label from your box.`;
+  }
+  const atHome = piecesAtHome(shipment);
+  const missing = atHome.filter((piece) => piece.state === 'kept');
+  if (missing.length > 0) {
+    return `We didn’t find ${counted(missing.length, 'piece')} in your return. Please look at home, and start another.`;
+  }
+  if (atHome.length > 0)
+    return `You have ${counted(atHome.length, 'piece')} to wear, send back or buy.`;
   return 'Everything in this box is settled.';
 }
 

@@ -18,6 +18,16 @@ export function queuesOf(shipment) {
   ].filter(Boolean);
 }
 
+/** The pieces that the work in `queue` is about. */
+export function piecesIn(shipment, queue) {
+  if (queue === 'kept') return shipment.items.filter((piece) => piece.state === 'kept');
+  const theReturn = returnWithStatus(
+    shipment,
+    { returning: 'started', cleaning: 'received' }[queue],
+  );
+  return shipment.items.filter(({ itemId }) => theReturn?.itemIds.includes(itemId) ?? true);
+}
+
 /** The button that moves a shipment out of `queue`. */
 export function NextAction({ shipment, queue }) {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useColors } from '../../Context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, RADIUS } from '../../theme/metrics';
@@ -10,8 +10,6 @@ import { Text } from '../layout/Text';
 
 const TOAST_MS = 2500;
 const TOAST_WITH_ACTION_MS = 7000;
-// High enough to leave a sticky bar's button and the tabs uncovered.
-const ABOVE_BARS = 136;
 
 function Message({ text, action, role }) {
   const colors = useColors();
@@ -35,8 +33,7 @@ function Message({ text, action, role }) {
   );
 }
 
-export function MessageBar({ toast, error, onToastGone, onErrorDismissed }) {
-  const { bottom } = useSafeAreaInsets();
+export function MessageBar({ above, toast, error, onToastGone, onErrorDismissed }) {
   const expire = useEffectEvent(onToastGone);
 
   useEffect(() => {
@@ -54,7 +51,7 @@ export function MessageBar({ toast, error, onToastGone, onErrorDismissed }) {
   };
 
   return (
-    <View style={[styles.bar, { bottom: bottom + ABOVE_BARS }]}>
+    <View style={[styles.bar, { bottom: above + 8 }]}>
       {error && (
         <Message
           role="alert"

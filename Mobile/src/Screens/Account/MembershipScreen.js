@@ -1,4 +1,5 @@
 import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
+import { counted } from '@clothing-rental/rules/text';
 import { useState } from 'react';
 import { MembershipSheet } from '../../Components/billing/MembershipSheet';
 import { PendingChange } from '../../Components/billing/PendingChange';
@@ -30,6 +31,13 @@ function Membership({ subscription, plans, navigation }) {
             />
             <Button label="Pay now" onPress={() => setOpenSheet('pay')} />
           </>
+        )}
+        {isStopped && subscription.piecesNotSentBack > 0 && (
+          <Note
+            tone="warning"
+            icon="keyboard-return"
+            text={`Please send back or buy the ${counted(subscription.piecesNotSentBack, 'piece')} you have, under Shipments.`}
+          />
         )}
         {isStopped && <Button label="Resume membership" onPress={() => setOpenSheet('resume')} />}
       </PlanSummary>

@@ -6,7 +6,7 @@ import { PagedList } from '../../Components/layout/PagedList';
 import { ShipmentCard } from '../../Components/shipments/ShipmentCard';
 import { boxName } from '../../Components/shipments/shipmentWording';
 import { CountTiles, QUEUE_LABELS } from '../../Components/staff/CountTiles';
-import { NextAction, queuesOf } from '../../Components/staff/NextAction';
+import { NextAction, piecesIn, queuesOf } from '../../Components/staff/NextAction';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { KEPT_CURRENT, useStaffSearch, useWorkCounts } from '../../hooks/useStaffData';
 import { staffApi } from '../../services/api/staff';
@@ -36,6 +36,7 @@ export function WorkScreen({ navigation }) {
     return (
       <ShipmentCard
         shipment={shipment}
+        pieces={piecesIn(shipment, next)}
         title={shipment.memberName}
         subtitle={facts.filter(Boolean).join(' · ')}
         photoWidth={40}
