@@ -16,6 +16,7 @@ export default defineConfig([
   },
   { files: ['Rules/test/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['Mobile/public/**'], languageOptions: { globals: globals.serviceworker } },
   { files: ['Mobile/test/**'], languageOptions: { globals: globals.jest } },
   {
     rules: {

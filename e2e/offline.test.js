@@ -43,6 +43,8 @@ async function editOffline() {
 
 test('edits made offline survive a restart and are replayed in order', async () => {
   const { member, device, expected, before, second, added } = await editOffline();
+  await device.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await device.page.context().setOffline(true);
   await device.restart();
   await device.see('Offline. Showing what’s saved.');
   await device.see(added.name);
@@ -54,6 +56,7 @@ test('edits made offline survive a restart and are replayed in order', async () 
   await device.tap('Closet', 'radio');
   assert.deepEqual(await closetOnServer(member), before);
 
+  await device.page.context().setOffline(false);
   await device.setNetwork({ isDown: false });
   await eventually(() => closetOnServer(member), expected);
   await device.seeGone('Offline.');

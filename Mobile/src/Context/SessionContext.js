@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { accountApi } from '../services/api/account';
@@ -41,11 +42,12 @@ function createSessionActions(setAccount) {
     enter(reply);
   }
 
-  async function keepMember(member) {
-    if (member.id !== current?.member.id) return member;
+  async function keepMember(fetched) {
+    if (fetched.id !== current?.member.id) return;
+    const member = replaceEqualDeep(current.member, fetched);
+    if (member === current.member) return;
     show({ ...current, member });
     await storage.write(MEMBER_KEY, member);
-    return member;
   }
 
   return {

@@ -11,6 +11,10 @@ import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { useMember } from '../../Context/SessionContext';
 import { useMembership } from '../../hooks/useBilling';
 
+function sizesText({ top = '–', bottom = '–', dress = '–' }) {
+  return `Tops ${top}, bottoms ${bottom}, dresses ${dress}`;
+}
+
 function planRow(membership) {
   if (!membership) return { title: 'Your plan' };
   const { subscription, plans } = membership;
@@ -27,7 +31,6 @@ export function AccountScreen({ navigation }) {
   const { sizes, shippingAddress, testCard } = useMember();
   const membership = useMembership();
   const open = (screen) => () => navigation.navigate(screen);
-  const sizesText = sizes && `Tops ${sizes.top}, bottoms ${sizes.bottom}, dresses ${sizes.dress}`;
 
   return (
     <Page title="Account" actions={<UpdatesBell />}>
@@ -51,7 +54,7 @@ export function AccountScreen({ navigation }) {
           <MenuRow
             icon="tape-measure"
             title="Fit profile"
-            subtitle={sizesText ?? 'Not filled in'}
+            subtitle={sizes ? sizesText(sizes) : 'Not filled in'}
             onPress={open('FitProfile')}
           />
           <MenuRow

@@ -1,5 +1,5 @@
 import { mayPostToFeed } from '@clothing-rental/rules/feed';
-import { useState } from 'react';
+
 import { IconButton } from '../../Components/controls/IconButton';
 import { Segments } from '../../Components/controls/Segments';
 import { LookCard } from '../../Components/feed/LookCard';
@@ -21,7 +21,8 @@ const EMPTY_MESSAGES = {
 
 export function FeedScreen({ navigation, route }) {
   const subscription = useCloset().standing?.subscription;
-  const [view, setView] = useState('all');
+  // Posting replaces the params, which brings her back to the top of everyone's Looks.
+  const view = route.params?.view === 'mySize' ? 'mySize' : 'all';
   const filter = { mySize: view === 'mySize' };
   const list = usePages(['looks', filter], feedApi.looks(filter), 'looks');
   const mayPost = mayPostToFeed(subscription);
@@ -53,7 +54,12 @@ export function FeedScreen({ navigation, route }) {
   return (
     <Page title="Feed" actions={actions}>
       <Toolbar>
-        <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
+        <Segments
+          label="Show"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => navigation.setParams({ view: next })}
+        />
       </Toolbar>
       <PagedList
         list={list}
