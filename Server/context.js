@@ -1,7 +1,7 @@
 import { createLog } from './config/log.js';
 import { openDatabase } from './database/index.js';
 import { createLocalGateway } from './services/billing/localGateway.js';
-import { CatalogSnapshot } from './services/catalog/snapshot.js';
+import { CatalogSnapshot } from './services/catalog/memory/snapshot.js';
 
 /** What every service works with. Each takes it as its first argument. */
 export async function openContext(settings, now = () => new Date()) {

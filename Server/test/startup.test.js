@@ -4,7 +4,7 @@ import { after, before, describe, test } from 'node:test';
 import { apiClient } from '../../testing/client.js';
 import { onPostgres } from '../../testing/server.js';
 import { PASSWORD } from '../../testing/world.js';
-import { csvOf, plainPhoto, scratchFolder } from './catalogImportFixtures.js';
+import { csvOf, plainPhoto, scratchFolder } from './catalogImport/fixtures.js';
 import {
   assertRefusedInOneLine,
   emptyDatabase,

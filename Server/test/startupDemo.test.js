@@ -3,7 +3,7 @@ import { rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { sampleStyles } from '../demo/sampleStyles.js';
-import { scratchFolder } from './catalogImportFixtures.js';
+import { scratchFolder } from './catalogImport/fixtures.js';
 import { onEmbedded, startProcess } from './startupProcesses.js';
 
 describe('the demo', onEmbedded, () => {

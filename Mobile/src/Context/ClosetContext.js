@@ -2,7 +2,7 @@ import { applyClosetEdit, isClosetEdit } from '@clothing-rental/rules/closet';
 import { shipGate } from '@clothing-rental/rules/shipGate';
 import { onlineManager, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { pagedQuery } from '../hooks/useServerData';
+import { pagedQuery } from '../hooks/data/useServerData';
 import { catalogApi } from '../services/api/catalog';
 import { closetApi } from '../services/api/closet';
 import { EditQueue } from '../services/editQueue';

@@ -5,7 +5,7 @@ import { feedApi } from '../services/api/feed';
 import { mediaApi } from '../services/api/media';
 import { isOnDevice } from '../services/device/photoFile';
 import { randomId } from '../services/device/randomId';
-import { useChange } from './useServerData';
+import { useChange } from './data/useServerData';
 
 const DRAFT = ['lookDraft'];
 const BLANK = { key: null, photos: [], caption: '', taggedItemIds: [], askFeedback: false };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { updatesApi } from '../services/api/updates';
-import { useChange } from './useServerData';
+import { useChange } from './data/useServerData';
 
 const tab = (screen, params) => ['Tabs', { screen, params }, { pop: true }];
 const closet = () => tab('Closet', { view: 'closet' });

@@ -7,7 +7,7 @@ import { useMember } from '../Context/SessionContext';
 import { closetApi } from '../services/api/closet';
 import { useClosetActions } from './useClosetActions';
 import { useOnline } from './useOnline';
-import { useChange } from './useServerData';
+import { useChange } from './data/useServerData';
 
 /** The button that leads past the reason why Ship is disabled, or null if it is enabled. */
 export function useShipFix() {

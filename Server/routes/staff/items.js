@@ -11,8 +11,8 @@ import {
   garmentsAway,
   listInventory,
   stockLedger,
-} from '../../services/catalog/inventory.js';
-import { countOneSize, createItem, updateItem } from '../../services/catalog/items.js';
+} from '../../services/inventory/reports.js';
+import { countOneSize, createItem, updateItem } from '../../services/inventory/items.js';
 
 const inventoryQuery = searchPageQuery.extend({ status: itemFields.shape.status.optional() });
 

@@ -1,5 +1,5 @@
 import { pageOf } from '../../database/paging.js';
-import { withItems } from './snapshot.js';
+import { withItems } from './memory/snapshot.js';
 
 /** A page of items from rows of `itemId` and `seq`, fetched with `limit + 1`. */
 export async function itemPage(context, rows, limit) {

@@ -2,8 +2,8 @@ import { Refusal } from '@clothing-rental/rules/refusal';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { itemPage } from './itemPages.js';
-import { lockItem } from './items.js';
-import { withItems } from './snapshot.js';
+import { lockItem } from '../inventory/items.js';
+import { withItems } from './memory/snapshot.js';
 
 export async function listUnrated(context, memberId, { cursor, limit }) {
   const rows = await context.db.rows(

@@ -1,7 +1,7 @@
 import { neverSendMatches } from '@clothing-rental/rules/catalog';
 import { hasFitProfile, reasonsFor, scoreOf, scoreTerms } from '@clothing-rental/rules/score';
 import { BROWSE_COLUMNS } from './browse.js';
-import { bestItems } from './ranking.js';
+import { bestItems } from './memory/ranking.js';
 
 const SIMILAR_COUNT = 8;
 

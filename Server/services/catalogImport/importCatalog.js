@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { fold } from '@clothing-rental/rules/text';
 import { transaction } from '../../database/transaction.js';
-import { insertItems, ITEM_COLUMNS, rewriteItems } from '../catalog/items.js';
-import { setStock } from '../catalog/stock.js';
+import { insertItems, ITEM_COLUMNS, rewriteItems } from '../inventory/items.js';
+import { setStock } from '../inventory/stock.js';
 import { inBatches } from './batches.js';
 import { storePhotos } from './photos.js';
 import { planStyle } from './plan.js';

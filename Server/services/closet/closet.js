@@ -6,7 +6,7 @@ import { transaction } from '../../database/transaction.js';
 import { lockMember } from '../accounts/members.js';
 import { addFavorites } from '../catalog/favorites.js';
 import { bestInHerSize, catalogAndTaste } from '../catalog/recommendations.js';
-import { withItems } from '../catalog/snapshot.js';
+import { withItems } from '../catalog/memory/snapshot.js';
 import { PIECES_OUT, readStanding } from '../shipping/standing.js';
 import { readEntries, writeEntries } from './entries.js';
 

@@ -1,8 +1,8 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { isOnItsWayBack } from '@clothing-rental/rules/shipmentSteps';
 import { counted } from '@clothing-rental/rules/text';
-import { updateItem } from '../catalog/items.js';
-import { moveStock } from '../catalog/stock.js';
+import { updateItem } from '../inventory/items.js';
+import { moveStock } from '../inventory/stock.js';
 import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } from './changes.js';
 import { afterReturnStep, changeReturn } from './returns.js';
 

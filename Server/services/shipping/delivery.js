@@ -1,7 +1,7 @@
 import { invalid } from '@clothing-rental/rules/refusal';
 import { canMove } from '@clothing-rental/rules/shipmentSteps';
 import { bringUpToDate } from '../billing/renewals.js';
-import { moveStock } from '../catalog/stock.js';
+import { moveStock } from '../inventory/stock.js';
 import { restoreToCloset } from '../closet/closet.js';
 import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } from './changes.js';
 import { findShipment } from './records.js';

@@ -1,7 +1,7 @@
 import { notFound, Refusal } from '@clothing-rental/rules/refusal';
 import { canBuy } from '@clothing-rental/rules/shipmentSteps';
 import { openCharge } from '../billing/ledger.js';
-import { withItems } from '../catalog/snapshot.js';
+import { withItems } from '../catalog/memory/snapshot.js';
 import { changeShipment, recordStep, setPieceStates } from './changes.js';
 
 /** Opens the purchase and its charge. Returns their ids; the charge is still to be collected. */

@@ -1,6 +1,6 @@
 import { invalid, Refusal } from '@clothing-rental/rules/refusal';
 import { shipGate, standingBlock } from '@clothing-rental/rules/shipGate';
-import { lockStock, moveStock } from '../catalog/stock.js';
+import { lockStock, moveStock } from '../inventory/stock.js';
 import { readEntries, writeEntries } from '../closet/entries.js';
 import { recordStep } from './changes.js';
 import { changeStanding } from './standing.js';

@@ -3,7 +3,7 @@ import { id } from '@clothing-rental/rules/schemas/fields';
 import { capitalize } from '@clothing-rental/rules/text';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useItem, useVocabulary } from '../../hooks/useCatalog';
+import { useItem, useVocabulary } from '../../hooks/data/useCatalog';
 import { Button } from '../controls/Button';
 import { Chip, ChipGroup, toggled } from '../controls/Chips';
 import { Labelled } from '../forms/Input';

@@ -1,5 +1,5 @@
 import { formatMoney } from '@clothing-rental/rules/money';
-import { formatDate } from '../../theme/formats';
+import { formatDate } from '../../services/timeFormats';
 import { Card, Column, Divider, Fact, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';

@@ -3,7 +3,7 @@ import { formatMoney } from '@clothing-rental/rules/money';
 import { counted, formatDay } from '@clothing-rental/rules/text';
 import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
-import { useBillingChange } from '../../hooks/useBilling';
+import { useBillingChange } from '../../hooks/data/useBilling';
 import { BillingService } from '../../services/billing/BillingService';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { Note } from '../status/Notes';

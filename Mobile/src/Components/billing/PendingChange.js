@@ -1,5 +1,5 @@
 import { useMessages } from '../../Context/MessagesContext';
-import { useBillingChange } from '../../hooks/useBilling';
+import { useBillingChange } from '../../hooks/data/useBilling';
 import { BillingService } from '../../services/billing/BillingService';
 import { Button } from '../controls/Button';
 import { Note } from '../status/Notes';

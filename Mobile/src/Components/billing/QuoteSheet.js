@@ -1,8 +1,8 @@
 import { formatMoney } from '@clothing-rental/rules/money';
 import { counted, formatDay } from '@clothing-rental/rules/text';
 import { useState } from 'react';
-import { useBillingChange } from '../../hooks/useBilling';
-import { useRecord } from '../../hooks/useServerData';
+import { useBillingChange } from '../../hooks/data/useBilling';
+import { useRecord } from '../../hooks/data/useServerData';
 import { BillingService } from '../../services/billing/BillingService';
 import { Segments } from '../controls/Segments';
 import { Column, Fact } from '../layout/Boxes';

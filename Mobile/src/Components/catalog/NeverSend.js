@@ -2,7 +2,7 @@ import { neverSendMatches } from '@clothing-rental/rules/catalog';
 import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
 import { useSession } from '../../Context/SessionContext';
-import { useChange } from '../../hooks/useServerData';
+import { useChange } from '../../hooks/data/useServerData';
 import { Button } from '../controls/Button';
 import { MenuRow } from '../controls/MenuRows';
 import { Column } from '../layout/Boxes';

@@ -11,7 +11,7 @@ import { Button } from '../controls/Button';
 import { Card } from '../layout/Boxes';
 import { Icon } from '../layout/Icon';
 import { Pill } from '../status/Notes';
-import { usePullToRefresh } from '../status/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
 const MOVES = [
   { name: 'moveUp', label: 'Move up' },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useCloset } from '../../Context/ClosetContext';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { favoritesWith } from '../../services/pendingEdits';
 import { ItemGrid } from '../catalog/ItemGrid';

@@ -3,7 +3,7 @@ import { counted } from '@clothing-rental/rules/text';
 import { useState } from 'react';
 import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
-import { useShipmentChange } from '../../hooks/useShipments';
+import { useShipmentChange } from '../../hooks/data/useShipments';
 import { shipmentsApi } from '../../services/api/shipments';
 import { AddressFields, useAddressForm } from '../account/AddressFields';
 import { ItemLine } from '../catalog/ItemLine';

@@ -1,7 +1,7 @@
 import { preferredSize } from '@clothing-rental/rules/sizes';
 import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
-import { useRecord } from '../../hooks/useServerData';
+import { useRecord } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { ItemLine } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';

@@ -1,4 +1,4 @@
-import { formatAge } from '../../theme/formats';
+import { formatAge } from '../../services/timeFormats';
 import { Avatar } from '../account/Avatar';
 import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';

@@ -1,6 +1,6 @@
 import { COMMENT_LIMIT, QUICK_ANSWERS } from '@clothing-rental/rules/feed';
 import { useState } from 'react';
-import { useChange } from '../../hooks/useServerData';
+import { useChange } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 import { Button } from '../controls/Button';
 import { Strip } from '../controls/Chips';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
 import { useMember } from '../../Context/SessionContext';
-import { useChange } from '../../hooks/useServerData';
+import { useChange } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 import { IconButton } from '../controls/IconButton';
 import { ConfirmSheet } from '../layout/ConfirmSheet';

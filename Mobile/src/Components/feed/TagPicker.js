@@ -1,4 +1,4 @@
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 import { ItemLineWithCheck } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';

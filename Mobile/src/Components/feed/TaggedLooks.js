@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 import { RADIUS } from '../../theme/metrics';
 import { Strip } from '../controls/Chips';

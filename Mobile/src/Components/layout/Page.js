@@ -7,7 +7,7 @@ import { useColors } from '../../Context/AppearanceContext';
 import { useMessages } from '../../Context/MessagesContext';
 import { GUTTER } from '../../theme/metrics';
 import { OfflineNote } from '../status/OfflineNote';
-import { usePullToRefresh } from '../status/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { TopBar } from './TopBar';
 
 /**

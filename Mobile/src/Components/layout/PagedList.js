@@ -3,12 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { idOf } from '../../hooks/useServerData';
+import { idOf } from '../../hooks/data/useServerData';
 import { GUTTER } from '../../theme/metrics';
 import { Button } from '../controls/Button';
 import { Loaded } from '../status/Loaded';
 import { RowPlaceholders } from '../status/Placeholders';
-import { usePullToRefresh } from '../status/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
 const HALF_GAP = 6;
 

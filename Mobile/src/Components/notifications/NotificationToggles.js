@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 import { useMessages } from '../../Context/MessagesContext';
 import { useSession } from '../../Context/SessionContext';
 import { useUpdates } from '../../Context/UpdatesContext';
-import { useChange } from '../../hooks/useServerData';
+import { useChange } from '../../hooks/data/useServerData';
 import { Button } from '../controls/Button';
 import { MenuCard, SwitchRow } from '../controls/MenuRows';
 import { Section } from '../layout/Boxes';

@@ -1,4 +1,4 @@
-import { formatDate } from '../../theme/formats';
+import { formatDate } from '../../services/timeFormats';
 import { Touchable } from '../controls/Touchable';
 import { Card, Column, Row } from '../layout/Boxes';
 import { Thumbnail } from '../layout/Photo';

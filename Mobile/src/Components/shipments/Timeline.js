@@ -1,7 +1,7 @@
 import { DELIVERY_STEPS, RETURN_STEPS } from '@clothing-rental/rules/shipmentSteps';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
-import { formatMoment } from '../../theme/formats';
+import { formatMoment } from '../../services/timeFormats';
 import { Card, Column, Row, Section } from '../layout/Boxes';
 import { IconCircle } from '../layout/Icon';
 import { Text } from '../layout/Text';

@@ -1,6 +1,6 @@
 import { capitalize } from '@clothing-rental/rules/text';
 import { useState } from 'react';
-import { useChange } from '../../hooks/useServerData';
+import { useChange } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/Boxes';

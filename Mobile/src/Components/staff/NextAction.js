@@ -2,7 +2,7 @@ import { returnWithStatus } from '@clothing-rental/rules/shipmentSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
-import { useShipmentChange } from '../../hooks/useShipments';
+import { useShipmentChange } from '../../hooks/data/useShipments';
 import { staffApi } from '../../services/api/staff';
 import { Button } from '../controls/Button';
 import { boxName } from '../shipments/shipmentWording';

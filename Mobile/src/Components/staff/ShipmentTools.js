@@ -1,8 +1,8 @@
 import { canMove, isOnItsWayBack } from '@clothing-rental/rules/shipmentSteps';
 import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
-import { useChange } from '../../hooks/useServerData';
-import { useShipmentChange } from '../../hooks/useShipments';
+import { useChange } from '../../hooks/data/useServerData';
+import { useShipmentChange } from '../../hooks/data/useShipments';
 import { staffApi } from '../../services/api/staff';
 import { openPdf } from '../../services/device/openPdf';
 import { Button } from '../controls/Button';

@@ -4,7 +4,7 @@ import { SIZES } from '@clothing-rental/rules/sizes';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useChange } from '../../hooks/useServerData';
+import { useChange } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
 import { Button } from '../controls/Button';
 import { MenuCard, MenuRow } from '../controls/MenuRows';

@@ -1,6 +1,6 @@
 import { trackingSchema } from '@clothing-rental/rules/schemas/shipping';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useShipmentChange } from '../../hooks/useShipments';
+import { useShipmentChange } from '../../hooks/data/useShipments';
 import { staffApi } from '../../services/api/staff';
 import { SubmitButton, TextField } from '../forms/Fields';
 import { Sheet } from '../layout/Sheet';

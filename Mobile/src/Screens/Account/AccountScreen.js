@@ -9,7 +9,7 @@ import { Page, Scroll } from '../../Components/layout/Page';
 import { NotificationToggles } from '../../Components/notifications/NotificationToggles';
 import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { useMember } from '../../Context/SessionContext';
-import { useMembership } from '../../hooks/useBilling';
+import { useMembership } from '../../hooks/data/useBilling';
 
 function sizesText({ top = '–', bottom = '–', dress = '–' }) {
   return `Tops ${top}, bottoms ${bottom}, dresses ${dress}`;

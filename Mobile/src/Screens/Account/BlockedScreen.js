@@ -6,7 +6,7 @@ import { PagedList } from '../../Components/layout/PagedList';
 import { Text } from '../../Components/layout/Text';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { useMessages } from '../../Context/MessagesContext';
-import { useChange, usePages } from '../../hooks/useServerData';
+import { useChange, usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 
 export function BlockedScreen({ navigation }) {

@@ -4,7 +4,7 @@ import { Page } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Note } from '../../Components/status/Notes';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { chargesApi } from '../../services/api/charges';
 
 export function ChargesScreen({ navigation }) {

@@ -12,7 +12,7 @@ import { Page, Scroll } from '../../Components/layout/Page';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
 import { Note } from '../../Components/status/Notes';
-import { useMembership } from '../../hooks/useBilling';
+import { useMembership } from '../../hooks/data/useBilling';
 
 function Membership({ subscription, plans, navigation }) {
   const [openSheet, setOpenSheet] = useState(null);

@@ -9,7 +9,7 @@ import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { Loaded } from '../../Components/status/Loaded';
 import { useMessages } from '../../Context/MessagesContext';
-import { useMembership } from '../../hooks/useBilling';
+import { useMembership } from '../../hooks/data/useBilling';
 import { SkipToHome } from '../../navigation/SkipToHome';
 
 function offerOf(plan, subscription) {

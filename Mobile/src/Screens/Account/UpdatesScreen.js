@@ -11,9 +11,9 @@ import { useColors } from '../../Context/AppearanceContext';
 import { useMessages } from '../../Context/MessagesContext';
 import { useUpdates } from '../../Context/UpdatesContext';
 import { useMarkRead, useOpenUpdate } from '../../hooks/useOpenUpdate';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { updatesApi } from '../../services/api/updates';
-import { formatAge } from '../../theme/formats';
+import { formatAge } from '../../services/timeFormats';
 
 function UpdateRow({ update }) {
   const openUpdate = useOpenUpdate();

@@ -1,7 +1,7 @@
 import { counted } from '@clothing-rental/rules/text';
 import { ItemGrid } from '../../Components/catalog/ItemGrid';
-import { RecentSearches } from '../../Components/catalog/RecentSearches';
-import { SearchFilters } from '../../Components/catalog/SearchFilters';
+import { RecentSearches } from '../../Components/search/RecentSearches';
+import { SearchFilters } from '../../Components/search/SearchFilters';
 import { Button } from '../../Components/controls/Button';
 import { SearchBox } from '../../Components/controls/SearchBox';
 import { Row } from '../../Components/layout/Boxes';
@@ -9,7 +9,7 @@ import { Page, Toolbar } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { EmptyState } from '../../Components/status/EmptyState';
-import { useSearch } from '../../hooks/useSearch';
+import { useSearch } from '../../hooks/data/useSearch';
 
 export function BrowseScreen() {
   const { text, setText, filters, setFilters, isBlank, search, results, settle, replace } =

@@ -6,7 +6,7 @@ import { Page } from '../../Components/layout/Page';
 import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { useMember } from '../../Context/SessionContext';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 
 const LONG_ABSENCE_MS = 15 * 60 * 1000;

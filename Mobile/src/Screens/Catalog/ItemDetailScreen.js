@@ -17,7 +17,7 @@ import { Sheet } from '../../Components/layout/Sheet';
 import { Loaded } from '../../Components/status/Loaded';
 import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
-import { useItem } from '../../hooks/useCatalog';
+import { useItem } from '../../hooks/data/useCatalog';
 
 function ItemDetail({ itemId }) {
   const member = useMember();

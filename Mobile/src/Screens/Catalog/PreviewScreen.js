@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { PreviewStack } from '../../Components/catalog/PreviewStack';
-import { RatedPreviews } from '../../Components/catalog/RatedPreviews';
+import { PreviewStack } from '../../Components/preview/PreviewStack';
+import { RatedPreviews } from '../../Components/preview/RatedPreviews';
 import { Segments } from '../../Components/controls/Segments';
 import { Page, Toolbar } from '../../Components/layout/Page';
 

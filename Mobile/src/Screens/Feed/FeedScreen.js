@@ -9,7 +9,7 @@ import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Note } from '../../Components/status/Notes';
 import { useCloset } from '../../Context/ClosetContext';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 
 const VIEWS = { all: 'Everyone', mySize: 'My size' };

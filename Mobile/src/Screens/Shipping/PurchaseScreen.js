@@ -8,7 +8,7 @@ import { Card } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Loaded } from '../../Components/status/Loaded';
 import { ErrorNote, Note } from '../../Components/status/Notes';
-import { useShipment, useShipmentChange } from '../../hooks/useShipments';
+import { useShipment, useShipmentChange } from '../../hooks/data/useShipments';
 import { createPaymentService } from '../../services/payment/PaymentService';
 
 export function PurchaseScreen({ navigation, route }) {

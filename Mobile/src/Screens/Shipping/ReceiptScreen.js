@@ -7,9 +7,9 @@ import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { Loaded } from '../../Components/status/Loaded';
 import { Pill } from '../../Components/status/Notes';
-import { useRecord } from '../../hooks/useServerData';
+import { useRecord } from '../../hooks/data/useServerData';
 import { shipmentsApi } from '../../services/api/shipments';
-import { formatDate } from '../../theme/formats';
+import { formatDate } from '../../services/timeFormats';
 
 export function ReceiptScreen({ navigation, route }) {
   const { purchaseId } = route.params;

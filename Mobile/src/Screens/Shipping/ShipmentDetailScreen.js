@@ -17,7 +17,7 @@ import { boxName, nextStepOf, STEPS } from '../../Components/shipments/shipmentW
 import { Timeline } from '../../Components/shipments/Timeline';
 import { Loaded } from '../../Components/status/Loaded';
 
-import { useShipment } from '../../hooks/useShipments';
+import { useShipment } from '../../hooks/data/useShipments';
 
 function Piece({ shipment, piece, navigation }) {
   const { itemId, item, size, purchaseId } = piece;

@@ -7,7 +7,7 @@ import { MemberAction } from '../../Components/shipments/MemberActions';
 import { ShipmentCard } from '../../Components/shipments/ShipmentCard';
 import { nextStepOf } from '../../Components/shipments/shipmentWording';
 import { EmptyState } from '../../Components/status/EmptyState';
-import { useShipmentList } from '../../hooks/useShipments';
+import { useShipmentList } from '../../hooks/data/useShipments';
 
 const VIEWS = { current: 'Current', past: 'Past' };
 

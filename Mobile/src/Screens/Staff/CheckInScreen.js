@@ -10,7 +10,7 @@ import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
 import { ErrorNote } from '../../Components/status/Notes';
 import { useMessages } from '../../Context/MessagesContext';
-import { useShipment, useShipmentChange } from '../../hooks/useShipments';
+import { useShipment, useShipmentChange } from '../../hooks/data/useShipments';
 import { staffApi } from '../../services/api/staff';
 
 export function CheckInScreen({ navigation, route }) {

@@ -10,7 +10,7 @@ import { Page, Scroll } from '../../Components/layout/Page';
 import { itemFormSchema, itemFormValues } from '../../Components/staff/itemForm';
 import { Loaded } from '../../Components/status/Loaded';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useStaffItem } from '../../hooks/useStaffData';
+import { useStaffItem } from '../../hooks/data/useStaffData';
 import { mediaApi } from '../../services/api/media';
 import { staffApi } from '../../services/api/staff';
 

@@ -8,7 +8,7 @@ import { Text } from '../../Components/layout/Text';
 import { MemberLine } from '../../Components/staff/MemberLine';
 import { Loaded } from '../../Components/status/Loaded';
 import { Note } from '../../Components/status/Notes';
-import { usePages, useRecord } from '../../hooks/useServerData';
+import { usePages, useRecord } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
 import { BillingService } from '../../services/billing/BillingService';
 

@@ -8,7 +8,7 @@ import { Page, Toolbar } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { MemberLine } from '../../Components/staff/MemberLine';
 import { EmptyState } from '../../Components/status/EmptyState';
-import { useStaffSearch, useWorkCounts } from '../../hooks/useStaffData';
+import { useStaffSearch, useWorkCounts } from '../../hooks/data/useStaffData';
 import { staffApi } from '../../services/api/staff';
 
 export function MembersScreen({ navigation }) {

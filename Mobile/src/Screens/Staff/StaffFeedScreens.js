@@ -4,7 +4,7 @@ import { LookThread } from '../../Components/feed/LookThread';
 import { Page } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { EmptyState } from '../../Components/status/EmptyState';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 
 export function StaffFeedScreen() {

@@ -7,7 +7,7 @@ import { Timeline } from '../../Components/shipments/Timeline';
 import { NextAction, queuesOf } from '../../Components/staff/NextAction';
 import { SettleKeptPiece, ShipmentTools } from '../../Components/staff/ShipmentTools';
 import { Loaded } from '../../Components/status/Loaded';
-import { useShipment } from '../../hooks/useShipments';
+import { useShipment } from '../../hooks/data/useShipments';
 
 export function StaffShipmentScreen({ navigation, route }) {
   const query = useShipment(route.params.shipmentId);

@@ -11,10 +11,10 @@ import { ItemStatusMoves, ItemStatusPill } from '../../Components/staff/ItemStat
 import { conditionLabel } from '../../Components/staff/PieceCheck';
 import { StockCounts } from '../../Components/staff/StockCounts';
 import { Loaded } from '../../Components/status/Loaded';
-import { usePages } from '../../hooks/useServerData';
-import { useStaffItem } from '../../hooks/useStaffData';
+import { usePages } from '../../hooks/data/useServerData';
+import { useStaffItem } from '../../hooks/data/useStaffData';
 import { staffApi } from '../../services/api/staff';
-import { formatMoment } from '../../theme/formats';
+import { formatMoment } from '../../services/timeFormats';
 
 const REASONS = {
   import: 'Imported',

@@ -10,7 +10,7 @@ import { Page, Toolbar } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { ItemStatusPill } from '../../Components/staff/ItemStatus';
 import { EmptyState } from '../../Components/status/EmptyState';
-import { useStaffSearch } from '../../hooks/useStaffData';
+import { useStaffSearch } from '../../hooks/data/useStaffData';
 import { staffApi } from '../../services/api/staff';
 
 function shelfSummary({ sizes, styleCode }) {

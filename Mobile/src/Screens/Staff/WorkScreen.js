@@ -8,9 +8,9 @@ import { boxName } from '../../Components/shipments/shipmentWording';
 import { CountTiles, QUEUE_LABELS } from '../../Components/staff/CountTiles';
 import { NextAction, piecesIn, queuesOf } from '../../Components/staff/NextAction';
 import { EmptyState } from '../../Components/status/EmptyState';
-import { KEPT_CURRENT, useStaffSearch, useWorkCounts } from '../../hooks/useStaffData';
+import { KEPT_CURRENT, useStaffSearch, useWorkCounts } from '../../hooks/data/useStaffData';
 import { staffApi } from '../../services/api/staff';
-import { formatAge } from '../../theme/formats';
+import { formatAge } from '../../services/timeFormats';
 
 export function WorkScreen({ navigation }) {
   const counts = useWorkCounts().data;

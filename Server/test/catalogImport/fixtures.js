@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { plainPicture } from '../../testing/photos.js';
+import { plainPicture } from '../../../testing/photos.js';
 
 const ROW = {
   'Style code': 'A-1',

@@ -1,4 +1,4 @@
-import { shipmentsApi } from '../services/api/shipments';
+import { shipmentsApi } from '../../services/api/shipments';
 import { useChange, usePages, useRecord } from './useServerData';
 
 export function useShipmentList(current) {

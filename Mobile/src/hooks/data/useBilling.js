@@ -1,4 +1,4 @@
-import { BillingService } from '../services/billing/BillingService';
+import { BillingService } from '../../services/billing/BillingService';
 import { useChange, useRecord } from './useServerData';
 
 async function readMembership() {

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useLiveTopic } from '../Context/LiveContext';
-import { feedApi } from '../services/api/feed';
-import { fetchAfresh } from '../services/refreshing';
+import { useLiveTopic } from '../../Context/LiveContext';
+import { feedApi } from '../../services/api/feed';
+import { fetchAfresh } from '../../services/refreshing';
 import { useRecord } from './useServerData';
 
 async function fetchFrom(lookId, cursor) {

@@ -1,8 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { staffApi } from '../services/api/staff';
-import { usePausedText } from './usePausedText';
+import { staffApi } from '../../services/api/staff';
+import { usePausedText } from '../usePausedText';
 import { usePages, useRecord } from './useServerData';
 
 /** Work arrives without anyone asking, so staff lists look again by themselves. */

@@ -1,10 +1,10 @@
 import { useMessages } from '../../Context/MessagesContext';
-import { usePages } from '../../hooks/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { Card, Row } from '../layout/Boxes';
 import { PagedList } from '../layout/PagedList';
 import { EmptyState } from '../status/EmptyState';
-import { ItemLine } from './ItemLine';
+import { ItemLine } from '../catalog/ItemLine';
 import { useRatePreview } from './PreviewStack';
 import { Stars, WouldRent } from './RatingControls';
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { untilDoneOrOffline } from '../services/refreshing';
+import { untilDoneOrOffline } from '../../services/refreshing';
 
 /* A screen's data rests while another screen is over it, and is refreshed on the way back. */
 

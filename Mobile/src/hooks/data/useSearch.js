@@ -1,9 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import { catalogApi } from '../services/api/catalog';
-import { useOnline } from './useOnline';
-import { usePausedText } from './usePausedText';
+import { catalogApi } from '../../services/api/catalog';
+import { useOnline } from '../useOnline';
+import { usePausedText } from '../usePausedText';
 import { useChange, usePages } from './useServerData';
 
 const SETTLED_AFTER_MS = 3000;

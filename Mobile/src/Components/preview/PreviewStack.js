@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useChange, usePages } from '../../hooks/useServerData';
+import { useChange, usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { GUTTER } from '../../theme/metrics';
 import { Button } from '../controls/Button';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { readCatalog } from '../services/catalogImport/readCatalog.js';
-import { csvOf, scratchFolder } from './catalogImportFixtures.js';
+import { readCatalog } from '../../services/catalogImport/readCatalog.js';
+import { csvOf, scratchFolder } from './fixtures.js';
 
 const folder = scratchFolder();
 after(folder.remove);

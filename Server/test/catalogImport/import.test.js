@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { onPostgres, startWorld } from '../../testing/server.js';
-import { importCatalog } from '../services/catalogImport/importCatalog.js';
-import { readCatalog } from '../services/catalogImport/readCatalog.js';
-import { csvOf, plainPhoto, scratchFolder } from './catalogImportFixtures.js';
+import { onPostgres, startWorld } from '../../../testing/server.js';
+import { importCatalog } from '../../services/catalogImport/importCatalog.js';
+import { readCatalog } from '../../services/catalogImport/readCatalog.js';
+import { csvOf, plainPhoto, scratchFolder } from './fixtures.js';
 
 const folder = scratchFolder();
 let world;

@@ -1,7 +1,7 @@
 import { capitalize } from '@clothing-rental/rules/text';
 import { useState } from 'react';
 import { useMember } from '../../Context/SessionContext';
-import { useVocabulary } from '../../hooks/useCatalog';
+import { useVocabulary } from '../../hooks/data/useCatalog';
 import { Button } from '../controls/Button';
 import { Chip, ChipGroup, Strip } from '../controls/Chips';
 import { Sheet } from '../layout/Sheet';

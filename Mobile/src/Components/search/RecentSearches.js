@@ -1,5 +1,5 @@
 import { useMessages } from '../../Context/MessagesContext';
-import { useChange, useRecord } from '../../hooks/useServerData';
+import { useChange, useRecord } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { Button } from '../controls/Button';
 import { Chip, Strip } from '../controls/Chips';

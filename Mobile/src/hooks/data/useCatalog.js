@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { catalogApi } from '../services/api/catalog';
+import { catalogApi } from '../../services/api/catalog';
 import { useRecord } from './useServerData';
 
 const LISTS_OF_ITEMS = ['forYou', 'search', 'favorites'];

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
-import { useColors } from '../../Context/AppearanceContext';
-import { probeServer } from '../../services/connection';
-import { untilDoneOrOffline } from '../../services/refreshing';
+import { useColors } from '../Context/AppearanceContext';
+import { probeServer } from '../services/connection';
+import { untilDoneOrOffline } from '../services/refreshing';
 
 /** The `refreshControl` for a query's list. Browsers have none. */
 export function usePullToRefresh(query) {
