@@ -112,6 +112,18 @@ describe('the commands, then the real server', () => {
     assert.equal((await tryAs('other@example.com')).status, 422);
   });
 
+  test('signing in rightly does not use up those tries', async () => {
+    const tryAs = (password) =>
+      server.visitor.http.post('/auth/login', { email: 'often@example.com', password });
+    await server.visitor.post('/auth/signup', {
+      email: 'often@example.com',
+      password: PASSWORD,
+      displayName: 'Often',
+    });
+    for (let tries = 0; tries < 14; tries += 1) await tryAs();
+    for (let tries = 0; tries < 2; tries += 1) assert.equal((await tryAs(PASSWORD)).status, 200);
+  });
+
   test('it stops cleanly, and its log held no token, email, password or search', async () => {
     const account = { email: 'private@example.com', password: PASSWORD, displayName: 'Philippa' };
     const { token } = await server.visitor.post('/auth/signup', account);

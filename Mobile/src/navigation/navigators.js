@@ -36,7 +36,7 @@ export function TabsOf({ tabs }) {
   const screenOptions = {
     headerShown: false,
     tabBarLabelPosition: 'below-icon',
-    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, overflow: 'hidden' },
     tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.accent, color: colors.onAccent }],
   };
 

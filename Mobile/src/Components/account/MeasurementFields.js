@@ -37,7 +37,7 @@ export function MeasurementFields({ form, units, onChangeUnits }) {
         form={form}
         name="heightCm"
         label="Height"
-        placeholder={EXAMPLE_HEIGHT[units]}
+        placeholder={`Such as ${EXAMPLE_HEIGHT[units]}`}
         keyboardType={units === 'cm' ? 'decimal-pad' : heightKeyboard}
       />
       {['bustCm', 'waistCm', 'hipCm'].map((name) => (

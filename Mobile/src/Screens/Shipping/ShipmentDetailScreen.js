@@ -2,22 +2,13 @@ import { formatMoney } from '@clothing-rental/rules/money';
 import { canBuy } from '@clothing-rental/rules/shipmentSteps';
 import { Button } from '../../Components/controls/Button';
 import { Card, Section } from '../../Components/layout/Boxes';
-import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { PushInvitation } from '../../Components/notifications/PushInvitation';
 import { MemberAction } from '../../Components/shipments/MemberActions';
 import { ShipmentHeading } from '../../Components/shipments/ShipmentCard';
-import {
-  CoveredNote,
-  PieceLine,
-  ShippingAddress,
-  TrackingCode,
-} from '../../Components/shipments/ShipmentParts';
-import { boxName, nextStepOf, STEPS } from '../../Components/shipments/shipmentWording';
-import { Timeline } from '../../Components/shipments/Timeline';
-import { Loaded } from '../../Components/status/Loaded';
-
-import { useShipment } from '../../hooks/data/useShipments';
+import { ShipmentPage } from '../../Components/shipments/ShipmentPage';
+import { CoveredNote, PieceLine, TrackingCode } from '../../Components/shipments/ShipmentParts';
+import { nextStepOf, STEPS } from '../../Components/shipments/shipmentWording';
 
 function Piece({ shipment, piece, navigation }) {
   const { itemId, item, size, purchaseId } = piece;
@@ -51,37 +42,32 @@ function Piece({ shipment, piece, navigation }) {
 }
 
 export function ShipmentDetailScreen({ navigation, route }) {
-  const query = useShipment(route.params.shipmentId);
   return (
-    <Page title={query.data ? boxName(query.data) : 'Shipment'}>
-      <Loaded query={query}>
-        {(shipment) => (
-          <Scroll query={query}>
+    <ShipmentPage shipmentId={route.params.shipmentId}>
+      {(shipment) => (
+        <>
+          <Card>
+            <ShipmentHeading shipment={shipment} title={STEPS[shipment.status].title} />
+            <Text>{nextStepOf(shipment)}</Text>
+            <TrackingCode code={shipment.trackingCode} />
+            <MemberAction shipment={shipment} />
+          </Card>
+          {shipment.isCurrent && <PushInvitation reason="Want to hear when this box moves?" />}
+          <Section title="Pieces">
             <Card>
-              <ShipmentHeading shipment={shipment} title={STEPS[shipment.status].title} />
-              <Text>{nextStepOf(shipment)}</Text>
-              <TrackingCode code={shipment.trackingCode} />
-              <MemberAction shipment={shipment} />
+              {shipment.items.map((piece) => (
+                <Piece
+                  key={piece.itemId}
+                  shipment={shipment}
+                  piece={piece}
+                  navigation={navigation}
+                />
+              ))}
             </Card>
-            {shipment.isCurrent && <PushInvitation reason="Want to hear when this box moves?" />}
-            <Section title="Pieces">
-              <Card>
-                {shipment.items.map((piece) => (
-                  <Piece
-                    key={piece.itemId}
-                    shipment={shipment}
-                    piece={piece}
-                    navigation={navigation}
-                  />
-                ))}
-              </Card>
-              {shipment.isCurrent && <CoveredNote />}
-            </Section>
-            <Timeline shipment={shipment} />
-            <ShippingAddress address={shipment.address} />
-          </Scroll>
-        )}
-      </Loaded>
-    </Page>
+            {shipment.isCurrent && <CoveredNote />}
+          </Section>
+        </>
+      )}
+    </ShipmentPage>
   );
 }

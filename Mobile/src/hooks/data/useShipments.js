@@ -5,8 +5,8 @@ export function useShipmentList(current) {
   return usePages(['shipments', current], shipmentsApi.list({ current }), 'shipments');
 }
 
-export function useShipment(shipmentId) {
-  return useRecord(['shipment', shipmentId], () => shipmentsApi.read(shipmentId));
+export function useShipment(shipmentId, options) {
+  return useRecord(['shipment', shipmentId], () => shipmentsApi.read(shipmentId), options);
 }
 
 export function useShipmentChange(change, handlers) {
