@@ -132,6 +132,17 @@ test('she signs up, fills her closet and ships it; it comes back and is restocke
   );
 });
 
+test('a screen’s own address loads that screen, with a way back', async () => {
+  const device = await stage.deviceOf(await stage.member());
+  await device.page.goto(`${stage.url}/membership`);
+  await device.see('Pause membership');
+  await device.tap('Back');
+  await device.see('Your next box');
+
+  const reply = await fetch(`${stage.url}/membership`, { redirect: 'manual' });
+  assert.equal(reply.status, 200);
+});
+
 test('a session that has ended returns her to Welcome, and a 403 shows its reason', async () => {
   const member = await stage.member({ plan: null });
   const device = await stage.deviceOf(member);

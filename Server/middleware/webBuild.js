@@ -9,7 +9,7 @@ function setHeaders(response, filePath) {
 
 // The app's own addresses, such as /closet, all load its one page.
 function screensAsPage(request, _response, next) {
-  if (!path.extname(request.path)) request.url = '/';
+  if (!path.extname(request.path)) request.url = '/index.html';
   next();
 }
 
