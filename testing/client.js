@@ -1,7 +1,7 @@
 import axios from 'axios';
 
 /** A failed call rejects with this, so a test can use `assert.rejects(call, { status, code })`. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ status, data, config }) {
     super(`${config.method} ${config.url}: ${status} ${JSON.stringify(data)}`);
     Object.assign(this, { status, code: data.code, fields: data.fields, body: data });

@@ -24,7 +24,7 @@ export function findPostgres() {
   return initdb && path.dirname(realpathSync(initdb));
 }
 
-export async function freePort() {
+async function freePort() {
   const probe = net.createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

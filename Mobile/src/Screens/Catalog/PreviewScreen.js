@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { PreviewStack } from '../../Components/preview/PreviewStack';
 import { RatedPreviews } from '../../Components/preview/RatedPreviews';
-import { Segments } from '../../Components/controls/Segments';
-import { Page, Toolbar } from '../../Components/layout/Page';
+import { ViewSwitch } from '../../Components/controls/ViewSwitch';
+import { Page } from '../../Components/layout/Page';
 
 const VIEWS = { incoming: 'Incoming', rated: 'Rated' };
 
@@ -10,9 +10,7 @@ export function PreviewScreen() {
   const [view, setView] = useState('incoming');
   return (
     <Page title="Preview & Rate">
-      <Toolbar>
-        <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
-      </Toolbar>
+      <ViewSwitch options={VIEWS} value={view} onChange={setView} />
       {view === 'incoming' ? (
         <PreviewStack onSeeRated={() => setView('rated')} />
       ) : (

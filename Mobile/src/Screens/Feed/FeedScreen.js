@@ -1,9 +1,9 @@
 import { mayPostToFeed } from '@clothing-rental/rules/feed';
 
 import { IconButton } from '../../Components/controls/IconButton';
-import { Segments } from '../../Components/controls/Segments';
+import { ViewSwitch } from '../../Components/controls/ViewSwitch';
 import { LookCard } from '../../Components/feed/LookCard';
-import { Page, Toolbar } from '../../Components/layout/Page';
+import { Page } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { EmptyState } from '../../Components/status/EmptyState';
@@ -53,14 +53,11 @@ export function FeedScreen({ navigation, route }) {
   const isReadOnly = subscription && !mayPost;
   return (
     <Page title="Feed" actions={actions}>
-      <Toolbar>
-        <Segments
-          label="Show"
-          options={VIEWS}
-          value={view}
-          onChange={(next) => navigation.setParams({ view: next })}
-        />
-      </Toolbar>
+      <ViewSwitch
+        options={VIEWS}
+        value={view}
+        onChange={(next) => navigation.setParams({ view: next })}
+      />
       <PagedList
         list={list}
         topKey={`${view} ${route.params?.postedAt}`}

@@ -5,8 +5,8 @@ import { EntrySheet } from '../../Components/closet/EntrySheet';
 import { FavoritesGrid } from '../../Components/closet/FavoritesGrid';
 import { ShipBar } from '../../Components/closet/ShipBar';
 import { ShipSheet } from '../../Components/closet/ShipSheet';
-import { Segments } from '../../Components/controls/Segments';
-import { Page, Scroll, Toolbar } from '../../Components/layout/Page';
+import { ViewSwitch } from '../../Components/controls/ViewSwitch';
+import { Page, Scroll } from '../../Components/layout/Page';
 import { PushInvitation } from '../../Components/notifications/PushInvitation';
 import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { EmptyState } from '../../Components/status/EmptyState';
@@ -59,14 +59,11 @@ export function ClosetScreen({ navigation, route }) {
       actions={<UpdatesBell />}
       footer={view === 'closet' && gate && <ShipBar onShip={startShipping} />}
     >
-      <Toolbar>
-        <Segments
-          label="Show"
-          options={VIEWS}
-          value={view}
-          onChange={(next) => navigation.setParams({ view: next })}
-        />
-      </Toolbar>
+      <ViewSwitch
+        options={VIEWS}
+        value={view}
+        onChange={(next) => navigation.setParams({ view: next })}
+      />
       {view === 'favorites' ? <FavoritesGrid /> : <Loaded query={query}>{renderCloset}</Loaded>}
       {editing && <EntrySheet entry={editing} onClose={() => setEditingId(null)} />}
       <ShipSheet

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Segments } from '../../Components/controls/Segments';
-import { Page, Toolbar } from '../../Components/layout/Page';
+import { ViewSwitch } from '../../Components/controls/ViewSwitch';
+import { Page } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { MemberAction } from '../../Components/shipments/MemberActions';
@@ -34,9 +34,7 @@ export function ShipmentsScreen({ navigation }) {
 
   return (
     <Page title="Shipments" actions={<UpdatesBell />}>
-      <Toolbar>
-        <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
-      </Toolbar>
+      <ViewSwitch options={VIEWS} value={view} onChange={setView} />
       <PagedList
         list={list}
         topKey={view}

@@ -7,7 +7,7 @@ const STORAGE_KEY = 'push';
  * The local version of push: it shows what it is handed while the app is open, and cannot wake a
  * closed app. A real provider would replace this file, keeping the first four methods.
  */
-export function createLocalPushService() {
+function createLocalPushService() {
   const handlers = new Set();
   let isPermissionDenied = false;
 
