@@ -19,11 +19,19 @@ const environmentSchema = z
     CORS_ORIGINS: commaList.pipe(z.array(z.url())).default([]),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     FIT_REQUESTS_PER_DAY: z.coerce.number().int().min(0).default(10),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
+      .optional(),
+    MAIL_FROM: z.string().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((environment) => environment.NODE_ENV !== 'production' || environment.DATABASE_URL, {
     path: ['DATABASE_URL'],
     message: 'is required when NODE_ENV is production',
+  })
+  .refine((environment) => !environment.SMTP_URL || environment.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    message: 'is required when SMTP_URL is set',
   });
 
 export function readSettings(environment = process.env) {
@@ -42,6 +50,8 @@ export function readSettings(environment = process.env) {
     corsOrigins: data.CORS_ORIGINS,
     trustedProxies: data.TRUSTED_PROXIES,
     fitRequestsPerDay: data.FIT_REQUESTS_PER_DAY,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM ?? 'Clothing Rental <no-reply@localhost>',
     logLevel: data.LOG_LEVEL,
     webRoot: path.join(PROJECT_ROOT, 'Mobile/dist'),
     passwordCost: 12,
