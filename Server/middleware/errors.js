@@ -1,4 +1,7 @@
 import { notFound, Refusal } from '@clothing-rental/rules/refusal';
+import { DatabaseUnavailable } from '../database/unavailable.js';
+
+const RETRY_AFTER_SECONDS = 2;
 
 export function unknownRoute() {
   throw notFound('address');
@@ -10,6 +13,10 @@ export function unreadable(message = 'We couldn’t read that request.') {
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseUnavailable) {
+    const message = 'We’re having trouble on our side. Please try again in a moment.';
+    return new Refusal('unavailable', message, { status: 503 });
+  }
   if (error.status === 413) {
     return new Refusal('too_large', 'That request is too large.', { status: 413 });
   }
@@ -23,6 +30,7 @@ export function replyWithError(log) {
     const refusal = asRefusal(error);
     if (!refusal) log.error({ error, route: request.route?.path }, 'a request failed');
     if (response.headersSent) return next(error);
+    if (refusal?.status === 503) response.set('Retry-After', String(RETRY_AFTER_SECONDS));
     const fault = { code: 'server_error', message: 'Something went wrong. Please try again.' };
     response.status(refusal?.status ?? 500).json(refusal ?? fault);
   };

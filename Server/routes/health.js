@@ -1,0 +1,17 @@
+import { DatabaseUnavailable } from '../database/unavailable.js';
+
+/** For a load balancer: 200 if this process can serve requests, and 503 if it can't. */
+export function healthRoutes(api, context) {
+  api.get('/health', async (_request, response) => {
+    try {
+      await context.db.rows('select 1');
+    } catch (error) {
+      if (!(error instanceof DatabaseUnavailable)) throw error;
+      response
+        .status(503)
+        .json({ status: 'database_down', code: 'unavailable', message: error.message });
+      return;
+    }
+    response.json({ status: 'ready' });
+  });
+}
