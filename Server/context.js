@@ -1,7 +1,7 @@
 import { createLog } from './config/log.js';
 import { openDatabase } from './database/index.js';
 import { createLocalGateway } from './services/billing/localGateway.js';
-import { CatalogSnapshot } from './services/catalog/memory/snapshot.js';
+import { followCatalog } from './services/catalog/followCatalog.js';
 
 /** What every service works with. Each takes it as its first argument. */
 export async function openContext(settings, now = () => new Date()) {
@@ -13,6 +13,6 @@ export async function openContext(settings, now = () => new Date()) {
     db,
     now,
     gateway: createLocalGateway(db),
-    catalog: new CatalogSnapshot(db),
+    catalog: followCatalog(db),
   };
 }

@@ -1,9 +1,16 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp } from './app.js';
 import { StartupProblem } from './config/startupProblem.js';
+import { prepareToDrain } from './drain.js';
 import { startJobs } from './jobs.js';
 import { openLive } from './live/index.js';
+
+// Longer than a proxy usually keeps an idle connection, so that it never reuses one being closed.
+const KEEP_ALIVE_MS = 65_000;
+// A job that is cut off loses nothing: its work is in the database, for any process to finish.
+const JOBS_END_WITHIN_MS = 5000;
 
 async function listen(server, { host, port }) {
   try {
@@ -18,18 +25,21 @@ async function listen(server, { host, port }) {
  * Serves the API, /live and the web build, and runs the background jobs.
  * @param extraRoutes given the running context, returns a router to mount under /api
  */
-export async function startServer(baseContext, extraRoutes) {
+export async function startServer(opened, extraRoutes) {
+  const baseContext = { ...opened, db: opened.db.withBriefTransactions() };
   await baseContext.catalog.refresh();
   const jobs = startJobs(baseContext);
   const context = { ...baseContext, jobs };
-  const server = http.createServer(createApp(context, extraRoutes?.(context)));
+  const app = createApp(context, extraRoutes?.(context));
+  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const drain = prepareToDrain(server);
   const live = await openLive(context, server);
   await listen(server, context.settings);
 
   async function stop() {
     live.close();
-    await new Promise((resolve) => server.close(resolve));
-    await jobs.stop();
+    const jobsEnded = Promise.race([jobs.stop(), sleep(JOBS_END_WITHIN_MS, null, { ref: false })]);
+    await Promise.all([drain(), jobsEnded]);
     await context.db.close();
   }
 

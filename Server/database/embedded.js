@@ -38,6 +38,10 @@ export async function openEmbedded(dataDir) {
 
   return {
     isEmbedded: true,
+    // It lives and dies with this process, so it has no outages and no stalled sessions.
+    briefBegin: 'begin',
+    watch() {},
+    era: () => 0,
     withClient: (work) =>
       onlyConnection.runExclusive(async () => {
         // Queries run on this thread, so an unbroken chain of them would starve every socket.

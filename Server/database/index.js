@@ -24,10 +24,10 @@ function migrate(client) {
   });
 }
 
-async function inTransaction(client, work) {
+async function inTransaction(client, begin, work) {
   const db = { ...queriesOn((query) => client.query(query)), transaction: (nested) => nested(db) };
-  await client.query('begin');
   try {
+    await client.query(begin);
     const result = await work(db);
     await client.query('commit');
     return result;
@@ -37,23 +37,31 @@ async function inTransaction(client, work) {
   }
 }
 
+/**
+ * Connects and migrates. `era()` changes whenever the database has been away, since what comes
+ * back may be an earlier or another one.
+ */
 export async function openDatabase(settings, log) {
-  const connection = await connect(settings, log);
+  const { briefBegin, watch, ...connection } = await connect(settings, log);
   await connection.withClient(migrate);
+  watch();
 
-  async function transaction(work, attempt = 1) {
+  async function transaction(begin, work, attempt = 1) {
     try {
-      return await connection.withClient((client) => inTransaction(client, work));
+      return await connection.withClient((client) => inTransaction(client, begin, work));
     } catch (error) {
       if (error.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
       log.warn({ error }, 'retrying after a deadlock');
-      return transaction(work, attempt + 1);
+      return transaction(begin, work, attempt + 1);
     }
   }
 
-  return {
+  const db = {
     ...connection,
     ...queriesOn((query) => connection.withClient((client) => client.query(query))),
-    transaction,
+    transaction: (work) => transaction('begin', work),
+    /** The same, for a server: the database ends a transaction that stalls for some seconds. */
+    withBriefTransactions: () => ({ ...db, transaction: (work) => transaction(briefBegin, work) }),
   };
+  return db;
 }

@@ -1,0 +1,34 @@
+const FINISH_WITHIN_MS = 20_000;
+const SWEEP_MS = 100;
+
+/**
+ * Returns a function that stops `server` taking connections, and resolves once the requests in
+ * flight are answered or have had their time. `close` alone would wait on every open connection.
+ */
+export function prepareToDrain(server) {
+  const sockets = new Set();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+
+  function closeIdle() {
+    server.closeIdleConnections();
+    // Node counts a connection that has yet to send its first request as busy.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
+  return async function drain() {
+    server.prependListener('request', (_request, response) => {
+      response.setHeader('Connection', 'close');
+    });
+    const sweep = setInterval(closeIdle, SWEEP_MS);
+    const deadline = setTimeout(
+      () => sockets.forEach((socket) => socket.destroy()),
+      FINISH_WITHIN_MS,
+    );
+    await new Promise((resolve) => server.close(resolve));
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  };
+}
