@@ -6,9 +6,8 @@ import { readSettings } from '../config/settings.js';
 import { runCommand, StartupProblem } from '../config/startupProblem.js';
 import { parse } from '../middleware/input.js';
 import { createAccount } from '../services/accounts/credentials.js';
+import { usageOf } from './commands.js';
 import { withContext } from './withContext.js';
-
-const USAGE = 'Usage: npm run staff:add -- --email EMAIL --name NAME --role ops|stylist';
 
 const staffSchema = signUpSchema.extend({ role: oneOf('Role', ['ops', 'stylist']) });
 
@@ -17,7 +16,7 @@ await runCommand(async () => {
   const { email, name, role } = parseArgs({
     options: { email: text, name: text, role: text },
   }).values;
-  if (!email || !name || !role) throw new StartupProblem(USAGE);
+  if (!email || !name || !role) throw new StartupProblem(usageOf('staff'));
 
   // Generated, so that it never sits in a shell's history.
   const password = randomBytes(15).toString('base64url');

@@ -5,9 +5,9 @@ import { readSettings } from '../config/settings.js';
 import { runCommand, StartupProblem } from '../config/startupProblem.js';
 import { importCatalog } from '../services/catalogImport/importCatalog.js';
 import { readCatalog } from '../services/catalogImport/readCatalog.js';
+import { usageOf } from './commands.js';
 import { withContext } from './withContext.js';
 
-const USAGE = 'Usage: npm run catalog:import -- FILE [--set-stock]';
 const PROGRESS_EVERY_MS = 2000;
 
 const figure = (number) => number.toLocaleString('en-US');
@@ -43,7 +43,7 @@ await runCommand(async () => {
     options: { 'set-stock': { type: 'boolean' } },
     allowPositionals: true,
   });
-  if (positionals.length !== 1) throw new StartupProblem(USAGE);
+  if (positionals.length !== 1) throw new StartupProblem(usageOf('import'));
   const settings = readSettings();
 
   // npm runs a script in the project's root, and says in INIT_CWD where it was called from.

@@ -1,0 +1,35 @@
+import { IS_INSTALLED } from '../config/places.js';
+
+/** What `clothing-rental` offers. A checkout runs the same files through `npmScript`. */
+export const COMMANDS = {
+  start: {
+    file: 'index.js',
+    npmScript: 'serve',
+    summary: 'Serves the API and the web app. This is the default.',
+  },
+  import: {
+    file: 'scripts/importCatalog.js',
+    npmScript: 'catalog:import',
+    parameters: 'FILE [--set-stock]',
+    summary: 'Loads styles and photos from a CSV file. --set-stock also recounts existing sizes.',
+  },
+  staff: {
+    file: 'scripts/addStaff.js',
+    npmScript: 'staff:add',
+    parameters: '--email EMAIL --name NAME --role ops|stylist',
+    summary: 'Adds a staff account, and prints its password once.',
+  },
+  audit: {
+    file: 'scripts/audit.js',
+    npmScript: 'audit',
+    summary: 'Checks that stock, shipments and charges add up.',
+  },
+};
+
+export function usageOf(name) {
+  const { npmScript, parameters } = COMMANDS[name];
+  const words = IS_INSTALLED
+    ? ['clothing-rental', name, parameters]
+    : ['npm run', npmScript, parameters && `-- ${parameters}`];
+  return `Usage: ${words.filter(Boolean).join(' ')}`;
+}
