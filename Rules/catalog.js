@@ -41,6 +41,10 @@ export function isAvailable(item, size) {
   return item.status === 'live' && item.sizes.some((row) => row.size === size && row.stock > 0);
 }
 
+export function isInStock(item) {
+  return item.sizes.some(({ size }) => isAvailable(item, size));
+}
+
 /** Every word by which a never-send entry can name this item. */
 export function neverSendWords(item) {
   return [item.id, item.brand, item.category, ...item.colors, ...item.styleTags].map(fold);

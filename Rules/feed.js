@@ -18,3 +18,6 @@ export function mayReadFeed(member, subscription) {
 export function mayPostToFeed(subscription) {
   return STATUSES_THAT_MAY_POST.includes(subscription?.status);
 }
+
+export const REPORTS_TO_HIDE = 3;
+export const TRENDING_DAYS = 7;

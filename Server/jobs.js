@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { DatabaseUnavailable } from './database/unavailable.js';
 import { sendBillingReminders } from './services/billing/reminders.js';
 import { runDueBilling } from './services/billing/renewals.js';
+import { ageReactions } from './services/feed/trending.js';
 import { tidyUp } from './services/housekeeping.js';
 import { deliverBroadcasts } from './services/notifications/broadcasts.js';
 
@@ -13,6 +14,7 @@ const JOBS = {
   billing: { run: runDueBilling, everyMs: 10 * SECOND },
   reminders: { run: sendBillingReminders, everyMs: 600 * SECOND },
   broadcasts: { run: deliverBroadcasts, everyMs: 5 * SECOND },
+  trending: { run: ageReactions, everyMs: 60 * SECOND },
   housekeeping: { run: tidyUp, everyMs: 3600 * SECOND },
 };
 

@@ -3,7 +3,7 @@ import { NEVER_SEND_LIMIT, STYLE_TAGS } from '../catalog.js';
 import { MEASUREMENTS, readMeasurement } from '../measurements.js';
 import { DEFAULT_NOTIF_PREFS } from '../notifications.js';
 import { ONE_SIZE } from '../sizes.js';
-import { distinctList, flag, line, oneOf, requiredText, size, text } from './fields.js';
+import { distinctList, flag, line, oneOf, photoUrl, requiredText, size, text } from './fields.js';
 
 export const FIT_PREFS = ['fitted', 'relaxed'];
 
@@ -16,15 +16,30 @@ const password = z
   .min(1, 'Password is needed.')
   .max(200, 'Password can be at most 200 characters.');
 
+const newPassword = password.min(8, 'Use at least 8 characters.');
+
 const displayName = line('Name', 60);
 
 export const signInSchema = z.object({ email, password });
 
-export const signUpSchema = z.object({
-  displayName,
-  email,
-  password: password.min(8, 'Use at least 8 characters.'),
-});
+export const signUpSchema = z.object({ displayName, email, password: newPassword });
+
+export const passwordChangeSchema = z.object({ currentPassword: password, newPassword });
+
+export const RESET_CODE_DIGITS = 8;
+export const RESET_CODE_MINUTES = 15;
+
+const NOT_A_CODE = `Enter the ${RESET_CODE_DIGITS}-digit code from the email.`;
+
+// A code that was pasted, or typed in groups, has spaces or a dash in it.
+const resetCode = z
+  .string(NOT_A_CODE)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), NOT_A_CODE);
+
+export const resetRequestSchema = z.object({ email });
+
+export const passwordResetSchema = z.object({ email, code: resetCode, password: newPassword });
 
 export const displayNameSchema = z.object({ displayName });
 
@@ -90,6 +105,7 @@ const toggles = Object.keys(DEFAULT_NOTIF_PREFS).map((name) => [name, flag(name)
 export const memberChangesSchema = fitProfileSchema('cm')
   .extend({
     displayName,
+    avatarUrl: photoUrl.nullable(),
     sizes: profileSizes.partial(),
     units: oneOf('Units', ['cm', 'in']),
     shippingAddress: addressSchema.nullable(),

@@ -25,3 +25,5 @@ export const announcementSchema = z.object({
   title: line('Title', 80),
   body: requiredText('Message', 500),
 });
+
+export const moderationSchema = z.object({ status: oneOf('Status', ['visible', 'removed']) });

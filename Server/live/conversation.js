@@ -1,13 +1,14 @@
 import { forbidden, invalid, notFound, Refusal } from '@clothing-rental/rules/refusal';
 import { id } from '@clothing-rental/rules/schemas/fields';
 import { z } from 'zod';
+import { checkRole } from '../services/accounts/roles.js';
 import { findSession } from '../services/accounts/sessions.js';
 import { checkMaySee } from '../services/feed/access.js';
 
 export const SIGNED_OUT = 4401;
 const TOPIC_LIMIT = 50;
 
-const topic = z.string().regex(/^(look|thread|member):[^:]*$/);
+const topic = z.string().regex(/^(inbox|(look|thread|member):[^:]*)$/);
 
 const messageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string() }),
@@ -25,6 +26,7 @@ function readMessage(data) {
 }
 
 async function checkMayHear(context, member, wanted) {
+  if (wanted === 'inbox') return checkRole(member, 'stylist');
   const [kind, subjectId] = wanted.split(':');
   if (id.safeParse(subjectId).data !== subjectId) throw notFound('topic');
   if (kind === 'look') return checkMaySee(context, member, subjectId);

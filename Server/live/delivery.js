@@ -1,5 +1,6 @@
 import { audienceOf, readComment } from '../services/feed/comments.js';
 import { NOTIFICATION_COLUMNS } from '../services/notifications/updates.js';
+import { readMessage } from '../services/stylist/chat.js';
 import { SIGNED_OUT } from './conversation.js';
 
 function sendToAll(listeners, message) {
@@ -39,6 +40,13 @@ const DELIVERIES = {
 
   commentDeleted(_context, connections, { lookId, commentId }) {
     sendToAll(connections.on(`look:${lookId}`), { type: 'comment_deleted', lookId, commentId });
+  },
+
+  async messaged(context, connections, { threadId, messageId }) {
+    sendToAll(connections.on('inbox'), { type: 'changed', subject: 'chats' });
+    const listeners = connections.on(`thread:${threadId}`);
+    const message = listeners.length > 0 && (await readMessage(context, messageId));
+    if (message) sendToAll(listeners, { type: 'message', message });
   },
 
   changed(_context, connections, { memberId, subject }) {

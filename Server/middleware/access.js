@@ -1,4 +1,5 @@
-import { forbidden, Refusal } from '@clothing-rental/rules/refusal';
+import { Refusal } from '@clothing-rental/rules/refusal';
+import { checkRole } from '../services/accounts/roles.js';
 import { findSession } from '../services/accounts/sessions.js';
 
 /** Sets `request.member` and `request.sessionId` from the bearer token, or refuses. */
@@ -18,12 +19,13 @@ export function signedIn(context, columns) {
   };
 }
 
-function onlyFor(role, message) {
+function onlyFor(role) {
   return (request, _response, next) => {
-    if (request.member.role !== role) throw forbidden('wrong_role', message);
+    checkRole(request.member, role);
     next();
   };
 }
 
-export const opsOnly = onlyFor('ops', 'Only operations staff can do this.');
-export const membersOnly = onlyFor('member', 'Staff accounts can’t rent or buy.');
+export const membersOnly = onlyFor('member');
+export const stylistsOnly = onlyFor('stylist');
+export const opsOnly = onlyFor('ops');

@@ -78,7 +78,8 @@ async function replyForKey(context, key, { status, commit, present }) {
  * @param steps.commit makes the change, in the transaction that claims the key; returns JSON
  * @param steps.present turns that into the reply, outside the transaction; must be safe to repeat
  */
-export async function replyOnce(context, request, response, { input, status = 200, ...steps }) {
+export async function replyOnce(context, request, response, options) {
+  const { input = request.input, status = response.statusCode, ...steps } = options;
   const value = request.get('Idempotency-Key');
   if (!value) {
     response.status(status).json(await steps.present(await transaction(context, steps.commit)));

@@ -1,58 +1,128 @@
 import {
   memberChangesSchema,
   neverSendEntry,
+  passwordChangeSchema,
+  passwordResetSchema,
   pushTokenSchema,
+  resetRequestSchema,
   signInSchema,
   signUpSchema,
 } from '@clothing-rental/rules/schemas/account';
 import { z } from 'zod';
-import { bodyOf } from '../middleware/input.js';
+import { membersOnly } from '../middleware/access.js';
+import { described } from '../middleware/described.js';
 import { rateLimit } from '../middleware/rateLimits.js';
-import { checkCredentials, createAccount } from '../services/accounts/credentials.js';
+import { createAccount, signIn } from '../services/accounts/credentials.js';
+import { deleteAccount } from '../services/accounts/deletion.js';
 import { setNeverSend, updateMember } from '../services/accounts/members.js';
+import { changePassword, mailResetCode, resetPassword } from '../services/accounts/passwords.js';
 import { endSession, setPushToken, startSession } from '../services/accounts/sessions.js';
 
 const neverSendChangeSchema = z.object({ entry: neverSendEntry, listed: z.boolean() });
 
 export function signInRoutes(api, context) {
   const byAddress = rateLimit(context, 'signInsByAddress');
-  const byEmail = rateLimit(context, 'signInsByEmail');
 
-  api.post('/auth/signup', byAddress, async (request, response) => {
-    const member = await createAccount(context, bodyOf(request, signUpSchema));
-    response.status(201).json(await startSession(context, member));
+  api.post(
+    '/auth/signup',
+    byAddress,
+    described('Create an account', { body: signUpSchema, status: 201 }),
+    async ({ input }, response) => {
+      response.json(await startSession(context, await createAccount(context, input)));
+    },
+  );
+
+  api.post(
+    '/auth/login',
+    byAddress,
+    rateLimit(context, 'signInsByEmail'),
+    described('Sign in', { body: signInSchema }),
+    async ({ input }, response) => {
+      response.json(await signIn(context, input));
+    },
+  );
+
+  api.post(
+    '/auth/reset-code',
+    byAddress,
+    rateLimit(context, 'resetCodesByEmail'),
+    described('Mail a code for a new password', { body: resetRequestSchema }),
+    async ({ input }, response) => {
+      await mailResetCode(context, input.email);
+      response.json({});
+    },
+  );
+
+  api.post(
+    '/auth/reset-password',
+    byAddress,
+    rateLimit(context, 'resetTriesByEmail'),
+    described('Set a new password with a mailed code, and sign in', { body: passwordResetSchema }),
+    async ({ input }, response) => {
+      response.json(await resetPassword(context, input));
+    },
+  );
+}
+
+function profileRoutes(api, context) {
+  api.get('/members/me', described('Read her profile'), ({ member }, response) => {
+    response.json({ member });
   });
 
-  api.post('/auth/login', byAddress, byEmail, async (request, response) => {
-    const member = await checkCredentials(context, bodyOf(request, signInSchema));
-    response.json(await startSession(context, member));
-  });
+  api.patch(
+    '/members/me',
+    described('Change her profile', { body: memberChangesSchema }),
+    async ({ member, input }, response) => {
+      response.json({ member: { ...member, ...(await updateMember(context, member.id, input)) } });
+    },
+  );
+
+  api.patch(
+    '/members/me/never-send',
+    described('Add or remove one never-send entry', { body: neverSendChangeSchema }),
+    async ({ member, input }, response) => {
+      const changed = await setNeverSend(context, member.id, input.entry, input.listed);
+      response.json({ member: { ...member, ...changed } });
+    },
+  );
+
+  api.put(
+    '/members/me/push-token',
+    described('Set or remove this device’s push token', { body: pushTokenSchema }),
+    async ({ sessionId, input }, response) => {
+      await setPushToken(context, sessionId, input.pushToken);
+      response.json({});
+    },
+  );
 }
 
 export function accountRoutes(api, context) {
-  api.post('/auth/logout', async (request, response) => {
-    await endSession(context, request.sessionId);
-    response.json({ token: null, member: { ...request.member, pushToken: null } });
+  const signedOut = (member) => ({ token: null, member: { ...member, pushToken: null } });
+
+  profileRoutes(api, context);
+
+  api.put(
+    '/members/me/password',
+    rateLimit(context, 'passwordChecks'),
+    described('Change her password, and end her other sessions', { body: passwordChangeSchema }),
+    async ({ member, sessionId, input }, response) => {
+      await changePassword(context, { id: sessionId, memberId: member.id }, input);
+      response.json({});
+    },
+  );
+
+  api.post('/auth/logout', described('Sign out'), async ({ member, sessionId }, response) => {
+    await endSession(context, sessionId);
+    response.json(signedOut(member));
   });
 
-  api.get('/members/me', (request, response) => {
-    response.json({ member: request.member });
-  });
-
-  api.patch('/members/me', async (request, response) => {
-    const changes = bodyOf(request, memberChangesSchema);
-    const member = await updateMember(context, request.member.id, changes);
-    response.json({ member: { ...request.member, ...member } });
-  });
-
-  api.patch('/members/me/never-send', async (request, response) => {
-    const { entry, listed } = bodyOf(request, neverSendChangeSchema);
-    const member = await setNeverSend(context, request.member.id, entry, listed);
-    response.json({ member: { ...request.member, ...member } });
-  });
-
-  api.put('/members/me/push-token', async (request, response) => {
-    await setPushToken(context, request.sessionId, bodyOf(request, pushTokenSchema).pushToken);
-    response.json({});
-  });
+  api.delete(
+    '/account',
+    membersOnly,
+    described('Delete her account'),
+    async ({ member }, response) => {
+      await deleteAccount(context, member.id);
+      response.json(signedOut(member));
+    },
+  );
 }

@@ -1,7 +1,8 @@
 import { closetEntrySchema, closetItemsSchema } from '@clothing-rental/rules/schemas/shipping';
 import { membersOnly } from '../middleware/access.js';
+import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
-import { bodyOf, idOf } from '../middleware/input.js';
+import { idOf } from '../middleware/input.js';
 import { editCloset, fillBox, readCloset } from '../services/closet/closet.js';
 
 export function closetRoutes(api, context) {
@@ -19,8 +20,8 @@ export function closetRoutes(api, context) {
     });
   }
 
-  function editList(request, response, type) {
-    const edit = { type, ...bodyOf(request, closetItemsSchema) };
+  const editList = (type) => (request, response) => {
+    const edit = { type, ...request.input };
     return replyOnce(context, request, response, {
       input: edit,
       async commit(inside) {
@@ -28,35 +29,48 @@ export function closetRoutes(api, context) {
       },
       present: () => readCloset(context, request.member.id),
     });
-  }
+  };
 
-  api.get('/closet', async (request, response) => {
-    response.json(await readCloset(context, request.member.id));
-  });
+  api.get(
+    '/closet',
+    described('Read her closet and whether it can ship'),
+    async (request, response) => {
+      response.json(await readCloset(context, request.member.id));
+    },
+  );
 
-  api.put('/closet/:itemId', async (request, response) => {
-    const item = (await context.catalog.refresh()).item(idOf(request, 'itemId', 'piece'));
-    await editEntry(
-      request,
-      response,
-      { type: 'put', ...bodyOf(request, closetEntrySchema) },
-      item,
-    );
-  });
+  api.put(
+    '/closet/:itemId',
+    described('Add an entry, or change its size', { body: closetEntrySchema }),
+    async (request, response) => {
+      const item = (await context.catalog.refresh()).item(idOf(request, 'itemId', 'piece'));
+      await editEntry(request, response, { type: 'put', ...request.input }, item);
+    },
+  );
 
-  api.delete('/closet/:itemId', (request, response) => {
+  api.delete('/closet/:itemId', described('Remove an entry'), (request, response) => {
     const itemIds = [idOf(request, 'itemId', 'piece')];
     return editEntry(request, response, { type: 'remove', itemIds });
   });
 
-  api.post('/closet/order', (request, response) => editList(request, response, 'order'));
-
-  api.post('/closet/to-favorites', (request, response) =>
-    editList(request, response, 'toFavorites'),
+  api.post(
+    '/closet/order',
+    described('Reorder her closet', { body: closetItemsSchema }),
+    editList('order'),
   );
 
-  api.post('/closet/fill', async (request, response) => {
-    const addedItemIds = await fillBox(context, request.member);
-    response.json({ ...(await readCloset(context, request.member.id)), addedItemIds });
-  });
+  api.post(
+    '/closet/to-favorites',
+    described('Move entries to Favorites', { body: closetItemsSchema }),
+    editList('toFavorites'),
+  );
+
+  api.post(
+    '/closet/fill',
+    described('Fill her box with her best-ranked pieces'),
+    async (request, response) => {
+      const addedItemIds = await fillBox(context, request.member);
+      response.json({ ...(await readCloset(context, request.member.id)), addedItemIds });
+    },
+  );
 }

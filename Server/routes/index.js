@@ -5,14 +5,18 @@ import { rateLimit } from '../middleware/rateLimits.js';
 import { accountRoutes, signInRoutes } from './account.js';
 import { billingRoutes, planRoutes } from './billing.js';
 import { catalogRoutes, itemRoutes } from './catalog.js';
+import { chatRoutes } from './chat.js';
 import { closetRoutes } from './closet.js';
 import { feedRoutes } from './feed.js';
 import { photoRoutes, uploadRoutes } from './media.js';
 import { notificationRoutes } from './notifications.js';
+import { reviewRoutes } from './reviews.js';
 import { shipmentRoutes } from './shipments.js';
 import { staffItemRoutes } from './staff/items.js';
+import { moderationRoutes } from './staff/looks.js';
 import { staffMemberRoutes } from './staff/members.js';
 import { staffShipmentRoutes } from './staff/shipments.js';
+import { stylistRoutes } from './stylist.js';
 
 const SIGNED_IN_ROUTES = [
   catalogRoutes,
@@ -22,10 +26,13 @@ const SIGNED_IN_ROUTES = [
   billingRoutes,
   notificationRoutes,
   feedRoutes,
+  reviewRoutes,
+  chatRoutes,
+  stylistRoutes,
   uploadRoutes,
 ];
 
-const STAFF_ROUTES = [staffShipmentRoutes, staffItemRoutes, staffMemberRoutes];
+const STAFF_ROUTES = [staffShipmentRoutes, staffItemRoutes, staffMemberRoutes, moderationRoutes];
 
 function neverCached(_request, response, next) {
   response.setHeader('Cache-Control', 'no-store');

@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { invalid, notFound } from '@clothing-rental/rules/refusal';
+import { invalid } from '@clothing-rental/rules/refusal';
 import { wholeNumber } from '@clothing-rental/rules/schemas/fields';
 import multer from 'multer';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import { identify } from '../middleware/access.js';
 import { unreadable } from '../middleware/errors.js';
 import { idOf, queryOf } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
-import { checkMaySee } from '../services/feed/access.js';
+import { checkMayView } from '../services/media/access.js';
 import { PHOTO_BYTES_LIMIT, photoTooLarge } from '../services/media/encode.js';
 import { findPhoto, readPhoto, storeUpload } from '../services/media/photos.js';
 
@@ -21,19 +21,16 @@ const receiveFile = promisify(
 
 const NO_FILE = 'Send one photo, as multipart form data in the field “file”.';
 
-async function checkMayView(context, request, photo) {
-  await identify(context, request);
-  if (photo.lookId) await checkMaySee(context, request.member, photo.lookId);
-  else if (photo.ownerId !== request.member.id) throw notFound('photo');
-}
-
 /** Catalog photos are public. A member's are checked on every request, even a cached one. */
 export function photoRoutes(api, context) {
   api.get('/media/:mediaId', async (request, response) => {
     const { w: width } = queryOf(request, photoQuery);
     const photo = await findPhoto(context, idOf(request, 'mediaId', 'photo'));
     const isPublic = photo.purpose === 'catalog';
-    if (!isPublic) await checkMayView(context, request, photo);
+    if (!isPublic) {
+      await identify(context, request);
+      await checkMayView(context, request.member, photo);
+    }
 
     const { type, bytes } = await readPhoto(context, photo.id, width);
     response.set({

@@ -14,6 +14,8 @@ import {
 } from '../../services/inventory/reports.js';
 import { countOneSize, createItem, updateItem } from '../../services/inventory/items.js';
 
+import { previewSummary } from '../../services/reviews/previewSummary.js';
+
 const inventoryQuery = searchPageQuery.extend({ status: itemFields.shape.status.optional() });
 
 const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
@@ -28,7 +30,8 @@ export function staffItemRoutes(staff, context) {
 
   async function shown(itemId) {
     const item = await findItem(itemId);
-    return { item: { ...item, away: await garmentsAway(context, itemId) } };
+    const away = await garmentsAway(context, itemId);
+    return { item: { ...item, away, previews: await previewSummary(context, itemId) } };
   }
 
   staff.get('/items', async (request, response) => {

@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { DEFAULT_NOTIF_PREFS } from '@clothing-rental/rules/notifications';
 import { Refusal } from '@clothing-rental/rules/refusal';
 import bcrypt from 'bcrypt';
+import { transaction } from '../../database/transaction.js';
 import { MEMBER_COLUMNS, searchTextOf } from './members.js';
+import { startSession } from './sessions.js';
 
 // bcrypt ignores bytes after the 72nd, so it is given a digest of the whole password.
 function digest(password) {
@@ -11,6 +13,10 @@ function digest(password) {
 
 export function hashPassword({ settings }, password) {
   return bcrypt.hash(digest(password), settings.passwordCost);
+}
+
+export function passwordMatches(password, passwordHash) {
+  return bcrypt.compare(digest(password), passwordHash);
 }
 
 export async function createAccount(context, account, { role = 'member', isSample = false } = {}) {
@@ -36,17 +42,24 @@ export async function createAccount(context, account, { role = 'member', isSampl
   throw new Refusal('email_taken', message, { fields: { email: message } });
 }
 
-export async function checkCredentials(context, { email, password }) {
-  const found = await context.db.one(
-    `select m.password_hash, ${MEMBER_COLUMNS} from members m where email = $1`,
-    [email],
-  );
-  if (found) {
-    const { passwordHash, ...member } = found;
-    if (await bcrypt.compare(digest(password), passwordHash)) return member;
-  } else {
-    // Takes as long as a wrong password would.
-    await hashPassword(context, password);
-  }
-  throw new Refusal('wrong_credentials', 'That email and password don’t match.', { status: 401 });
+export async function signIn(outside, { email, password }) {
+  const mismatch = new Refusal('wrong_credentials', 'That email and password don’t match.', {
+    status: 401,
+  });
+  const found = await outside.db.one('select id, password_hash from members where email = $1', [
+    email,
+  ]);
+  // An unknown email takes as long as a wrong password would.
+  if (!found) await hashPassword(outside, password);
+  if (!found || !(await passwordMatches(password, found.passwordHash))) throw mismatch;
+
+  return transaction(outside, async (context) => {
+    // A password that was replaced during the comparison must not outlive it as a session.
+    const member = await context.db.one(
+      `select ${MEMBER_COLUMNS} from members m where id = $1 and password_hash = $2 for share`,
+      [found.id, found.passwordHash],
+    );
+    if (!member) throw mismatch;
+    return startSession(context, member);
+  });
 }

@@ -4,9 +4,11 @@ import { fold } from '@clothing-rental/rules/text';
 import { columnName } from '../../database/queries.js';
 import { transaction } from '../../database/transaction.js';
 import { publish } from '../../live/events.js';
+import { claimForAvatar } from '../media/photos.js';
 
 const EDITABLE_FIELDS = [
   'displayName',
+  'avatarUrl',
   'heightCm',
   'bustCm',
   'waistCm',
@@ -21,7 +23,7 @@ const EDITABLE_FIELDS = [
   'testCard',
 ];
 
-const FIELDS = ['id', 'authId', 'email', 'role', 'avatarUrl', 'createdAt', ...EDITABLE_FIELDS];
+const FIELDS = ['id', 'authId', 'email', 'role', 'createdAt', ...EDITABLE_FIELDS];
 
 /** A member as she sees herself. The table's alias must be `m`. */
 export const MEMBER_COLUMNS = FIELDS.map((field) => `m.${columnName(field)}`).join(', ');
@@ -63,6 +65,9 @@ function saveChanges(outside, memberId, changesTo) {
     };
     if (member.neverSend.length > NEVER_SEND_LIMIT) {
       throw invalid({ neverSend: `The never-send list can hold at most ${NEVER_SEND_LIMIT}.` });
+    }
+    if (member.avatarUrl !== before.avatarUrl) {
+      await claimForAvatar(context, member.avatarUrl, memberId);
     }
     await context.db.rows(
       `update members set search_text = $2, ${ASSIGNMENTS.join(', ')} where id = $1`,

@@ -42,6 +42,15 @@ export function endSession(outside, sessionId) {
   });
 }
 
+/** Signs her out of every device, or of all but the one with `keptSessionId`. */
+export async function endSessionsOf(context, memberId, keptSessionId = null) {
+  const sessions = await context.db.rows(
+    'select id from sessions where member_id = $1 and id is distinct from $2',
+    [memberId, keptSessionId],
+  );
+  for (const { id } of sessions) await endSession(context, id);
+}
+
 /** A token names a device, so claiming it takes it from whoever was signed in there before. */
 export function setPushToken(outside, sessionId, pushToken) {
   return transaction(outside, async ({ db }) => {

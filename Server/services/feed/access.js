@@ -1,6 +1,11 @@
 import { mayPostToFeed, mayReadFeed } from '@clothing-rental/rules/feed';
 import { forbidden, notFound } from '@clothing-rental/rules/refusal';
 
+/** SQL for all that other members see of the member `m`. */
+export const AUTHOR = `json_build_object(
+  'id', m.id, 'displayName', m.display_name, 'avatarUrl', m.avatar_url, 'isSample', m.is_sample
+)`;
+
 /** SQL that is true unless either of two members has blocked the other. */
 export function notBlocked(first, second) {
   return `not exists (select from blocks where blocker_id = ${first} and blocked_id = ${second})
@@ -29,7 +34,7 @@ export async function checkMayPost(context, member) {
   const subscription = await subscriptionOf(context, member);
   if (!subscription) throw notAMember();
   if (!mayPostToFeed(subscription)) {
-    throw forbidden('canceled', 'Your membership has ended. Restart it to post and comment.');
+    throw forbidden('canceled', 'Your membership has ended. Restart it to post, like and comment.');
   }
 }
 
@@ -40,4 +45,14 @@ export async function checkMaySee(context, viewer, lookId) {
     viewer.id,
   ]);
   if (!look) throw notFound('Look');
+}
+
+/** Likes and comments lock their Look first, so they take turns with each other and with hiding. */
+export async function lockVisibleLook({ db }, viewer, lookId) {
+  const look = await db.one(
+    `select author_id from looks l where id = $1 and ${visibleTo('$2')} for no key update`,
+    [lookId, viewer.id],
+  );
+  if (!look) throw notFound('Look');
+  return look;
 }

@@ -4,10 +4,18 @@ import { transaction } from '../../database/transaction.js';
 import { publish } from '../../live/events.js';
 import { notify } from '../notifications/notify.js';
 import { withdrawNotices } from '../notifications/updates.js';
-import { checkMayPost, checkMaySee, notBlocked, visibleTo } from './access.js';
-import { AUTHOR } from './looks.js';
+import {
+  AUTHOR,
+  checkMayPost,
+  checkMaySee,
+  lockVisibleLook,
+  notBlocked,
+  visibleTo,
+} from './access.js';
 
-const COMMENTS = `select c.*, ${AUTHOR} from comments c join members m on m.id = c.author_id`;
+const COMMENTS = `
+  select c.id, c.look_id, c.author_id, c.text, c.quick_answer, c.created_at, ${AUTHOR} as author
+  from comments c join members m on m.id = c.author_id`;
 
 export function readComment({ db }, commentId) {
   return db.one(`${COMMENTS} where c.id = $1`, [commentId]);
@@ -29,12 +37,7 @@ export function postComment(outside, author, lookId, { text, quickAnswer = null 
   return transaction(outside, async (context) => {
     await checkMayPost(context, author);
     // Locking the Look before taking an id makes its comments commit in the order of their ids.
-    const look = await context.db.one(
-      `update looks l set comment_count = comment_count + 1
-       where id = $1 and ${visibleTo('$2')} returning author_id`,
-      [lookId, author.id],
-    );
-    if (!look) throw notFound('Look');
+    const look = await lockVisibleLook(context, author, lookId);
     const { id } = await context.db.one(
       `insert into comments (look_id, author_id, text, quick_answer, created_at)
        values ($1, $2, $3, $4, $5) returning id`,
@@ -64,9 +67,7 @@ export function deleteComment(outside, authorId, lookId, commentId) {
       [commentId, lookId, authorId],
     );
     if (!deleted) throw notFound('comment');
-    await context.db.rows('update looks set comment_count = comment_count - 1 where id = $1', [
-      lookId,
-    ]);
+
     // The notice quotes the comment, so it goes too.
     await withdrawNotices(context, look.authorId, 'look_comment', { commentId: deleted.id });
     await publish(context, { type: 'commentDeleted', lookId, commentId: deleted.id });

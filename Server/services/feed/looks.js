@@ -1,18 +1,20 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { sizesMatching } from '@clothing-rental/rules/sizes';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
-import { checkMayRead, visibleTo } from './access.js';
+import { AUTHOR, checkMayRead, visibleTo } from './access.js';
 
-/** All that other members see of the member `m`. */
-export const AUTHOR = `json_build_object(
-  'id', m.id, 'displayName', m.display_name, 'avatarUrl', m.avatar_url, 'isSample', m.is_sample
-) as author`;
+export const LOOKS_WITH_AUTHORS = 'looks l join members m on m.id = l.author_id';
+
+export const LOOK_COLUMNS = `l.id, l.seq, l.author_id, l.photo_urls, l.caption, l.tagged_item_ids,
+  l.feedback_size, l.feedback_size is not null as ask_feedback, l.like_count, l.comment_count,
+  l.status, l.created_at, ${AUTHOR} as author`;
 
 const VISIBLE_LOOKS = `
-  select l.*, l.feedback_size is not null as ask_feedback, ${AUTHOR}
-  from looks l join members m on m.id = l.author_id where ${visibleTo('$1')}`;
+  select ${LOOK_COLUMNS},
+    exists (select from look_likes where look_id = l.id and member_id = $1) as is_liked
+  from ${LOOKS_WITH_AUTHORS} where ${visibleTo('$1')}`;
 
-async function withTaggedItems(context, looks) {
+export async function withTaggedItems(context, looks) {
   const catalog = await context.catalog.refresh();
   return looks.map((look) => ({
     ...look,
@@ -20,23 +22,33 @@ async function withTaggedItems(context, looks) {
   }));
 }
 
-/** Newest first. `mySize` keeps to fit requests in her dress size; `itemId` to one tagged piece. */
-export async function listLooks(context, viewer, { mySize, itemId, cursor, limit }) {
-  await checkMayRead(context, viewer);
-  const values = [viewer.id, cursor ?? BEFORE_ALL, limit + 1];
-  const conditions = ['l.seq < $2'];
-  if (mySize) {
-    values.push(sizesMatching(viewer.sizes?.dress));
-    conditions.push(`l.feedback_size = any($${values.length})`);
-  }
-  if (itemId) {
-    values.push([itemId]);
-    conditions.push(`l.tagged_item_ids @> $${values.length}`);
-  }
-  const rows = await context.db.rows(
-    `${VISIBLE_LOOKS} and ${conditions.join(' and ')} order by l.seq desc limit $3`,
+/**
+ * Up to `limit` rows of the Looks that she may see.
+ * @param filters.mySize keeps to fit requests in her dress size
+ * @param filters.inOrder keeps to these `seq`s, in this order; without it the newest come first
+ */
+export function findLooks({ db }, viewer, filters, limit) {
+  const { before, mySize, itemId, authorId, inOrder, except } = filters;
+  const values = [viewer.id, limit];
+  const bind = (value) => `$${values.push(value)}`;
+  const conditions = [
+    `l.seq < ${bind(before ?? BEFORE_ALL)}`,
+    mySize && `l.feedback_size = any(${bind(sizesMatching(viewer.sizes?.dress))})`,
+    itemId && `l.tagged_item_ids @> ${bind([itemId])}`,
+    authorId && `l.author_id = ${bind(authorId)}`,
+    inOrder && `l.seq = any(${bind(inOrder)})`,
+    except && `l.seq <> all(${bind(except)})`,
+  ];
+  const order = inOrder ? `array_position(${bind(inOrder)}, l.seq)` : 'l.seq desc';
+  return db.rows(
+    `${VISIBLE_LOOKS} and ${conditions.filter(Boolean).join(' and ')} order by ${order} limit $2`,
     values,
   );
+}
+
+export async function listNewest(context, viewer, { cursor, limit, ...filters }) {
+  await checkMayRead(context, viewer);
+  const rows = await findLooks(context, viewer, { ...filters, before: cursor?.[0] }, limit + 1);
   const page = pageOf(rows, limit);
   return { looks: await withTaggedItems(context, page.rows), nextCursor: page.nextCursor };
 }

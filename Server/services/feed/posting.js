@@ -1,31 +1,22 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
-import { BEFORE_ALL } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { itemPage } from '../catalog/itemPages.js';
 import { claimForLook } from '../media/photos.js';
 import { queueBroadcast } from '../notifications/broadcasts.js';
 import { withdrawNotices } from '../notifications/updates.js';
+import { HER_PIECES, listHerItems } from '../shipping/rentedItems.js';
 import { checkMayPost } from './access.js';
 
-const RENTED_PIECES = `shipment_items piece join shipments box on box.id = piece.shipment_id
-  where box.member_id = $1 and box.status not in ('canceled', 'lost')`;
+const IS_RENTED = `box.status not in ('canceled', 'lost')`;
 
-/** The items that she may tag, the latest rented first. */
-export async function listRentedItems(context, memberId, { cursor, limit }) {
-  // A box holds far fewer than 100 pieces, so this orders pieces within and across boxes.
-  const rows = await context.db.rows(
-    `select piece.item_id, max(box.seq * 100 - piece.position) as seq from ${RENTED_PIECES}
-     group by piece.item_id having max(box.seq * 100 - piece.position) < $2
-     order by 2 desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  return itemPage(context, rows, limit);
+/** The items that she may tag. */
+export function listRentedItems(context, memberId, page) {
+  return listHerItems(context, memberId, IS_RENTED, page);
 }
 
 async function checkRented({ db }, memberId, itemIds) {
   if (itemIds.length === 0) return;
   const rented = await db.rows(
-    `select distinct piece.item_id from ${RENTED_PIECES} and piece.item_id = any($2)`,
+    `select distinct piece.item_id from ${HER_PIECES} and ${IS_RENTED} and piece.item_id = any($2)`,
     [memberId, itemIds],
   );
   if (rented.length < itemIds.length) {
@@ -33,11 +24,12 @@ async function checkRented({ db }, memberId, itemIds) {
   }
 }
 
-function fitRequestNotice(author, lookId) {
+// It does not name her, since it outlives her Look and her account.
+function fitRequestNotice(size, lookId) {
   return {
     kind: 'fit_feedback',
     title: 'Someone in your size wants a second opinion',
-    body: `${author.displayName} (size ${author.sizes.dress}) is asking how this fits.`,
+    body: `A member who wears size ${size} is asking how this fits.`,
     data: { lookId },
   };
 }
@@ -59,7 +51,7 @@ export function postLook(outside, author, { photoUrls, caption, taggedItemIds, a
       [author.id, photoUrls, caption, taggedItemIds, feedbackSize, context.now()],
     );
     await claimForLook(context, photoUrls, author.id, id);
-    if (askFeedback) await queueBroadcast(context, fitRequestNotice(author, id), id);
+    if (askFeedback) await queueBroadcast(context, fitRequestNotice(feedbackSize, id), id);
     return id;
   });
 }

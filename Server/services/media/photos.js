@@ -27,15 +27,16 @@ export async function storeCatalogPhoto({ db }, jpeg, sourceHash = null) {
   return photoUrl(media.id);
 }
 
-async function claim({ db }, urls, sql, values) {
+async function claim({ db }, urls, sql, values, field = 'photoUrls') {
   const mediaIds = urls
     .filter((url) => url.startsWith(URL_PREFIX))
     .map((url) => id.safeParse(url.slice(URL_PREFIX.length)).data)
     .filter(Boolean);
   const claimed = await db.rows(sql, [mediaIds, ...values]);
   if (claimed.length !== urls.length) {
-    throw invalid({ photoUrls: 'Use only photos that you have just uploaded.' }, 'unknown_photo');
+    throw invalid({ [field]: 'Use only photos that you have just uploaded.' }, 'unknown_photo');
   }
+  return mediaIds;
 }
 
 export function claimForLook(context, urls, ownerId, lookId) {
@@ -45,6 +46,34 @@ export function claimForLook(context, urls, ownerId, lookId) {
     `update media set purpose = 'look', look_id = $3
      where id = any($1) and purpose = 'upload' and owner_id = $2 returning id`,
     [ownerId, lookId],
+  );
+}
+
+/** Makes these the review's photos, and deletes any others that it had. */
+export async function claimForReview(context, urls, ownerId, reviewId) {
+  const keptIds = await claim(
+    context,
+    urls,
+    `update media set purpose = 'review', review_id = $3
+     where id = any($1) and (review_id = $3 or (purpose = 'upload' and owner_id = $2)) returning id`,
+    [ownerId, reviewId],
+  );
+  await context.db.rows('delete from media where review_id = $1 and id <> all($2)', [
+    reviewId,
+    keptIds,
+  ]);
+}
+
+/** Makes this her avatar, and deletes the last one. Null leaves her without. */
+export async function claimForAvatar(context, url, ownerId) {
+  await context.db.rows(`delete from media where owner_id = $1 and purpose = 'avatar'`, [ownerId]);
+  await claim(
+    context,
+    url === null ? [] : [url],
+    `update media set purpose = 'avatar'
+     where id = any($1) and purpose = 'upload' and owner_id = $2 returning id`,
+    [ownerId],
+    'avatarUrl',
   );
 }
 

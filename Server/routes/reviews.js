@@ -1,0 +1,64 @@
+import { reviewSchema } from '@clothing-rental/rules/schemas/reviews';
+import { membersOnly } from '../middleware/access.js';
+import { described } from '../middleware/described.js';
+import { idOf, pageQuery } from '../middleware/input.js';
+import { rateLimit } from '../middleware/rateLimits.js';
+import {
+  deleteReview,
+  listReviews,
+  listUnreviewed,
+  readHerReview,
+  saveReview,
+} from '../services/reviews/reviews.js';
+
+const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
+
+export function reviewRoutes(api, context) {
+  api.get(
+    '/items/:itemId/reviews',
+    described('List an item’s reviews, with a count for each fit', { query: pageQuery }),
+    async (request, response) => {
+      const item = (await context.catalog.refresh()).item(itemIdOf(request));
+      response.json(await listReviews(context, request.member, item.id, request.input));
+    },
+  );
+
+  api.post(
+    '/items/:itemId/reviews',
+    membersOnly,
+    rateLimit(context, 'posts'),
+    described('Write or replace her review', { body: reviewSchema, status: 201 }),
+    async (request, response) => {
+      const review = await saveReview(context, request.member.id, itemIdOf(request), request.input);
+      response.json({ review });
+    },
+  );
+
+  api.get(
+    '/items/:itemId/reviews/mine',
+    membersOnly,
+    described('Read her review, and the size that she rented'),
+    async (request, response) => {
+      response.json(await readHerReview(context, request.member.id, itemIdOf(request)));
+    },
+  );
+
+  api.delete(
+    '/items/:itemId/reviews/mine',
+    membersOnly,
+    described('Delete her review'),
+    async (request, response) => {
+      await deleteReview(context, request.member.id, itemIdOf(request));
+      response.json({});
+    },
+  );
+
+  api.get(
+    '/members/me/unreviewed-items',
+    membersOnly,
+    described('List the items that await her review', { query: pageQuery }),
+    async ({ member, input }, response) => {
+      response.json(await listUnreviewed(context, member.id, input));
+    },
+  );
+}

@@ -1,0 +1,52 @@
+import { stylistsOnly } from '../middleware/access.js';
+import { described } from '../middleware/described.js';
+import { idOf, pageQuery } from '../middleware/input.js';
+import { readCloset } from '../services/closet/closet.js';
+import { findClient, listChats } from '../services/stylist/clients.js';
+import { addPick, listPicks, removePick } from '../services/stylist/picks.js';
+
+const memberIdOf = (request) => idOf(request, 'memberId', 'member');
+const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
+
+export function stylistRoutes(api, context) {
+  api.get(
+    '/stylist/chats',
+    stylistsOnly,
+    described('List the chats, unanswered first', { query: pageQuery }),
+    async ({ input }, response) => {
+      response.json(await listChats(context, input));
+    },
+  );
+
+  api.get(
+    '/stylist/members/:memberId',
+    stylistsOnly,
+    described('Read a member’s fit profile, closet and picks'),
+    async (request, response) => {
+      const member = await findClient(context, memberIdOf(request));
+      const { entries } = await readCloset(context, member.id);
+      response.json({ member, entries, picks: await listPicks(context, member) });
+    },
+  );
+
+  api.put(
+    '/stylist/members/:memberId/picks/:itemId',
+    stylistsOnly,
+    described('Add a pick to a member’s For You'),
+    async (request, response) => {
+      const item = (await context.catalog.refresh()).item(itemIdOf(request));
+      await addPick(context, request.member, memberIdOf(request), item);
+      response.json({});
+    },
+  );
+
+  api.delete(
+    '/stylist/members/:memberId/picks/:itemId',
+    stylistsOnly,
+    described('Take a pick back'),
+    async (request, response) => {
+      await removePick(context, memberIdOf(request), itemIdOf(request));
+      response.json({});
+    },
+  );
+}

@@ -1,0 +1,78 @@
+import { Refusal } from '@clothing-rental/rules/refusal';
+import { counted } from '@clothing-rental/rules/text';
+import { transaction } from '../../database/transaction.js';
+import { paymentPending, pendingCharge } from '../billing/ledger.js';
+import { readStanding } from '../shipping/standing.js';
+import { lockMember } from './members.js';
+import { endSessionsOf } from './sessions.js';
+
+/** The books that outlive an account, and the column by which each refers to her. */
+const BOOKS = {
+  subscriptions: 'member_id',
+  charges: 'member_id',
+  purchases: 'member_id',
+  shipments: 'member_id',
+  shipment_events: 'actor_id',
+  stock_ledger: 'actor_id',
+};
+
+async function checkNothingOpen(context, memberId) {
+  const { itemsOut } = await readStanding(context, memberId);
+  if (itemsOut > 0) {
+    const message = `You have ${counted(itemsOut, 'piece')} out. You can delete your account once every piece is back with us or bought.`;
+    throw new Refusal('items_out', message, { itemsOut });
+  }
+  if (await pendingCharge(context, memberId)) throw paymentPending();
+}
+
+async function removeWhatQuotesHer({ db }, memberId) {
+  await db.rows(
+    `delete from notifications n using comments c join looks l on l.id = c.look_id
+     where c.author_id = $1 and n.member_id = l.author_id
+       and n.kind = 'look_comment' and n.data ->> 'commentId' = c.id::text`,
+    [memberId],
+  );
+  // The replies kept for her stylists' retries hold their messages to her.
+  await db.rows(
+    `delete from idempotency_keys
+     where member_id in (select sender_id from chat_messages where thread_id = $1)
+       and strpos(reply::text, $1::text) > 0`,
+    [memberId],
+  );
+}
+
+async function passBooksToNobody(context, memberId) {
+  const { db } = context;
+  await db.rows('update shipments set address = null where member_id = $1', [memberId]);
+  await db.rows(
+    `update subscriptions set status = 'canceled', pending_plan_id = null, pending_status = null,
+       past_due_since = null, next_retry_at = null
+     where member_id = $1`,
+    [memberId],
+  );
+  const nobody = await db.one(
+    `insert into members (role, email, password_hash, display_name, search_text, notif_prefs, created_at)
+     values ('deleted', gen_random_uuid(), '', 'Deleted member', '', '{}', $1) returning id`,
+    [context.now()],
+  );
+  for (const [table, column] of Object.entries(BOOKS)) {
+    await db.rows(`update ${table} set ${column} = $2 where ${column} = $1`, [memberId, nobody.id]);
+  }
+}
+
+/**
+ * Her row really goes, taking all that is hers with it, so a request still in flight can add
+ * nothing in her name afterwards.
+ */
+export function deleteAccount(outside, memberId) {
+  return transaction(outside, async (context) => {
+    await lockMember(context, memberId);
+    // The stronger lock also waits for rows that are being added in her name.
+    await context.db.rows('select from members where id = $1 for update', [memberId]);
+    await checkNothingOpen(context, memberId);
+    await removeWhatQuotesHer(context, memberId);
+    await passBooksToNobody(context, memberId);
+    await endSessionsOf(context, memberId);
+    await context.db.rows('delete from members where id = $1', [memberId]);
+  });
+}

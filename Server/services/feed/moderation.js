@@ -1,0 +1,78 @@
+import { REPORTS_TO_HIDE } from '@clothing-rental/rules/feed';
+import { notFound, Refusal } from '@clothing-rental/rules/refusal';
+import { pageOf } from '../../database/paging.js';
+import { transaction } from '../../database/transaction.js';
+import { notify } from '../notifications/notify.js';
+import { withdrawNotices } from '../notifications/updates.js';
+import { checkMayRead, notBlocked } from './access.js';
+import { LOOK_COLUMNS, LOOKS_WITH_AUTHORS, withTaggedItems } from './looks.js';
+
+const REPORT_COUNT = '(select count(*)::int from look_reports where look_id = l.id)';
+
+/** Each member's report counts once. One that arrives just after the Look was hidden is kept. */
+export function reportLook(outside, member, lookId) {
+  return transaction(outside, async (context) => {
+    await checkMayRead(context, member);
+    const look = await context.db.one(
+      `select author_id from looks l
+       where id = $1 and status <> 'removed' and ${notBlocked('l.author_id', '$2')}
+       for no key update`,
+      [lookId, member.id],
+    );
+    if (!look) throw notFound('Look');
+    if (look.authorId === member.id) {
+      throw new Refusal('own_look', 'This Look is yours. You can delete it instead.');
+    }
+    await context.db.rows(
+      `insert into look_reports (look_id, member_id, created_at) values ($1, $2, $3)
+       on conflict do nothing`,
+      [lookId, member.id, context.now()],
+    );
+    await context.db.rows(
+      `update looks l set status = 'reported' where id = $1 and ${REPORT_COUNT} >= $2`,
+      [lookId, REPORTS_TO_HIDE],
+    );
+  });
+}
+
+/** The Looks that reports have hidden, oldest first. */
+export async function listReported(context, { cursor = 0, limit }) {
+  const rows = await context.db.rows(
+    `select ${LOOK_COLUMNS}, ${REPORT_COUNT} as report_count from ${LOOKS_WITH_AUTHORS}
+     where l.status = 'reported' and l.seq > $1 order by l.seq limit $2`,
+    [cursor, limit + 1],
+  );
+  const page = pageOf(rows, limit);
+  const { total } = await context.db.one(
+    `select count(*)::int as total from looks where status = 'reported'`,
+  );
+  return { looks: await withTaggedItems(context, page.rows), nextCursor: page.nextCursor, total };
+}
+
+async function clearAway(context, lookId, authorId) {
+  await context.db.rows('delete from media where look_id = $1', [lookId]);
+  await withdrawNotices(context, authorId, 'look_comment', { lookId });
+  await notify(context, [authorId], {
+    kind: 'service',
+    title: 'We removed one of your Looks',
+    body: 'We looked at it and found that it isn’t right for the members’ feed.',
+  });
+}
+
+/** @param status 'visible' restores the Look and restarts its count; 'removed' is for good */
+export function moderateLook(outside, lookId, status) {
+  return transaction(outside, async (context) => {
+    const look = await context.db.one(
+      'select author_id, status from looks where id = $1 for no key update',
+      [lookId],
+    );
+    if (!look) throw notFound('Look');
+    if (look.status === status) return;
+    if (look.status === 'removed') {
+      throw new Refusal('removed', 'This Look has been removed, and its photos are gone.');
+    }
+    await context.db.rows('update looks set status = $2 where id = $1', [lookId, status]);
+    await context.db.rows('delete from look_reports where look_id = $1', [lookId]);
+    if (status === 'removed') await clearAway(context, lookId, look.authorId);
+  });
+}

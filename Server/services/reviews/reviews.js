@@ -1,0 +1,86 @@
+import { notFound, Refusal } from '@clothing-rental/rules/refusal';
+import { REVIEWABLE_STATES } from '@clothing-rental/rules/reviews';
+import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { transaction } from '../../database/transaction.js';
+import { AUTHOR, notBlocked } from '../feed/access.js';
+import { lockItem } from '../inventory/items.js';
+import { claimForReview } from '../media/photos.js';
+import { listHerItems } from '../shipping/rentedItems.js';
+
+const REVIEWS = `select r.*, ${AUTHOR} as author from reviews r join members m on m.id = r.member_id`;
+
+const IS_REVIEWABLE = `piece.state in (${REVIEWABLE_STATES.map((state) => `'${state}'`)})`;
+
+/** Newest first, with how many of all the item's reviews chose each fit. */
+export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
+  const rows = await db.rows(
+    `${REVIEWS} where r.item_id = $1 and r.seq < $2 and ${notBlocked('r.member_id', '$3')}
+     order by r.seq desc limit $4`,
+    [itemId, cursor ?? BEFORE_ALL, viewer.id, limit + 1],
+  );
+  const fitCounts = await db.one(
+    `select count(*) filter (where fit = 'small')::int as small,
+       count(*) filter (where fit = 'true')::int as "true",
+       count(*) filter (where fit = 'large')::int as large
+     from reviews where item_id = $1`,
+    [itemId],
+  );
+  const { rows: reviews, nextCursor } = pageOf(rows, limit);
+  return { reviews, nextCursor, fitCounts };
+}
+
+async function sizeLastRented({ db }, memberId, itemId) {
+  const piece = await db.one(
+    `select piece.size from shipment_items piece join shipments box on box.id = piece.shipment_id
+     where box.member_id = $1 and piece.item_id = $2 and ${IS_REVIEWABLE}
+     order by box.seq desc limit 1`,
+    [memberId, itemId],
+  );
+  return piece?.size ?? null;
+}
+
+function findReview({ db }, memberId, itemId) {
+  return db.one(`${REVIEWS} where r.member_id = $1 and r.item_id = $2`, [memberId, itemId]);
+}
+
+/** `sizeRented` is null until she has returned or bought the item, and so may review it. */
+export async function readHerReview(context, memberId, itemId) {
+  return {
+    review: await findReview(context, memberId, itemId),
+    sizeRented: await sizeLastRented(context, memberId, itemId),
+  };
+}
+
+export function listUnreviewed(context, memberId, page) {
+  const condition = `${IS_REVIEWABLE}
+    and not exists (select from reviews where member_id = $1 and item_id = piece.item_id)`;
+  return listHerItems(context, memberId, condition, page);
+}
+
+/** She has one review of an item, so writing again replaces it. */
+export function saveReview(outside, memberId, itemId, { fit, sizeWorn, text, stars, photoUrls }) {
+  return transaction(outside, async (context) => {
+    await lockItem(context, itemId);
+    if (!(await sizeLastRented(context, memberId, itemId))) {
+      throw new Refusal('not_reviewable', 'You can review a piece once it is returned or yours.');
+    }
+    const { id } = await context.db.one(
+      `insert into reviews (member_id, item_id, fit, size_worn, text, stars, photo_urls, created_at)
+       values ($1, $2, $3, $4, $5, $6, $7, $8)
+       on conflict (member_id, item_id) do update
+         set (fit, size_worn, text, stars, photo_urls) = ($3, $4, $5, $6, $7)
+       returning id`,
+      [memberId, itemId, fit, sizeWorn, text, stars, photoUrls, context.now()],
+    );
+    await claimForReview(context, photoUrls, memberId, id);
+    return findReview(context, memberId, itemId);
+  });
+}
+
+export async function deleteReview({ db }, memberId, itemId) {
+  const deleted = await db.one(
+    'delete from reviews where member_id = $1 and item_id = $2 returning id',
+    [memberId, itemId],
+  );
+  if (!deleted) throw notFound('review');
+}
