@@ -8,6 +8,7 @@ import { catalogRoutes, itemRoutes } from './catalog.js';
 import { chatRoutes } from './chat.js';
 import { closetRoutes } from './closet.js';
 import { feedRoutes } from './feed.js';
+import { healthRoutes } from './health.js';
 import { photoRoutes, uploadRoutes } from './media.js';
 import { notificationRoutes } from './notifications.js';
 import { reviewRoutes } from './reviews.js';
@@ -43,10 +44,7 @@ function neverCached(_request, response, next) {
 export function apiRoutes(context) {
   const api = Router();
   api.use(neverCached, jsonBodies);
-  api.get('/health', async (_request, response) => {
-    await context.db.rows('select 1');
-    response.json({ status: 'ready' });
-  });
+  healthRoutes(api, context);
   itemRoutes(api, context);
   signInRoutes(api, context);
   photoRoutes(api, context);
