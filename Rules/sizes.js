@@ -25,15 +25,15 @@ export const SIZES = [
 ];
 
 const OTHER_SPELLINGS = {
-  XXS: ['2xs', 'xxsmall', 'extraextrasmall'],
-  XS: ['xsmall', 'extrasmall'],
+  XXS: ['2xs', '2xsmall', 'xxsmall', 'extraextrasmall'],
+  XS: ['xsmall', 'xsm', 'extrasmall'],
   S: ['small', 'sm'],
-  M: ['medium', 'med'],
-  L: ['large', 'lg'],
-  XL: ['xlarge', 'extralarge'],
-  XXL: ['2xl', '2x', 'xxlarge', 'extraextralarge'],
-  '3X': ['3xl', 'xxxl'],
-  [ONE_SIZE]: ['onesize', 'os', 'onesizefitsall'],
+  M: ['medium', 'med', 'md'],
+  L: ['large', 'lg', 'lrg'],
+  XL: ['xlarge', 'xlg', 'extralarge'],
+  XXL: ['2xl', '2x', '2xlarge', 'xxlarge', 'extraextralarge'],
+  '3X': ['3xl', '3xlarge', 'xxxl', 'xxxlarge'],
+  [ONE_SIZE]: ['onesize', 'os', 'o/s', 'osfa', 'osfm', 'onesizefitsall', 'onesizefitsmost'],
 };
 
 const SIZE_BY_SPELLING = new Map(
@@ -46,8 +46,9 @@ const SIZE_BY_SPELLING = new Map(
 /** The one written form of a size as typed (" m ", "medium", "US 8"), or null. */
 export function normalizeSize(typed) {
   const spelling = fold(String(typed))
-    .replace(/^(us|size) ?/, '')
-    .replace(/([a-z])[ -]+/g, '$1');
+    .replace(/^(us ?)?(size ?)?(us ?)?| ?\(?us\)?$/g, '')
+    .replace(/([a-z])[ ._‐–-]+/g, '$1')
+    .replace(/^(\d)[ -]x/, '$1x');
   return SIZE_BY_SPELLING.get(spelling) ?? null;
 }
 

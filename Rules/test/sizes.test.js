@@ -36,17 +36,34 @@ test('the chart gives each size its bust, waist and hip', () => {
 test('every way of writing a size is that one size', () => {
   const spellings = {
     M: ['medium', ' m ', 'M', 'Size M'],
-    XL: ['x-large', 'Extra Large'],
+    XS: ['X Small', 'X-Sm.', 'extra_small'],
+    XL: ['x-large', 'Extra Large', 'X–Large'],
+    XXL: ['2 XL', '2X-Large', 'XX Large'],
     '3X': ['3x', 'XXXL'],
-    8: [8, 'US 8'],
+    8: [8, 'US 8', '8 US', '8 (US)', 'US size 8', 'Size US 8'],
     0: [0, '0'],
     '00': ['00'],
-    'One size': ['ONE SIZE', 'one-size', 'OS'],
+    'One size': ['ONE SIZE', 'one-size', 'OS', 'O/S', 'OSFA'],
   };
   for (const [size, written] of Object.entries(spellings)) {
     for (const typed of written) assert.equal(normalizeSize(typed), size);
   }
-  for (const typed of ['', '7', '26', '-8', '1 0', 'M/L', 'constructor', null]) {
+  for (const typed of [
+    '',
+    '7',
+    '26',
+    '-8',
+    '1 0',
+    'M/L',
+    'S/M',
+    'UK 8',
+    '8 AUS',
+    '40',
+    '02',
+    '1X',
+    'constructor',
+    null,
+  ]) {
     assert.equal(normalizeSize(typed), null);
   }
 });

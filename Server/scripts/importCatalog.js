@@ -21,7 +21,7 @@ function progressPrinter() {
   };
 }
 
-function summaryLines({ styles, photos, ignoredColumns }, summary) {
+function summaryLines({ styles, photos, ignoredColumns, skippedRows }, summary) {
   const { statusesKept, sizesLeftAlone } = summary;
   const outcomes = ['added', 'updated', 'unchanged'].map(
     (name) => `${figure(summary[name])} ${name}`,
@@ -35,6 +35,8 @@ function summaryLines({ styles, photos, ignoredColumns }, summary) {
     statusesKept > 0 &&
       `Status kept for ${counted(statusesKept, 'style')} that the file would move backwards.`,
     ignoredColumns.length > 0 && `Ignored columns: ${ignoredColumns.join(', ')}.`,
+    skippedRows.length > 0 &&
+      `Skipped rows of totals, units or headings: ${skippedRows.join(', ')}.`,
   ].filter(Boolean);
 }
 

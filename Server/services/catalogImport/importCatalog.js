@@ -9,6 +9,9 @@ import { planStyle } from './plan.js';
 
 const BATCH_SIZE = 1000;
 
+/** SQL for the key of the advisory lock that an import holds. */
+export const IMPORT_LOCK = `hashtext('catalog import')`;
+
 /** Gives each style its item's id. New ids rise in file order, since ties rank by id. */
 async function withIds({ db }, styles) {
   const rows = await db.rows('select id, style_code from items where style_code is not null');
@@ -80,7 +83,7 @@ export function importCatalog(outside, { styles, photos }, { setsStock, onProgre
   const progressOf = (stage) => (done, total) => onProgress?.(stage, done, total);
 
   return transaction(outside, async (context) => {
-    await context.db.rows(`select pg_advisory_xact_lock(hashtext('catalog import'))`);
+    await context.db.rows(`select pg_advisory_xact_lock(${IMPORT_LOCK})`);
     const { urlsByPath, added } = await storePhotos(context, photos, progressOf('Photos'));
 
     // Lists show the latest first, so the top of the file is written last.

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { fold } from '@clothing-rental/rules/text';
+import { SPREADSHEET_ERROR } from './cells.js';
 import { COLUMNS, STYLE_FIELDS } from './columns.js';
 import { findPhotos } from './photos.js';
 import { nothingImported, Problems, quoted } from './problems.js';
@@ -9,10 +10,13 @@ import { readTable } from './table.js';
 /** The cell's value, or undefined once its problem is recorded. */
 function readCell({ row, cells }, field, problems) {
   const { heading, schema } = COLUMNS[field];
-  const { data, error } = schema.safeParse(cells[field]);
-  if (!error) return data;
-  const cause = `${heading} is ${quoted(cells[field])}. ${error.issues[0].message}`;
-  problems.add(row, cells[field] ? cause : `${heading} is empty.`);
+  const cell = cells[field];
+  const { data, error } = schema.safeParse(cell);
+  const cause = SPREADSHEET_ERROR.test(cell)
+    ? 'That is a spreadsheet’s error, not a value.'
+    : error?.issues[0].message;
+  if (!cause) return data;
+  problems.add(row, cell ? `${heading} is ${quoted(cell)}. ${cause}` : `${heading} is empty.`);
   return undefined;
 }
 
@@ -21,8 +25,11 @@ function startStyle(styleCode, entry, problems) {
   return { ...entry, styleCode, fields: Object.fromEntries(values), sizes: [] };
 }
 
+/** A later row of a style may leave a cell empty, but may not give it another value. */
 function checkAgreement(style, entry, problems) {
-  const retyped = STYLE_FIELDS.filter((field) => entry.cells[field] !== style.cells[field]);
+  const retyped = STYLE_FIELDS.filter(
+    (field) => entry.cells[field] && entry.cells[field] !== style.cells[field],
+  );
   for (const field of retyped) {
     const values = [style.fields[field], readCell(entry, field, problems)];
     if (values.includes(undefined) || isDeepStrictEqual(...values)) continue;
@@ -47,13 +54,13 @@ function addSize(style, entry, problems) {
 
 /**
  * Reads a catalog file without touching the database, or refuses with every error in it.
- * @returns `styles` in file order, the `photos` that they name, and `ignoredColumns`
+ * @returns `styles` in file order, the `photos` that they name, `ignoredColumns` and `skippedRows`
  */
 export async function readCatalog(file) {
   const problems = new Problems();
   const stylesByCode = new Map();
 
-  const ignoredColumns = await readTable(file, problems, (row, cells) => {
+  const leftOut = await readTable(file, problems, (row, cells) => {
     const entry = { row, cells };
     const styleCode = readCell(entry, 'styleCode', problems);
     if (!styleCode) return;
@@ -68,5 +75,5 @@ export async function readCatalog(file) {
   const photos = await findPhotos(styles, path.dirname(file), problems);
   problems.refuseIfAny();
   if (styles.length === 0) throw nothingImported('The file has no rows under its header.');
-  return { styles, photos, ignoredColumns };
+  return { styles, photos, ...leftOut };
 }

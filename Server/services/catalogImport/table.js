@@ -1,17 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import { fold } from '@clothing-rental/rules/text';
 import { CsvError, parse } from 'csv-parse/sync';
+import { cleanCell } from './cells.js';
 import { COLUMNS } from './columns.js';
+import { checkHeader, fieldsOf } from './header.js';
 import { nothingImported, quoted } from './problems.js';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROWS = 20;
 const FIELDS = Object.keys(COLUMNS);
 
-const headingKey = (heading) => fold(heading).replace(/[\s_-]/g, '');
-const FIELD_OF_HEADING = new Map(
-  FIELDS.map((field) => [headingKey(COLUMNS[field].heading), field]),
-);
+const TOTAL_LABEL = /^(grand |sub-?)?totals?:?$/i;
+const UNIT = /^[([]?(\$|US ?\$|USD|dollars|pcs|pieces|units|count|-)[)\]]?$/i;
+const CODE_FENCE = /^```\w*$/;
 
 const CSV_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -36,8 +36,9 @@ async function readText(file) {
 function findHeader(csv) {
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const options = { delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-    return parse(csv, { ...CSV_OPTIONS, ...options }).map((cells, index) => {
-      const fields = cells.map((cell) => FIELD_OF_HEADING.get(headingKey(cell)));
+    return parse(csv, { ...CSV_OPTIONS, ...options }).map((record, index) => {
+      const cells = record.map(cleanCell);
+      const fields = fieldsOf(cells);
       return { delimiter, row: index + 1, cells, fields, known: fields.filter(Boolean).length };
     });
   });
@@ -47,29 +48,34 @@ function findHeader(csv) {
   throw nothingImported(`The file has no header row with the columns ${headings}.`);
 }
 
-function checkHeader({ row, fields }, problems) {
-  for (const [field, { heading }] of Object.entries(COLUMNS)) {
-    const count = fields.filter((other) => other === field).length;
-    if (count === 0) problems.add(row, `The header has no “${heading}” column.`);
-    if (count > 1) problems.add(row, `The header has more than one “${heading}” column.`);
-  }
-  problems.refuseIfAny();
+/** Whether a filled row is about the table, not a garment: totals, units or the header again. */
+function isAboutTable(cells, byField, header, row) {
+  if (header.cells.every((heading, place) => heading === (cells[place] ?? ''))) return true;
+  const { styleCode, brand, name, category, size } = byField;
+  const isLabel = (cell) => TOTAL_LABEL.test(cell) || CODE_FENCE.test(cell);
+  const namesGarment = [styleCode, brand, name, category, size].some(
+    (cell) => cell && !isLabel(cell),
+  );
+  if (namesGarment) return false;
+  const isUnits = row === header.row + 1 && cells.every((cell) => !cell || UNIT.test(cell));
+  return isUnits || cells.some(isLabel);
 }
 
 /**
  * Calls `onRow(row, cells)` for each filled row under the header, with its cells by field.
- * Returns the headings that are not part of the format.
+ * Returns the `ignoredColumns`, which are not part of the format, and the `skippedRows`.
  */
 export async function readTable(file, problems, onRow) {
   const csv = Buffer.from(await readText(file));
   const header = findHeader(csv);
   checkHeader(header, problems);
   const places = FIELDS.map((field) => [field, header.fields.indexOf(field)]);
+  const skippedRows = [];
   let row = 0;
 
   function takeRecord(record) {
     row += 1;
-    const cells = record.map((cell) => cell.trim());
+    const cells = record.map(cleanCell);
     if (row <= header.row || !cells.some(Boolean)) return;
     const overflow = cells.slice(header.cells.length).find(Boolean);
     if (overflow) {
@@ -77,7 +83,9 @@ export async function readTable(file, problems, onRow) {
       problems.add(row, `${quoted(overflow)} is past the last column. ${fix}`);
       return;
     }
-    onRow(row, Object.fromEntries(places.map(([field, place]) => [field, cells[place] ?? ''])));
+    const byField = Object.fromEntries(places.map(([field, place]) => [field, cells[place] ?? '']));
+    if (isAboutTable(cells, byField, header, row)) skippedRows.push(row);
+    else onRow(row, byField);
   }
 
   try {
@@ -86,5 +94,6 @@ export async function readTable(file, problems, onRow) {
     if (!(error instanceof CsvError)) throw error;
     problems.add(row + 1, 'A quote (") opens here and is never closed.');
   }
-  return header.cells.filter((heading, place) => heading && !header.fields[place]);
+  const ignoredColumns = header.cells.filter((heading, place) => heading && !header.fields[place]);
+  return { ignoredColumns, skippedRows };
 }
