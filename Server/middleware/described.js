@@ -5,6 +5,8 @@ import { bodyOf, queryOf } from './input.js';
  * in `request.input`, and the API's description is generated from the same declaration.
  * @param details.body or `details.query`, a zod schema
  * @param details.status of a success, if not 200
+ * @param details.file the name of a multipart field, which the route reads itself
+ * @param details.isPublic true if the route takes requests without a token
  */
 export function described(summary, details = {}) {
   const { body, query, status } = details;

@@ -26,7 +26,7 @@ export function signInRoutes(api, context) {
   api.post(
     '/auth/signup',
     byAddress,
-    described('Create an account', { body: signUpSchema, status: 201 }),
+    described('Create an account', { body: signUpSchema, status: 201, isPublic: true }),
     async ({ input }, response) => {
       response.json(await startSession(context, await createAccount(context, input)));
     },
@@ -36,7 +36,7 @@ export function signInRoutes(api, context) {
     '/auth/login',
     byAddress,
     rateLimit(context, 'signInsByEmail'),
-    described('Sign in', { body: signInSchema }),
+    described('Sign in', { body: signInSchema, isPublic: true }),
     async ({ input }, response) => {
       response.json(await signIn(context, input));
     },
@@ -46,7 +46,7 @@ export function signInRoutes(api, context) {
     '/auth/reset-code',
     byAddress,
     rateLimit(context, 'resetCodesByEmail'),
-    described('Mail a code for a new password', { body: resetRequestSchema }),
+    described('Mail a code for a new password', { body: resetRequestSchema, isPublic: true }),
     async ({ input }, response) => {
       await mailResetCode(context, input.email);
       response.json({});
@@ -57,7 +57,10 @@ export function signInRoutes(api, context) {
     '/auth/reset-password',
     byAddress,
     rateLimit(context, 'resetTriesByEmail'),
-    described('Set a new password with a mailed code, and sign in', { body: passwordResetSchema }),
+    described('Set a new password with a mailed code, and sign in', {
+      body: passwordResetSchema,
+      isPublic: true,
+    }),
     async ({ input }, response) => {
       response.json(await resetPassword(context, input));
     },

@@ -5,8 +5,9 @@ import {
   planChoiceSchema,
 } from '@clothing-rental/rules/schemas/billing';
 import { membersOnly } from '../middleware/access.js';
+import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
-import { bodyOf, pageQuery, queryOf } from '../middleware/input.js';
+import { pageQuery } from '../middleware/input.js';
 import { updateMember } from '../services/accounts/members.js';
 import { collectOrRefuse } from '../services/billing/collect.js';
 import { listCharges } from '../services/billing/ledger.js';
@@ -15,7 +16,7 @@ import { listPlans } from '../services/billing/subscriptionRecord.js';
 import { beginPlanChange, quotePlan, readSubscription } from '../services/billing/subscriptions.js';
 
 export function planRoutes(api, context) {
-  api.get('/plans', async (_request, response) => {
+  api.get('/plans', described('List the plans', { isPublic: true }), async (_request, response) => {
     response.json({ plans: await listPlans(context) });
   });
 }
@@ -25,14 +26,12 @@ export function billingRoutes(api, context) {
     subscription: await readSubscription(context, member.id),
   });
 
-  function carryOut(decide, schema = acceptedAmountSchema, status = 200) {
+  function carryOut(decide) {
     return async (request, response) => {
-      const input = bodyOf(request, schema);
+      const { input } = request;
       const decideForInput = (account) => decide(account, input.planId, input.when);
       await bringUpToDate(context, request.member.id);
       await replyOnce(context, request, response, {
-        input,
-        status,
         commit: (inside) =>
           beginPlanChange(inside, request.member.id, decideForInput, input.expectedAmount),
         async present(chargeId) {
@@ -43,30 +42,61 @@ export function billingRoutes(api, context) {
     };
   }
 
-  api.get('/subscription', async (request, response) => {
+  api.get('/subscription', described('Read her subscription'), async (request, response) => {
     response.json(await shown(request));
   });
 
-  api.get('/subscription/quote', async (request, response) => {
-    const choice = queryOf(request, planChoiceSchema);
-    await bringUpToDate(context, request.member.id);
-    response.json({ quote: await quotePlan(context, request.member.id, choice) });
-  });
+  api.get(
+    '/subscription/quote',
+    described('Quote a plan', { query: planChoiceSchema }),
+    async (request, response) => {
+      await bringUpToDate(context, request.member.id);
+      response.json({ quote: await quotePlan(context, request.member.id, request.input) });
+    },
+  );
 
-  api.post('/subscription', membersOnly, carryOut(decisions.subscribe, planChoiceSchema, 201));
-  api.patch('/subscription', carryOut(decisions.changePlan, planChoiceSchema));
-  api.delete('/subscription', carryOut(decisions.cancel));
-  api.post('/subscription/pause', carryOut(decisions.pause));
-  api.post('/subscription/resume', carryOut(decisions.resume));
-  api.post('/subscription/pay', carryOut(decisions.payOverdue));
+  api.post(
+    '/subscription',
+    membersOnly,
+    described('Subscribe', { body: planChoiceSchema, status: 201 }),
+    carryOut(decisions.subscribe),
+  );
 
-  api.put('/payment-method', async (request, response) => {
-    const paymentMethod = bodyOf(request, paymentMethodSchema);
-    await updateMember(context, request.member.id, paymentMethod);
-    response.json({ paymentMethod });
-  });
+  api.patch(
+    '/subscription',
+    described('Change her plan', { body: planChoiceSchema }),
+    carryOut(decisions.changePlan),
+  );
 
-  api.get('/charges', async (request, response) => {
-    response.json(await listCharges(context, request.member.id, queryOf(request, pageQuery)));
-  });
+  const atPrice = { body: acceptedAmountSchema };
+  api.delete('/subscription', described('Cancel her plan', atPrice), carryOut(decisions.cancel));
+  api.post('/subscription/pause', described('Pause her plan', atPrice), carryOut(decisions.pause));
+  api.post(
+    '/subscription/resume',
+    described('Resume her plan, or undo a pending pause or cancellation', atPrice),
+    carryOut(decisions.resume),
+  );
+  api.post(
+    '/subscription/pay',
+    described('Pay an overdue renewal', atPrice),
+    carryOut(decisions.payOverdue),
+  );
+
+  api.put(
+    '/payment-method',
+    described('Choose her test card', { body: paymentMethodSchema }),
+    async (request, response) => {
+      const paymentMethod = request.input;
+      await updateMember(context, request.member.id, paymentMethod);
+      response.json({ paymentMethod });
+    },
+  );
+
+  api.get(
+    '/charges',
+    described('List her charges, newest first', { query: pageQuery }),
+    async (request, response) => {
+      response.json(await listCharges(context, request.member.id, request.input));
+    },
+  );
 }

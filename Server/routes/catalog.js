@@ -7,7 +7,8 @@ import {
 import { SIZES } from '@clothing-rental/rules/sizes';
 import { z } from 'zod';
 import { membersOnly, signedIn } from '../middleware/access.js';
-import { BAD_CURSOR, bodyOf, idOf, pageQuery, queryFlag, queryOf } from '../middleware/input.js';
+import { described } from '../middleware/described.js';
+import { BAD_CURSOR, idOf, pageQuery, queryFlag } from '../middleware/input.js';
 import { browse, BROWSE_COLUMNS } from '../services/catalog/browse.js';
 import {
   addFavorites,
@@ -57,90 +58,150 @@ export function itemRoutes(api, context) {
   const withProfile = signedIn(context, BROWSE_COLUMNS);
   const withTaste = signedIn(context, TASTE_COLUMNS);
 
-  api.get('/items/for-you', withTaste, async (request, response) => {
-    const { items, next } = await forYou(context, request.member, queryOf(request, forYouQuery));
-    const nextCursor = next ? Buffer.from(JSON.stringify(next)).toString('base64url') : null;
-    response.json({ items, nextCursor });
-  });
+  api.get(
+    '/items/for-you',
+    withTaste,
+    described('Rank the catalog for her', { query: forYouQuery }),
+    async (request, response) => {
+      const { items, next } = await forYou(context, request.member, request.input);
+      const nextCursor = next ? Buffer.from(JSON.stringify(next)).toString('base64url') : null;
+      response.json({ items, nextCursor });
+    },
+  );
 
-  api.get('/items', withProfile, async (request, response) => {
-    const { q: query, cursor, limit, remember, ...filters } = queryOf(request, browseQuery);
-    const [page] = await Promise.all([
-      browse(context, request.member, { query, filters }, { cursor, limit }),
-      remember && !cursor && rememberSearch(context, request.member.id, { query, filters }),
-    ]);
-    response.json(page);
-  });
+  api.get(
+    '/items',
+    withProfile,
+    described('Browse and search the catalog', { query: browseQuery }),
+    async (request, response) => {
+      const { q: query, cursor, limit, remember, ...filters } = request.input;
+      const [page] = await Promise.all([
+        browse(context, request.member, { query, filters }, { cursor, limit }),
+        remember && !cursor && rememberSearch(context, request.member.id, { query, filters }),
+      ]);
+      response.json(page);
+    },
+  );
 
-  api.get('/items/vocabulary', withProfile, async (_request, response) => {
-    const { search } = await context.catalog.refresh();
-    response.json({ vocabulary: search.vocabulary() });
-  });
+  api.get(
+    '/items/vocabulary',
+    withProfile,
+    described('List the words that filters can take'),
+    async (_request, response) => {
+      const { search } = await context.catalog.refresh();
+      response.json({ vocabulary: search.vocabulary() });
+    },
+  );
 
-  api.get('/items/:itemId', withTaste, async (request, response) => {
+  api.get('/items/:itemId', withTaste, described('Read an item'), async (request, response) => {
     response.json({ item: await itemFor(context, request.member, itemIdOf(request)) });
   });
 
-  api.get('/items/:itemId/similar', withTaste, async (request, response) => {
-    const items = await similarItems(context, request.member, itemIdOf(request));
-    response.json({ items, nextCursor: null });
-  });
+  api.get(
+    '/items/:itemId/similar',
+    withTaste,
+    described('List similar items in her size'),
+    async (request, response) => {
+      const items = await similarItems(context, request.member, itemIdOf(request));
+      response.json({ items, nextCursor: null });
+    },
+  );
 }
 
 function searchHistoryRoutes(api, context) {
-  api.get('/search-history', async (request, response) => {
-    response.json(await listSearches(context, request.member.id, queryOf(request, pageQuery)));
-  });
+  api.get(
+    '/search-history',
+    described('List her searches', { query: pageQuery }),
+    async (request, response) => {
+      response.json(await listSearches(context, request.member.id, request.input));
+    },
+  );
 
-  api.post('/search-history', async (request, response) => {
-    await rememberSearch(context, request.member.id, bodyOf(request, searchSchema));
-    response.json({});
-  });
+  api.post(
+    '/search-history',
+    described('Remember a search', { body: searchSchema }),
+    async (request, response) => {
+      await rememberSearch(context, request.member.id, request.input);
+      response.json({});
+    },
+  );
 
-  api.delete('/search-history', async (request, response) => {
+  api.delete('/search-history', described('Clear her searches'), async (request, response) => {
     await clearSearches(context, request.member.id);
     response.json({});
   });
 }
 
 function favoriteRoutes(api, context) {
-  const favoritesOf = (request) =>
-    listFavorites(context, request.member.id, queryOf(request, pageQuery));
+  const favoritesOf = (request) => listFavorites(context, request.member.id, request.input);
 
-  api.get('/favorites', async (request, response) => {
-    response.json(await favoritesOf(request));
-  });
+  api.get(
+    '/favorites',
+    described('List her favorites', { query: pageQuery }),
+    async (request, response) => {
+      response.json(await favoritesOf(request));
+    },
+  );
 
-  api.get('/favorites/ids', async (request, response) => {
-    response.json({ itemIds: await favoriteIds(context, request.member.id) });
-  });
+  api.get(
+    '/favorites/ids',
+    described('List the ids of all her favorites'),
+    async (request, response) => {
+      response.json({ itemIds: await favoriteIds(context, request.member.id) });
+    },
+  );
 
-  api.put('/favorites/:itemId', async (request, response) => {
-    const item = (await context.catalog.refresh()).item(itemIdOf(request));
-    await addFavorites(context, request.member.id, [item.id]);
-    response.json(await favoritesOf(request));
-  });
+  api.put(
+    '/favorites/:itemId',
+    described('Add a favorite', { query: pageQuery }),
+    async (request, response) => {
+      const item = (await context.catalog.refresh()).item(itemIdOf(request));
+      await addFavorites(context, request.member.id, [item.id]);
+      response.json(await favoritesOf(request));
+    },
+  );
 
-  api.delete('/favorites/:itemId', async (request, response) => {
-    await removeFavorite(context, request.member.id, itemIdOf(request));
-    response.json(await favoritesOf(request));
-  });
+  api.delete(
+    '/favorites/:itemId',
+    described('Remove a favorite', { query: pageQuery }),
+    async (request, response) => {
+      await removeFavorite(context, request.member.id, itemIdOf(request));
+      response.json(await favoritesOf(request));
+    },
+  );
 }
 
 function previewRoutes(api, context) {
-  api.get('/previews', async (request, response) => {
-    response.json(await listUnrated(context, request.member.id, queryOf(request, pageQuery)));
-  });
+  api.get(
+    '/previews',
+    described('List the previews that she has not rated', { query: pageQuery }),
+    async (request, response) => {
+      response.json(await listUnrated(context, request.member.id, request.input));
+    },
+  );
 
-  api.get('/preview-ratings', async (request, response) => {
-    response.json(await listRated(context, request.member.id, queryOf(request, pageQuery)));
-  });
+  api.get(
+    '/preview-ratings',
+    described('List her preview ratings', { query: pageQuery }),
+    async (request, response) => {
+      response.json(await listRated(context, request.member.id, request.input));
+    },
+  );
 
-  api.put('/preview-ratings/:itemId', membersOnly, async (request, response) => {
-    const given = bodyOf(request, previewRatingSchema);
-    const rating = await ratePreview(context, request.member.id, itemIdOf(request), given);
-    response.json({ rating });
-  });
+  api.put(
+    '/preview-ratings/:itemId',
+    membersOnly,
+    described('Rate a preview', { body: previewRatingSchema }),
+    async (request, response) => {
+      const rating = await ratePreview(
+        context,
+        request.member.id,
+        itemIdOf(request),
+        request.input,
+      );
+      response.json({ rating });
+    },
+  );
 }
 
 export function catalogRoutes(api, context) {

@@ -5,7 +5,6 @@ import { rateLimit } from '../middleware/rateLimits.js';
 import { accountRoutes, signInRoutes } from './account.js';
 import { billingRoutes, planRoutes } from './billing.js';
 import { catalogRoutes, itemRoutes } from './catalog.js';
-import { chatRoutes } from './chat.js';
 import { closetRoutes } from './closet.js';
 import { feedRoutes } from './feed.js';
 import { healthRoutes } from './health.js';
@@ -17,7 +16,8 @@ import { staffItemRoutes } from './staff/items.js';
 import { moderationRoutes } from './staff/looks.js';
 import { staffMemberRoutes } from './staff/members.js';
 import { staffShipmentRoutes } from './staff/shipments.js';
-import { stylistRoutes } from './stylist.js';
+import { chatRoutes } from './stylist/chat.js';
+import { stylistRoutes } from './stylist/clients.js';
 
 const SIGNED_IN_ROUTES = [
   catalogRoutes,
@@ -53,8 +53,7 @@ export function apiRoutes(context) {
   api.use(signedIn(context), rateLimit(context, 'writes'));
   for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(api, context);
 
-  const staff = Router();
-  for (const addRoutes of STAFF_ROUTES) addRoutes(staff, context);
-  api.use('/staff', opsOnly, staff);
+  api.use('/staff', opsOnly);
+  for (const addRoutes of STAFF_ROUTES) addRoutes(api, context);
   return api;
 }

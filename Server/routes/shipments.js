@@ -4,8 +4,9 @@ import {
   shipSchema,
 } from '@clothing-rental/rules/schemas/shipping';
 import { membersOnly } from '../middleware/access.js';
+import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
-import { bodyOf, idOf, pageQuery, queryFlag, queryOf } from '../middleware/input.js';
+import { idOf, pageQuery, queryFlag } from '../middleware/input.js';
 import { collectOrRefuse } from '../services/billing/collect.js';
 import { bringUpToDate } from '../services/billing/renewals.js';
 import { moveShipment } from '../services/shipping/delivery.js';
@@ -28,58 +29,83 @@ export function shipmentRoutes(api, context) {
     response.json(await shown(request, shipmentIdOf(request)));
   };
 
-  api.post('/shipments', membersOnly, async (request, response) => {
-    const input = bodyOf(request, shipSchema);
-    await bringUpToDate(context, request.member.id);
-    await replyOnce(context, request, response, {
-      input,
-      status: 201,
-      commit: (inside) => ship(inside, request.member.id, input.items),
-      present: (shipmentId) => shown(request, shipmentId),
-    });
-  });
+  api.post(
+    '/shipments',
+    membersOnly,
+    described('Ship her closet', { body: shipSchema, status: 201 }),
+    async (request, response) => {
+      await bringUpToDate(context, request.member.id);
+      await replyOnce(context, request, response, {
+        commit: (inside) => ship(inside, request.member.id, request.input.items),
+        present: (shipmentId) => shown(request, shipmentId),
+      });
+    },
+  );
 
-  api.get('/shipments', async (request, response) => {
-    response.json(await listShipments(context, request.member, queryOf(request, shipmentsQuery)));
-  });
+  api.get(
+    '/shipments',
+    described('List her shipments, newest first', { query: shipmentsQuery }),
+    async (request, response) => {
+      response.json(await listShipments(context, request.member, request.input));
+    },
+  );
 
-  api.get('/shipments/:shipmentId', async (request, response) => {
+  api.get('/shipments/:shipmentId', described('Read a shipment'), async (request, response) => {
     response.json(await shown(request, shipmentIdOf(request)));
   });
 
-  api.post('/shipments/:shipmentId/cancel', moveTo('canceled'));
-  api.post('/shipments/:shipmentId/confirm-delivery', moveTo('delivered'));
+  api.post('/shipments/:shipmentId/cancel', described('Cancel a shipment'), moveTo('canceled'));
+  api.post(
+    '/shipments/:shipmentId/confirm-delivery',
+    described('Confirm that a shipment arrived'),
+    moveTo('delivered'),
+  );
 
-  api.post('/shipments/:shipmentId/returns', membersOnly, (request, response) => {
-    const input = bodyOf(request, newReturnSchema);
-    return replyOnce(context, request, response, {
-      input,
-      status: 201,
-      commit: (inside) => startReturn(inside, request.member, shipmentIdOf(request), input.itemIds),
-      present: (started) => ({ return: started }),
-    });
-  });
+  api.post(
+    '/shipments/:shipmentId/returns',
+    membersOnly,
+    described('Start a return', { body: newReturnSchema, status: 201 }),
+    (request, response) => {
+      const { member, input } = request;
+      return replyOnce(context, request, response, {
+        commit: (inside) => startReturn(inside, member, shipmentIdOf(request), input.itemIds),
+        present: (started) => ({ return: started }),
+      });
+    },
+  );
 
-  api.delete('/returns/:returnId', membersOnly, async (request, response) => {
-    const returnId = idOf(request, 'returnId', 'return');
-    response.json(await shown(request, await withdrawReturn(context, request.member, returnId)));
-  });
+  api.delete(
+    '/returns/:returnId',
+    membersOnly,
+    described('Take a return back'),
+    async (request, response) => {
+      const returnId = idOf(request, 'returnId', 'return');
+      response.json(await shown(request, await withdrawReturn(context, request.member, returnId)));
+    },
+  );
 
-  api.post('/purchases', membersOnly, (request, response) => {
-    const input = bodyOf(request, purchaseSchema);
-    return replyOnce(context, request, response, {
-      input,
-      status: 201,
-      commit: (inside) => beginPurchase(inside, request.member, input),
-      async present({ chargeId, purchaseId }) {
-        await collectOrRefuse(context, chargeId);
-        return { purchase: await readPurchase(context, request.member.id, purchaseId) };
-      },
-    });
-  });
+  api.post(
+    '/purchases',
+    membersOnly,
+    described('Buy a piece that she has at home', { body: purchaseSchema, status: 201 }),
+    (request, response) => {
+      const { member, input } = request;
+      return replyOnce(context, request, response, {
+        commit: (inside) => beginPurchase(inside, member, input),
+        async present({ chargeId, purchaseId }) {
+          await collectOrRefuse(context, chargeId);
+          return { purchase: await readPurchase(context, member.id, purchaseId) };
+        },
+      });
+    },
+  );
 
-  api.get('/purchases/:purchaseId', async (request, response) => {
-    const purchaseId = idOf(request, 'purchaseId', 'purchase');
-    response.json({ purchase: await readPurchase(context, request.member.id, purchaseId) });
-  });
+  api.get(
+    '/purchases/:purchaseId',
+    described('Read a purchase and its receipt'),
+    async (request, response) => {
+      const purchaseId = idOf(request, 'purchaseId', 'purchase');
+      response.json({ purchase: await readPurchase(context, request.member.id, purchaseId) });
+    },
+  );
 }

@@ -4,8 +4,9 @@ import {
   newItemSchema,
   stockChangeSchema,
 } from '@clothing-rental/rules/schemas/catalog';
+import { described } from '../../middleware/described.js';
 import { replyOnce } from '../../middleware/idempotency.js';
-import { bodyOf, idOf, pageQuery, queryOf, searchPageQuery } from '../../middleware/input.js';
+import { idOf, pageQuery, searchPageQuery } from '../../middleware/input.js';
 import {
   damageFlags,
   garmentsAway,
@@ -13,19 +14,18 @@ import {
   stockLedger,
 } from '../../services/inventory/reports.js';
 import { countOneSize, createItem, updateItem } from '../../services/inventory/items.js';
-
 import { previewSummary } from '../../services/reviews/previewSummary.js';
 
 const inventoryQuery = searchPageQuery.extend({ status: itemFields.shape.status.optional() });
 
 const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
 
-export function staffItemRoutes(staff, context) {
+export function staffItemRoutes(api, context) {
   const findItem = async (itemId) => (await context.catalog.refresh()).item(itemId);
 
   const historyBy = (list) => async (request, response) => {
     const item = await findItem(itemIdOf(request));
-    response.json(await list(context, item.id, queryOf(request, pageQuery)));
+    response.json(await list(context, item.id, request.input));
   };
 
   async function shown(itemId) {
@@ -34,36 +34,60 @@ export function staffItemRoutes(staff, context) {
     return { item: { ...item, away, previews: await previewSummary(context, itemId) } };
   }
 
-  staff.get('/items', async (request, response) => {
-    response.json(await listInventory(context, queryOf(request, inventoryQuery)));
-  });
+  api.get(
+    '/staff/items',
+    described('List the inventory', { query: inventoryQuery }),
+    async (request, response) => {
+      response.json(await listInventory(context, request.input));
+    },
+  );
 
-  staff.post('/items', (request, response) => {
-    const input = bodyOf(request, newItemSchema);
-    return replyOnce(context, request, response, {
-      input,
-      status: 201,
-      commit: (inside) => createItem(inside, request.member.id, input),
-      present: shown,
-    });
-  });
+  api.post(
+    '/staff/items',
+    described('Add an item', { body: newItemSchema, status: 201 }),
+    (request, response) => {
+      const { member, input } = request;
+      return replyOnce(context, request, response, {
+        commit: (inside) => createItem(inside, member.id, input),
+        present: shown,
+      });
+    },
+  );
 
-  staff.get('/items/:itemId', async (request, response) => {
-    response.json(await shown(itemIdOf(request)));
-  });
+  api.get(
+    '/staff/items/:itemId',
+    described('Read an item with its garments away and its preview ratings'),
+    async (request, response) => {
+      response.json(await shown(itemIdOf(request)));
+    },
+  );
 
-  staff.patch('/items/:itemId', async (request, response) => {
-    const changes = bodyOf(request, itemChangesSchema);
-    await updateItem(context, request.member.id, itemIdOf(request), changes);
-    response.json(await shown(itemIdOf(request)));
-  });
+  api.patch(
+    '/staff/items/:itemId',
+    described('Change an item', { body: itemChangesSchema }),
+    async (request, response) => {
+      await updateItem(context, request.member.id, itemIdOf(request), request.input);
+      response.json(await shown(itemIdOf(request)));
+    },
+  );
 
-  staff.put('/items/:itemId/stock', async (request, response) => {
-    const count = bodyOf(request, stockChangeSchema);
-    await countOneSize(context, request.member.id, itemIdOf(request), count);
-    response.json(await shown(itemIdOf(request)));
-  });
+  api.put(
+    '/staff/items/:itemId/stock',
+    described('Set one size’s stock', { body: stockChangeSchema }),
+    async (request, response) => {
+      await countOneSize(context, request.member.id, itemIdOf(request), request.input);
+      response.json(await shown(itemIdOf(request)));
+    },
+  );
 
-  staff.get('/items/:itemId/ledger', historyBy(stockLedger));
-  staff.get('/items/:itemId/damage', historyBy(damageFlags));
+  api.get(
+    '/staff/items/:itemId/ledger',
+    described('List an item’s stock changes', { query: pageQuery }),
+    historyBy(stockLedger),
+  );
+  api.get(
+    '/staff/items/:itemId/damage',
+    described('List an item’s damage flags', { query: pageQuery }),
+    historyBy(damageFlags),
+  );
 }

@@ -1,13 +1,7 @@
 import { announcementSchema } from '@clothing-rental/rules/schemas/feed';
+import { described } from '../../middleware/described.js';
 import { replyOnce } from '../../middleware/idempotency.js';
-import {
-  bodyOf,
-  idOf,
-  pageQuery,
-  queryFlag,
-  queryOf,
-  searchPageQuery,
-} from '../../middleware/input.js';
+import { idOf, pageQuery, queryFlag, searchPageQuery } from '../../middleware/input.js';
 import { listMembers, memberSummary } from '../../services/accounts/directory.js';
 import { listCharges } from '../../services/billing/ledger.js';
 import { readSubscription } from '../../services/billing/subscriptions.js';
@@ -17,30 +11,44 @@ const membersQuery = searchPageQuery.extend({ overdue: queryFlag.optional() });
 
 const memberIdOf = (request) => idOf(request, 'memberId', 'member');
 
-export function staffMemberRoutes(staff, context) {
-  staff.get('/members', async (request, response) => {
-    response.json(await listMembers(context, queryOf(request, membersQuery)));
-  });
+export function staffMemberRoutes(api, context) {
+  api.get(
+    '/staff/members',
+    described('List and search members', { query: membersQuery }),
+    async (request, response) => {
+      response.json(await listMembers(context, request.input));
+    },
+  );
 
-  staff.get('/members/:memberId', async (request, response) => {
-    response.json({
-      member: await memberSummary(context, memberIdOf(request)),
-      subscription: await readSubscription(context, memberIdOf(request)),
-    });
-  });
+  api.get(
+    '/staff/members/:memberId',
+    described('Read a member’s account and subscription'),
+    async (request, response) => {
+      response.json({
+        member: await memberSummary(context, memberIdOf(request)),
+        subscription: await readSubscription(context, memberIdOf(request)),
+      });
+    },
+  );
 
-  staff.get('/members/:memberId/charges', async (request, response) => {
-    response.json(await listCharges(context, memberIdOf(request), queryOf(request, pageQuery)));
-  });
+  api.get(
+    '/staff/members/:memberId/charges',
+    described('List a member’s charges', { query: pageQuery }),
+    async (request, response) => {
+      response.json(await listCharges(context, memberIdOf(request), request.input));
+    },
+  );
 
-  staff.post('/announcements', async (request, response) => {
-    const input = bodyOf(request, announcementSchema);
-    await replyOnce(context, request, response, {
-      input,
-      status: 201,
-      commit: (inside) => queueBroadcast(inside, input),
-      present: () => ({ announcement: input }),
-    });
-    context.jobs.wake('broadcasts');
-  });
+  api.post(
+    '/staff/announcements',
+    described('Send an announcement', { body: announcementSchema, status: 201 }),
+    async (request, response) => {
+      const { input } = request;
+      await replyOnce(context, request, response, {
+        commit: (inside) => queueBroadcast(inside, input),
+        present: () => ({ announcement: input }),
+      });
+      context.jobs.wake('broadcasts');
+    },
+  );
 }

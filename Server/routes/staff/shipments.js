@@ -6,7 +6,8 @@ import {
   shipmentStepSchema,
 } from '@clothing-rental/rules/schemas/shipping';
 import { WORK_QUEUES } from '@clothing-rental/rules/shipmentSteps';
-import { bodyOf, idOf, queryOf, searchPageQuery } from '../../middleware/input.js';
+import { described } from '../../middleware/described.js';
+import { idOf, searchPageQuery } from '../../middleware/input.js';
 import { cleanReturn, receiveReturn, settleKeptPiece } from '../../services/shipping/checkIn.js';
 import { moveShipment } from '../../services/shipping/delivery.js';
 import { packingSlip } from '../../services/shipping/packingSlip.js';
@@ -18,44 +19,76 @@ const queueQuery = searchPageQuery.extend({ queue: oneOf('queue', WORK_QUEUES).d
 
 const returnIdOf = (request) => idOf(request, 'returnId', 'return');
 
-export function staffShipmentRoutes(staff, context) {
+export function staffShipmentRoutes(api, context) {
   const shipmentOf = (request) => readShipment(context, request.member, shipmentIdOf(request));
 
-  staff.get('/counts', async (_request, response) => {
-    response.json({ counts: await countWork(context) });
-  });
+  api.get(
+    '/staff/counts',
+    described('Count the work in each queue'),
+    async (_request, response) => {
+      response.json({ counts: await countWork(context) });
+    },
+  );
 
-  staff.get('/shipments', async (request, response) => {
-    response.json(await listQueue(context, request.member, queryOf(request, queueQuery)));
-  });
+  api.get(
+    '/staff/shipments',
+    described('List a work queue', { query: queueQuery }),
+    async (request, response) => {
+      response.json(await listQueue(context, request.member, request.input));
+    },
+  );
 
-  staff.patch('/shipments/:shipmentId', async (request, response) => {
-    const step = bodyOf(request, shipmentStepSchema);
-    await moveShipment(context, request.member, shipmentIdOf(request), step);
-    response.json({ shipment: await shipmentOf(request) });
-  });
+  api.patch(
+    '/staff/shipments/:shipmentId',
+    described('Move a shipment one step, or correct its tracking code', {
+      body: shipmentStepSchema,
+    }),
+    async (request, response) => {
+      await moveShipment(context, request.member, shipmentIdOf(request), request.input);
+      response.json({ shipment: await shipmentOf(request) });
+    },
+  );
 
-  staff.patch('/shipments/:shipmentId/items/:itemId', async (request, response) => {
-    await settleKeptPiece(context, request.member, {
-      shipmentId: shipmentIdOf(request),
-      itemId: idOf(request, 'itemId', 'piece'),
-      ...bodyOf(request, keptPieceSchema),
-    });
-    response.json({ shipment: await shipmentOf(request) });
-  });
+  api.patch(
+    '/staff/shipments/:shipmentId/items/:itemId',
+    described('Settle a piece that was missing from a return', { body: keptPieceSchema }),
+    async (request, response) => {
+      await settleKeptPiece(context, request.member, {
+        shipmentId: shipmentIdOf(request),
+        itemId: idOf(request, 'itemId', 'piece'),
+        ...request.input,
+      });
+      response.json({ shipment: await shipmentOf(request) });
+    },
+  );
 
-  staff.get('/shipments/:shipmentId/packing-slip', async (request, response) => {
-    const shipment = await shipmentOf(request);
-    await pipeline(packingSlip(shipment), response.attachment(`packing-slip-${shipment.seq}.pdf`));
-  });
+  api.get(
+    '/staff/shipments/:shipmentId/packing-slip',
+    described('Print a packing slip'),
+    async (request, response) => {
+      const shipment = await shipmentOf(request);
+      await pipeline(
+        packingSlip(shipment),
+        response.attachment(`packing-slip-${shipment.seq}.pdf`),
+      );
+    },
+  );
 
-  staff.post('/returns/:returnId/receive', async (request, response) => {
-    const { items } = bodyOf(request, checkInSchema);
-    const received = await receiveReturn(context, request.member, returnIdOf(request), items);
-    response.json({ return: received });
-  });
+  api.post(
+    '/staff/returns/:returnId/receive',
+    described('Check a return in', { body: checkInSchema }),
+    async (request, response) => {
+      const { items } = request.input;
+      const received = await receiveReturn(context, request.member, returnIdOf(request), items);
+      response.json({ return: received });
+    },
+  );
 
-  staff.post('/returns/:returnId/clean', async (request, response) => {
-    response.json({ return: await cleanReturn(context, request.member, returnIdOf(request)) });
-  });
+  api.post(
+    '/staff/returns/:returnId/clean',
+    described('Put a cleaned return back on the shelf'),
+    async (request, response) => {
+      response.json({ return: await cleanReturn(context, request.member, returnIdOf(request)) });
+    },
+  );
 }

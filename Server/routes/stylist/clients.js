@@ -1,9 +1,9 @@
-import { stylistsOnly } from '../middleware/access.js';
-import { described } from '../middleware/described.js';
-import { idOf, pageQuery } from '../middleware/input.js';
-import { readCloset } from '../services/closet/closet.js';
-import { findClient, listChats } from '../services/stylist/clients.js';
-import { addPick, listPicks, removePick } from '../services/stylist/picks.js';
+import { stylistsOnly } from '../../middleware/access.js';
+import { described } from '../../middleware/described.js';
+import { idOf, pageQuery } from '../../middleware/input.js';
+import { readCloset } from '../../services/closet/closet.js';
+import { findClient, listChats } from '../../services/stylist/clients.js';
+import { addPick, listPicks, removePick } from '../../services/stylist/picks.js';
 
 const memberIdOf = (request) => idOf(request, 'memberId', 'member');
 const itemIdOf = (request) => idOf(request, 'itemId', 'piece');

@@ -1,11 +1,11 @@
 import { messageSchema } from '@clothing-rental/rules/schemas/chat';
-import { membersOnly } from '../middleware/access.js';
-import { described } from '../middleware/described.js';
-import { replyOnce } from '../middleware/idempotency.js';
-import { idOf, pageQuery } from '../middleware/input.js';
-import { rateLimit } from '../middleware/rateLimits.js';
-import { listMessages, readMessage, sendMessage } from '../services/stylist/chat.js';
-import { listPicks } from '../services/stylist/picks.js';
+import { membersOnly } from '../../middleware/access.js';
+import { described } from '../../middleware/described.js';
+import { replyOnce } from '../../middleware/idempotency.js';
+import { idOf, pageQuery } from '../../middleware/input.js';
+import { rateLimit } from '../../middleware/rateLimits.js';
+import { listMessages, readMessage, sendMessage } from '../../services/stylist/chat.js';
+import { listPicks } from '../../services/stylist/picks.js';
 
 const threadIdOf = (request) => idOf(request, 'threadId', 'chat');
 
