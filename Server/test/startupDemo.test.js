@@ -62,8 +62,22 @@ describe('the demo', onEmbedded, () => {
     );
     const { entries, ship } = await member.get('/closet');
     assert.deepEqual([entries.length, ship.reason], [2, 'too_few']);
-    assert.equal((await member.get('/notifications')).unread, 1);
+    assert.equal((await member.get('/notifications')).unread, 2);
     assert.equal((await member.get('/looks')).looks.length, 10);
+  });
+
+  test('trending, reviews, her chat and her picks have something to show', async () => {
+    const first = async (sort) => (await member.get(`/looks?sort=${sort}`)).looks[0].id;
+    assert.notEqual(await first('trending'), await first('newest'));
+    const [popular] = (await member.get('/items')).items;
+    const { reviews } = await member.get(`/items/${popular.id}/reviews`);
+    assert.deepEqual(
+      reviews.map((review) => review.photoUrls.length),
+      [0, 0, 1],
+    );
+    const { messages } = await member.get(`/chat/${member.id}/messages`);
+    assert.ok(messages.some((message) => message.suggestedItems.length > 0));
+    assert.ok(messages.every((message) => message.sender.isSample));
   });
 
   test('uploads still refuse SVG after the pictures were drawn', async () => {
@@ -88,5 +102,13 @@ describe('the demo', onEmbedded, () => {
     rmSync(passwordFile());
     await start();
     await assert.rejects(server.signIn(member.email, firstPassword), { status: 401 });
+  });
+
+  test('it still starts once the sample member has deleted her account', async () => {
+    await member.delete('/account');
+    await server.stop();
+    server = await startProcess({ DATA_DIR: folder.path });
+    assert.doesNotMatch(server.greeting, /member@example.com/);
+    assert.equal((await server.signIn('ops@example.com', password)).role, 'ops');
   });
 });
