@@ -32,7 +32,7 @@ export async function startServer(opened, extraRoutes) {
   const context = { ...baseContext, jobs };
   const app = createApp(context, extraRoutes?.(context));
   const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
-  const drain = prepareToDrain(server);
+  const drain = prepareToDrain(server, context.log);
   const live = await openLive(context, server);
   await listen(server, context.settings);
 

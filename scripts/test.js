@@ -9,12 +9,16 @@ const { findPostgres, NO_POSTGRES, startPostgres } = await import('../testing/po
 
 const SKIPPED = 'skipped';
 
+// These start their own clusters, to stop and restore them.
+const FAULT_TESTS = path.join('Server', 'test', 'faults');
+
 const tool = (file) => path.join(ROOT, 'node_modules', file);
 
 function nodeTests(folder, { env, concurrency = 3 } = {}) {
   const files = readdirSync(path.join(ROOT, folder), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
-    .map((file) => path.join(folder, file));
+    .map((file) => path.join(folder, file))
+    .filter((file) => folder === FAULT_TESTS || !file.startsWith(FAULT_TESTS));
   const options = ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`];
   return runNode([...options, ...files], { env });
 }
@@ -38,6 +42,7 @@ const SUITES = {
       await postgres.stop();
     }
   },
+  faults: () => (findPostgres() ? nodeTests(FAULT_TESTS) : missing(NO_POSTGRES)),
   screens: () => runNode([tool('jest/bin/jest.js')], { cwd: MOBILE }),
   browser() {
     if (!findChromium()) return missing(NO_CHROMIUM);

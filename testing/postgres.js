@@ -40,25 +40,41 @@ function unprivilegedUser() {
 }
 
 /** A throwaway cluster on loopback. Tests skip fsync; the benchmark asks for it with `durable`. */
-export async function startPostgres({ durable = false } = {}) {
+export async function startPostgres({
+  durable = false,
+  password = randomBytes(12).toString('hex'),
+} = {}) {
   const folder = mkdtempSync(path.join(os.tmpdir(), 'clothing-rental-pg-'));
   const user = unprivilegedUser();
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const inFolder = (program, args) =>
     promisify(execFile)(path.join(findPostgres(), program), args, { ...user, cwd: folder });
 
-  const password = randomBytes(12).toString('hex');
   await writeFile(path.join(folder, 'password'), password);
   const access = ['-U', 'postgres', '-A', 'password', '--pwfile=password'];
   await inFolder('initdb', ['-D', 'data', '-E', 'UTF8', '--no-locale', '--no-sync', ...access]);
   const port = await freePort();
   const options = `-h 127.0.0.1 -p ${port} -k ${folder} -N 300 ${durable ? '' : '-F'}`;
-  await inFolder('pg_ctl', ['start', '-w', '-D', 'data', '-l', 'log', '-o', options]);
+  let isRunning = false;
 
+  async function start() {
+    await inFolder('pg_ctl', ['start', '-w', '-D', 'data', '-l', 'log', '-o', options]);
+    isRunning = true;
+  }
+
+  /** Stops it and keeps its data. The mode 'immediate' is a crash, and 'fast' a clean stop. */
+  async function halt(mode) {
+    await inFolder('pg_ctl', ['stop', '-D', 'data', '-m', mode]);
+    isRunning = false;
+  }
+
+  await start();
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    start,
+    halt,
     async stop() {
-      await inFolder('pg_ctl', ['stop', '-D', 'data', '-m', 'immediate']);
+      if (isRunning) await halt('immediate');
       rmSync(folder, { recursive: true });
     },
   };

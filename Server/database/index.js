@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { runner as runMigrations } from 'node-pg-migrate';
+import { isLostRace } from './lostRace.js';
 import { connectToPostgres } from './postgres.js';
 import { queriesOn } from './queries.js';
 
-const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
 async function connect({ databaseUrl, dataDir }, log) {
@@ -50,8 +50,8 @@ export async function openDatabase(settings, log) {
     try {
       return await connection.withClient((client) => inTransaction(client, begin, work));
     } catch (error) {
-      if (error.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
-      log.warn({ error }, 'retrying after a deadlock');
+      if (!isLostRace(error) || attempt === ATTEMPTS) throw error;
+      log.warn({ error }, 'retrying after losing a race');
       return transaction(begin, work, attempt + 1);
     }
   }

@@ -1,13 +1,11 @@
-import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { StartupProblem } from '../config/startupProblem.js';
+import { createLine } from './line.js';
 import { createListener } from './listener.js';
 import { DatabaseUnavailable } from './unavailable.js';
 import { startWatchdog } from './watchdog.js';
 
-const CONNECT_WITHIN_MS = 10_000;
-const KEEP_ALIVE_AFTER_MS = 10_000;
 const CLOSE_WITHIN_MS = 1000;
 
 // The database itself ends the sessions of a process that has frozen or vanished, and so frees its
@@ -17,56 +15,42 @@ const SESSION_LIMITS = `
   set idle_session_timeout = '1min';
   set tcp_user_timeout = '30s'`;
 
-// Connection failures, exhausted resources, shutdowns, a session ended for idling, and read-only.
-const OUTAGE_CODES = /^(08|53|57P|25P03|25006)/;
+const INSTANCE = `
+  select pg_postmaster_start_time() || ' ' || oid as instance
+  from pg_database where datname = current_database()`;
 
-/** Connections that can all be cut at once, after which new ones fail until `restore`. */
-function createLine(connectionString) {
-  const sockets = new Set();
-  let isCut = false;
+// A server's transactions are short. Without the second limit, those that a frozen process has
+// queued for one lock would each take it and stall in turn.
+const BRIEF_BEGIN = `
+  begin;
+  set local idle_in_transaction_session_timeout = '10s';
+  set local lock_timeout = '15s'`;
 
-  function openSocket() {
-    const socket = new net.Socket();
-    sockets.add(socket);
-    return socket.once('close', () => sockets.delete(socket));
-  }
-
-  class Client extends pg.Client {
-    connect(callback) {
-      const connecting = super.connect(callback);
-      if (isCut) this.connection.stream.destroy();
-      return connecting;
-    }
-  }
-
-  return {
-    Client,
-    config: {
-      connectionString,
-      connectionTimeoutMillis: CONNECT_WITHIN_MS,
-      stream: openSocket,
-      // Finds a single connection that a firewall has dropped. The system's own waits two hours.
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
-    },
-    isCut: () => isCut,
-    cut() {
-      isCut = true;
-      for (const socket of sockets) socket.destroy();
-    },
-    restore() {
-      isCut = false;
-    },
-  };
-}
+// Connection failures, exhausted resources, shutdowns, the two limits above, and read-only.
+const OUTAGE_CODES = /^(08|53|57P|25P03|55P03|25006)/;
 
 export async function connectToPostgres(connectionString, log) {
   const line = createLine(connectionString);
   const broken = new WeakSet();
+  let watchdog;
+  let era = 0;
+  let knownInstance = null;
+
+  // When the address moves to another cluster, the connections to the old one may live on.
+  async function onConnect(client) {
+    await client.query(SESSION_LIMITS);
+    const [{ instance }] = (await client.query(INSTANCE)).rows;
+    knownInstance ??= instance;
+    if (instance === knownInstance) return;
+    const error = new Error('Another database has taken its address.');
+    watchdog?.startOver(error);
+    throw error;
+  }
+
   const pool = new pg.Pool({
     ...line.config,
     Client: line.Client,
-    onConnect: (client) => client.query(SESSION_LIMITS),
+    onConnect,
   });
   // Without these, a connection that the database drops would end the process.
   pool.on('error', () => {});
@@ -75,8 +59,6 @@ export async function connectToPostgres(connectionString, log) {
     throw new StartupProblem(`Could not connect to the database: ${error.message || error.code}`);
   });
   const listener = createListener(() => new line.Client(line.config), log);
-  let watchdog;
-  let era = 0;
 
   function unavailable(error) {
     if (!line.isCut()) log.warn({ error }, 'a database connection failed');
@@ -99,20 +81,18 @@ export async function connectToPostgres(connectionString, log) {
   }
 
   function watch() {
-    watchdog = startWatchdog(
-      { connectionString },
-      {
-        onLost(error) {
-          log.error({ error }, 'lost the database');
-          line.cut();
-        },
-        onBack() {
-          log.info('the database is back');
-          era += 1;
-          line.restore();
-        },
+    watchdog = startWatchdog(connectionString, {
+      onLost(error) {
+        log.error({ error }, 'lost the database');
+        line.cut();
       },
-    );
+      onBack() {
+        log.info('the database is back');
+        era += 1;
+        knownInstance = null;
+        line.restore();
+      },
+    });
   }
 
   async function close() {
@@ -124,7 +104,7 @@ export async function connectToPostgres(connectionString, log) {
 
   return {
     isEmbedded: false,
-    briefBegin: `begin; set local idle_in_transaction_session_timeout = '10s'`,
+    briefBegin: BRIEF_BEGIN,
     withClient,
     listen: listener.listen,
     watch,

@@ -15,7 +15,7 @@ const PROBE = `
  * a timeout on each query could not tell it from one that is rightly slow.
  * @param handlers `onLost(error)` and `onBack()`, called in turn
  */
-export function startWatchdog(config, { onLost, onBack }) {
+export function startWatchdog(connectionString, { onLost, onBack }) {
   let session = null;
   let isUp = true;
 
@@ -33,7 +33,7 @@ export function startWatchdog(config, { onLost, onBack }) {
   }
 
   function openSession() {
-    const client = new pg.Client(config);
+    const client = new pg.Client(connectionString);
     const opened = { client, connected: client.connect(), isProbing: false, silentTicks: 0 };
     client.on('error', (error) => lose(opened, error));
     return opened;
@@ -66,6 +66,8 @@ export function startWatchdog(config, { onLost, onBack }) {
   tick();
 
   return {
+    /** Counts the database as lost, until a new connection finds it. */
+    startOver: (error) => lose(session, error),
     stop() {
       clearInterval(timer);
       session?.client.end();

@@ -36,11 +36,11 @@ const LIMITS = {
   writes: { points: 600, duration: MINUTE, keyOf: memberOf, isPerProcess: true },
 };
 
-function sharedLimiter({ db }, name, allowance) {
+function sharedLimiter(context, name, allowance) {
   return new RateLimiterPostgres({
     ...allowance,
     keyPrefix: name,
-    storeClient: { query: (query) => db.withClient((client) => client.query(query)) },
+    storeClient: { query: (query) => context.db.withClient((client) => client.query(query)) },
     storeType: 'pool',
     // A migration makes the table, and housekeeping clears it.
     tableName: 'rate_limits',

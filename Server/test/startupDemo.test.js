@@ -4,7 +4,7 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { sampleStyles } from '../demo/sampleStyles.js';
 import { scratchFolder } from './catalogImport/fixtures.js';
-import { onEmbedded, startProcess } from './startupProcesses.js';
+import { onEmbedded, runScript, startProcess } from './startupProcesses.js';
 
 describe('the demo', onEmbedded, () => {
   let folder;
@@ -110,5 +110,12 @@ describe('the demo', onEmbedded, () => {
     server = await startProcess({ DATA_DIR: folder.path });
     assert.doesNotMatch(server.greeting, /member@example.com/);
     assert.equal((await server.signIn('ops@example.com', password)).role, 'ops');
+  });
+
+  test('its books are clean', async () => {
+    await server.stop();
+    const { status, stdout } = await runScript('scripts/audit.js', { DATA_DIR: folder.path });
+    assert.equal(status, 0, stdout);
+    assert.match(stdout, /^garments: clean/);
   });
 });

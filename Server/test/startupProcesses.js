@@ -41,7 +41,7 @@ export function assertRefusedInOneLine({ status, stderr }, pattern) {
   assert.equal(stderr.trim().split('\n').length, 1, stderr);
 }
 
-/** Starts the real server as a process. `stop` resolves as `runScript` does. */
+/** Starts the real server as a process. `stop`, given any signal, resolves as `runScript` does. */
 export async function startProcess(settings) {
   const { child, printed, ended } = launch('index.js', settings);
   const url = await new Promise((resolve, reject) => {
@@ -61,8 +61,9 @@ export async function startProcess(settings) {
       const { token, member } = await visitor.post('/auth/login', { email, password });
       return { ...apiClient(url, token), ...member };
     },
-    stop() {
-      child.kill();
+    signal: (name) => child.kill(name),
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
       return ended;
     },
   };

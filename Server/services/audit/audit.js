@@ -1,0 +1,35 @@
+import { transaction } from '../../database/transaction.js';
+import { CHARGE_CHECKS } from './charges.js';
+import { GARMENT_CHECKS } from './garments.js';
+import { GATEWAY_CHECKS, PURCHASE_CHECKS } from './payments.js';
+import { SLOT_CHECKS } from './slots.js';
+import { TALLY_CHECKS } from './tallies.js';
+
+// A check is a query with one `problem` for each discrepancy. It works out its own answer, and
+// shares no code with the service that it checks.
+const BOOKS = {
+  garments: GARMENT_CHECKS,
+  slots: SLOT_CHECKS,
+  charges: CHARGE_CHECKS,
+  purchases: PURCHASE_CHECKS,
+  gateway: GATEWAY_CHECKS,
+  tallies: TALLY_CHECKS,
+};
+
+/**
+ * Checks the books as they stood at one instant, without holding up anyone's changes.
+ * @returns for each book, a sentence for each discrepancy
+ */
+export function audit(outside) {
+  return transaction(outside, async ({ db }) => {
+    await db.rows('set transaction isolation level repeatable read, read only');
+    await db.rows(`set local work_mem = '64MB'`);
+    const findings = {};
+    for (const [book, checks] of Object.entries(BOOKS)) {
+      const found = [];
+      for (const check of checks) found.push(await db.rows(check));
+      findings[book] = found.flat().map(({ problem }) => problem);
+    }
+    return findings;
+  });
+}

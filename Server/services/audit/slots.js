@@ -1,0 +1,33 @@
+// After a downgrade she may still hold the larger box, but then she can't have shipped since.
+const piecesFitSlots = `
+  with held as (
+    select box.member_id, count(*) as pieces
+    from shipment_items piece join shipments box on box.id = piece.shipment_id
+    where piece.state in ('out', 'kept') group by box.member_id
+  ), allowed as (
+    select held.*, case
+      when s.member_id is null then 0
+      when s.status = 'active' and s.swaps_used_this_period > 0 then p.slots
+      else (select max(slots) from plans)
+    end as slots
+    from held left join subscriptions s using (member_id) left join plans p on p.id = s.plan_id
+  )
+  select format('Member %s has %s pieces out, with slots for %s.', member_id, pieces, slots) as problem
+  from allowed where pieces > slots`;
+
+const boxesAreCounted = `
+  select format('Member %s has had %s boxes this period, but %s are counted.',
+    s.member_id, count(box.id), s.swaps_used_this_period) as problem
+  from subscriptions s left join shipments box
+    on (box.member_id, box.period_start) = (s.member_id, s.current_period_start)
+    and box.status not in ('canceled', 'lost')
+  group by s.member_id having count(box.id) <> s.swaps_used_this_period`;
+
+const monthlyLimitHolds = `
+  select format('Member %s has used %s boxes this period, on a plan that gave her %s.',
+    member_id, swaps_used_this_period, 1 + extra_shipments) as problem
+  from subscriptions s join plans p on p.id = s.plan_id
+  where s.status = 'active' and p.cadence = 'monthly'
+    and swaps_used_this_period > 1 + extra_shipments`;
+
+export const SLOT_CHECKS = [piecesFitSlots, boxesAreCounted, monthlyLimitHolds];
