@@ -7,13 +7,14 @@ import { watchConnection } from '../services/connection';
 import { setCrashReportMember } from '../services/device/crashReports';
 import { storage } from '../services/device/storage';
 import { tokenStore } from '../services/device/tokenStore';
+import { forgetEdits } from '../services/editQueue';
 import { createAccountCache } from '../services/queryCache';
 
 const MEMBER_KEY = 'member';
 
 const SessionContext = createContext(null);
 
-function createSessionActions(setAccount) {
+function createSessionActions(setAccount, setFarewell) {
   let current = null;
 
   function show(account) {
@@ -22,13 +23,15 @@ function createSessionActions(setAccount) {
   }
 
   function enter({ token, member, isNew }) {
-    setSession({ token, onEnded: leave });
+    setSession({ token, onEnded: () => leave('You have been signed out. Please sign in again.') });
     setCrashReportMember(member.id);
     show({ token, member, isNew, cache: createAccountCache(member.id) });
   }
 
-  async function leave() {
+  /** @param farewell what Welcome tells her */
+  async function leave(farewell) {
     const cache = current?.cache;
+    setFarewell(farewell);
     setSession(null);
     setCrashReportMember(null);
     show(null);
@@ -60,10 +63,15 @@ function createSessionActions(setAccount) {
     signUp: (account) =>
       accountApi.signUp(account).then((reply) => begin({ ...reply, isNew: true })),
     signIn: (credentials) => accountApi.signIn(credentials).then(begin),
+    resetPassword: (reset) => accountApi.resetPassword(reset).then(begin),
     // She does not wait for the server: offline too, the token leaves the device.
     signOut() {
       accountApi.signOut().catch(() => {});
-      return leave();
+      return leave('You are signed out.');
+    },
+    async deleteAccount() {
+      const { member } = await accountApi.remove();
+      await Promise.all([leave('Your account has been deleted.'), forgetEdits(member.id)]);
     },
     refreshMember: () => accountApi.read().then(keepMember, () => {}),
     updateMember: (changes) => accountApi.update(changes).then(keepMember),
@@ -73,7 +81,8 @@ function createSessionActions(setAccount) {
 
 export function SessionProvider({ children }) {
   const [account, setAccount] = useState(undefined);
-  const [actions] = useState(() => createSessionActions(setAccount));
+  const [farewell, setFarewell] = useState(null);
+  const [actions] = useState(() => createSessionActions(setAccount, setFarewell));
 
   useEffect(() => {
     actions.restore().catch(() => setAccount(null));
@@ -81,8 +90,8 @@ export function SessionProvider({ children }) {
   }, [actions]);
 
   const session = useMemo(
-    () => ({ isRestoring: account === undefined, ...account, ...actions }),
-    [account, actions],
+    () => ({ isRestoring: account === undefined, farewell, ...account, ...actions }),
+    [account, farewell, actions],
   );
   return <SessionContext value={session}>{children}</SessionContext>;
 }

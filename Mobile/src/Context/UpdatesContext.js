@@ -10,7 +10,17 @@ import { useSession } from './SessionContext';
 const LATEST = ['latestUpdates'];
 
 // What an update may be about.
-const SUBJECTS = ['updates', 'closet', 'shipments', 'shipment', 'subscription', 'charges', 'item'];
+const SUBJECTS = [
+  'updates',
+  'closet',
+  'shipments',
+  'shipment',
+  'subscription',
+  'charges',
+  'item',
+  'picks',
+  'unreviewedItems',
+];
 
 const UpdatesContext = createContext(null);
 
@@ -63,8 +73,13 @@ export function UpdatesProvider({ children }) {
     },
   });
 
-  const unread = latest?.unread ?? 0;
-  const updates = useMemo(() => ({ unread, push }), [unread, push]);
+  const updates = useMemo(() => {
+    const { unread = 0, notifications = [] } = latest ?? {};
+    const unreadMessages = notifications.filter(
+      ({ kind, readAt }) => kind === 'stylist_message' && !readAt,
+    );
+    return { unread, unreadMessages, push };
+  }, [latest, push]);
   return <UpdatesContext value={updates}>{children}</UpdatesContext>;
 }
 

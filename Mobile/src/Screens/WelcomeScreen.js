@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CredentialsForm } from '../Components/account/CredentialsForm';
+import { ResetSteps } from '../Components/account/ResetSteps';
 import { Segments } from '../Components/controls/Segments';
 import { Column } from '../Components/layout/Boxes';
 import { IconCircle } from '../Components/layout/Icon';
 import { Text } from '../Components/layout/Text';
+import { Note } from '../Components/status/Notes';
 import { useColors } from '../Context/AppearanceContext';
+import { useSession } from '../Context/SessionContext';
 import { GUTTER, RADIUS } from '../theme/metrics';
 
 const MODES = { signUp: 'I’m new', signIn: 'I’m a member' };
@@ -14,7 +17,14 @@ const MODES = { signUp: 'I’m new', signIn: 'I’m a member' };
 export function WelcomeScreen() {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const [mode, setMode] = useState('signUp');
+  const { farewell } = useSession();
+  const [mode, setMode] = useState(farewell ? 'signIn' : 'signUp');
+  const [email, setEmail] = useState('');
+
+  function startReset(typedEmail) {
+    setEmail(typedEmail);
+    setMode('reset');
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -35,8 +45,20 @@ export function WelcomeScreen() {
           </Text>
         </Column>
         <Column gap={16} style={[styles.panel, { backgroundColor: colors.panel }]}>
-          <Segments label="Sign up or sign in" options={MODES} value={mode} onChange={setMode} />
-          <CredentialsForm isNew={mode === 'signUp'} />
+          {mode === 'reset' ? (
+            <ResetSteps email={email} onCancel={() => setMode('signIn')} />
+          ) : (
+            <>
+              {farewell && <Note role="status" text={farewell} />}
+              <Segments
+                label="Sign up or sign in"
+                options={MODES}
+                value={mode}
+                onChange={setMode}
+              />{' '}
+              <CredentialsForm isNew={mode === 'signUp'} email={email} onForgot={startReset} />
+            </>
+          )}
         </Column>
       </ScrollView>
     </KeyboardAvoidingView>

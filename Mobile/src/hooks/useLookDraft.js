@@ -1,66 +1,53 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { isOutcomeUnknown } from '../services/api/client';
 import { feedApi } from '../services/api/feed';
 import { mediaApi } from '../services/api/media';
 import { isOnDevice } from '../services/device/photoFile';
 import { randomId } from '../services/device/randomId';
+import { useDraft } from './data/useDraft';
 import { useChange } from './data/useServerData';
 
-const DRAFT = ['lookDraft'];
 const BLANK = { key: null, photos: [], caption: '', taggedItemIds: [], askFeedback: false };
 const ALREADY_POSTED =
   'Your earlier try was posted after all. Check the feed before posting again.';
 
-function changeDraft(client, changes) {
-  client.setQueryData(DRAFT, (draft) => ({ ...BLANK, ...draft, ...changes }));
-}
-
-async function dropVanishedPhotos(client) {
-  const photos = client.getQueryData(DRAFT)?.photos ?? [];
+async function dropVanishedPhotos({ photos }, change) {
   const areUsable = await Promise.all(photos.map(({ uri }) => isOnDevice(uri)));
-  if (!areUsable.every(Boolean))
-    changeDraft(client, { photos: photos.filter((_photo, index) => areUsable[index]) });
+  if (areUsable.every(Boolean)) return;
+  change({ photos: photos.filter((_photo, index) => areUsable[index]) });
 }
 
-async function postDraft(client, { key: earlierKey, photos, ...words }) {
+async function postDraft({ key: earlierKey, photos, ...words }, change) {
   // The key stays for as long as an earlier try might have gone through.
   const key = earlierKey ?? randomId();
-  changeDraft(client, { key });
-  const photoUrls = await mediaApi.uploadAll(photos, (uploaded) =>
-    changeDraft(client, { photos: uploaded }),
-  );
+  change({ key });
+  const photoUrls = await mediaApi.uploadAll(photos, (uploaded) => change({ photos: uploaded }));
   try {
     await feedApi.postLook(key, { ...words, photoUrls });
   } catch (error) {
-    if (!isOutcomeUnknown(error))
-      changeDraft(client, { key: null, photos: photos.map(({ uri }) => ({ uri })) });
+    if (!isOutcomeUnknown(error)) change({ key: null, photos: photos.map(({ uri }) => ({ uri })) });
     if (error.code === 'key_reused') error.message = ALREADY_POSTED;
     throw error;
   }
 }
 
-/** The Look that she is writing. It is stored with her account's cache, so it outlives the screen. */
+/** The Look that she is writing, and the way to post it. */
 export function useLookDraft({ onPosted, onFailed }) {
-  const client = useQueryClient();
-  // Not useQuery, which reports a change a tick late and would make the caption's cursor jump.
-  const draft = useSyncExternalStore(
-    client.getQueryCache().subscribe,
-    () => client.getQueryData(DRAFT) ?? BLANK,
-  );
+  const [draft, change] = useDraft(['lookDraft'], BLANK);
 
+  const checkPhotos = useEffectEvent(() => dropVanishedPhotos(draft, change));
   useEffect(() => {
-    dropVanishedPhotos(client);
-  }, [client]);
+    checkPhotos();
+  }, []);
 
-  const post = useChange(() => postDraft(client, draft), {
+  const post = useChange(() => postDraft(draft, change), {
     refreshes: ['looks'],
     onError: onFailed,
     onSuccess() {
-      changeDraft(client, BLANK);
+      change(BLANK);
       onPosted();
     },
   });
 
-  return { draft, change: (changes) => changeDraft(client, changes), post };
+  return { draft, change, post };
 }

@@ -4,6 +4,7 @@ import { useChange } from './data/useServerData';
 
 const tab = (screen, params) => ['Tabs', { screen, params }, { pop: true }];
 const closet = () => tab('Closet', { view: 'closet' });
+const item = ({ itemId }) => ['ItemDetail', { itemId }];
 const look = ({ lookId }) => ['LookDetail', { lookId }];
 
 const SUBJECT_OF_KIND = {
@@ -13,7 +14,9 @@ const SUBJECT_OF_KIND = {
   shipment_status: ({ shipmentId }) => ['ShipmentDetail', { shipmentId }],
   fit_feedback: look,
   look_comment: look,
-  preview_live: ({ itemId }) => ['ItemDetail', { itemId }],
+  stylist_message: () => ['StylistChat'],
+  stylist_pick: item,
+  preview_live: item,
   billing: () => ['Membership'],
 };
 

@@ -1,24 +1,28 @@
 import { PushBanner } from '../Components/notifications/PushBanner';
 import { ClosetProvider, useCloset } from '../Context/ClosetContext';
-import { useSession } from '../Context/SessionContext';
 import { UpdatesProvider } from '../Context/UpdatesContext';
 import { AccountScreen } from '../Screens/Account/AccountScreen';
 import { AddressScreen } from '../Screens/Account/AddressScreen';
 import { BlockedScreen } from '../Screens/Account/BlockedScreen';
 import { ChargesScreen } from '../Screens/Account/ChargesScreen';
+import { DeleteAccountScreen } from '../Screens/Account/DeleteAccountScreen';
 import { FitProfileScreen } from '../Screens/Account/FitProfileScreen';
 import { MembershipScreen } from '../Screens/Account/MembershipScreen';
+import { PasswordScreen } from '../Screens/Account/PasswordScreen';
 import { PlansScreen } from '../Screens/Account/PlansScreen';
 import { UpdatesScreen } from '../Screens/Account/UpdatesScreen';
 import { BrowseScreen } from '../Screens/Catalog/BrowseScreen';
 import { ForYouScreen } from '../Screens/Catalog/ForYouScreen';
 import { ItemDetailScreen } from '../Screens/Catalog/ItemDetailScreen';
+import { ReviewsScreen } from '../Screens/Catalog/ReviewsScreen';
+import { AuthorLooksScreen } from '../Screens/Feed/AuthorLooksScreen';
 import { FeedScreen } from '../Screens/Feed/FeedScreen';
 import { LookDetailScreen } from '../Screens/Feed/LookDetailScreen';
 import { PurchaseScreen } from '../Screens/Shipping/PurchaseScreen';
 import { ReceiptScreen } from '../Screens/Shipping/ReceiptScreen';
 import { ShipmentDetailScreen } from '../Screens/Shipping/ShipmentDetailScreen';
 import { ShipmentsScreen } from '../Screens/Shipping/ShipmentsScreen';
+import { StylistChatScreen } from '../Screens/Stylist/StylistChatScreen';
 import { lazyModule } from './lazyModule';
 import { StackOf, TabsOf } from './navigators';
 
@@ -43,29 +47,34 @@ const SCREENS = {
   FitProfile: FitProfileScreen,
   Plans: PlansScreen,
   ItemDetail: ItemDetailScreen,
+  Reviews: ReviewsScreen,
+  ReviewForm: gestureScreens.component('ReviewFormScreen'),
   Preview: gestureScreens.component('PreviewScreen'),
   ShipmentDetail: ShipmentDetailScreen,
   Purchase: PurchaseScreen,
   Receipt: ReceiptScreen,
   NewLook: gestureScreens.component('NewLookScreen'),
   LookDetail: LookDetailScreen,
+  AuthorLooks: AuthorLooksScreen,
+  StylistChat: StylistChatScreen,
   Updates: UpdatesScreen,
   Membership: MembershipScreen,
   Charges: ChargesScreen,
   Address: AddressScreen,
   Blocked: BlockedScreen,
+  NameAndPhoto: gestureScreens.component('NameAndPhotoScreen'),
+  Password: PasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
 };
 
 export function MemberNavigator() {
-  const { isNew } = useSession();
-
   // Fetched behind the first screen, so that they are there if she goes offline.
   gestureScreens.useModule();
 
   return (
     <ClosetProvider>
       <UpdatesProvider>
-        <StackOf screens={SCREENS} initialRouteName={isNew ? 'FitProfile' : 'Tabs'} />
+        <StackOf screens={SCREENS} />
         <PushBanner />
       </UpdatesProvider>
     </ClosetProvider>

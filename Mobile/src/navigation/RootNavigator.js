@@ -8,7 +8,7 @@ import { MessagesProvider } from '../Context/MessagesContext';
 import { useSession } from '../Context/SessionContext';
 import { navigationTheme } from '../theme/libraryThemes';
 import { lazyModule } from './lazyModule';
-import { MEMBER_LINKS, SIGNED_OUT_LINKS, STAFF_LINKS } from './links';
+import { LINKS_OF_ROLE, SIGNED_OUT_LINKS } from './links';
 import { MemberNavigator } from './MemberNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -17,12 +17,15 @@ const StaffNavigator = staffScreens.component('StaffNavigator');
 
 const DOCUMENT_TITLE = { formatter: () => 'Clothing Rental' };
 
-function Navigation({ links, hasTopBar, children }) {
+const ONBOARDING = { routes: [{ name: 'FitProfile' }] };
+
+function Navigation({ links, initialState, hasTopBar, children }) {
   const { colors, isDark } = useAppearance();
   return (
     <NavigationContainer
       theme={navigationTheme(colors, isDark)}
       linking={links}
+      initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
     >
       <StatusBar style={isDark || hasTopBar ? 'light' : 'dark'} />
@@ -36,10 +39,11 @@ function AfterRestore({ children }) {
 }
 
 export function RootNavigator() {
-  const { token, member, cache } = useSession();
+  const { token, member, cache, isNew, farewell } = useSession();
   if (!member) {
+    // The link that brought her stays in the address bar, and opens once she has signed in.
     return (
-      <Navigation links={SIGNED_OUT_LINKS}>
+      <Navigation links={farewell ? SIGNED_OUT_LINKS : undefined}>
         <SignedOutNavigator />
       </Navigation>
     );
@@ -57,7 +61,11 @@ export function RootNavigator() {
       <AfterRestore>
         <MessagesProvider>
           <LiveProvider>
-            <Navigation links={isStaff ? STAFF_LINKS : MEMBER_LINKS} hasTopBar>
+            <Navigation
+              links={LINKS_OF_ROLE[member.role]}
+              initialState={isNew ? ONBOARDING : undefined}
+              hasTopBar
+            >
               {isStaff ? <StaffNavigator /> : <MemberNavigator />}
             </Navigation>
           </LiveProvider>

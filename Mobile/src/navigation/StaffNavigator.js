@@ -1,43 +1,66 @@
 import { useMember } from '../Context/SessionContext';
+import { useChats, useChatsKeptCurrent } from '../hooks/data/useStaffData';
+import { NameAndPhotoScreen } from '../Screens/Account/NameAndPhotoScreen';
+import { PasswordScreen } from '../Screens/Account/PasswordScreen';
+import { AuthorLooksScreen } from '../Screens/Feed/AuthorLooksScreen';
+import { LookDetailScreen } from '../Screens/Feed/LookDetailScreen';
 import { AnnounceScreen } from '../Screens/Staff/AnnounceScreen';
 import { CheckInScreen } from '../Screens/Staff/CheckInScreen';
+import { InboxScreen } from '../Screens/Staff/InboxScreen';
 import { ItemFormScreen } from '../Screens/Staff/ItemFormScreen';
 import { MemberScreen } from '../Screens/Staff/MemberScreen';
 import { MembersScreen } from '../Screens/Staff/MembersScreen';
 import { StaffAccountScreen } from '../Screens/Staff/StaffAccountScreen';
-import { StaffFeedScreen, StaffLookScreen } from '../Screens/Staff/StaffFeedScreens';
+import { StaffFeedScreen } from '../Screens/Staff/StaffFeedScreen';
 import { StaffShipmentScreen } from '../Screens/Staff/StaffShipmentScreen';
 import { StockItemScreen } from '../Screens/Staff/StockItemScreen';
 import { StockScreen } from '../Screens/Staff/StockScreen';
-import { WorkScreen } from '../Screens/Staff/WorkScreen';
+import { ChatsScreen } from '../Screens/Stylist/ChatsScreen';
+import { ClientChatScreen } from '../Screens/Stylist/ClientChatScreen';
+import { ClientScreen } from '../Screens/Stylist/ClientScreen';
 import { StackOf, TabsOf } from './navigators';
-
-const OPS_TABS = [
-  { name: 'Work', icon: 'clipboard-list', component: WorkScreen },
-  { name: 'Stock', icon: 'tag-multiple', component: StockScreen },
-  { name: 'Members', icon: 'account-group', component: MembersScreen },
-];
 
 const COMMON_TABS = [
   { name: 'Feed', icon: 'image-multiple', component: StaffFeedScreen },
   { name: 'Account', icon: 'account', component: StaffAccountScreen },
 ];
 
-function StaffTabs() {
-  return <TabsOf tabs={useMember().role === 'ops' ? [...OPS_TABS, ...COMMON_TABS] : COMMON_TABS} />;
+function OpsTabs() {
+  const tabs = [
+    { name: 'Inbox', icon: 'clipboard-list', component: InboxScreen },
+    { name: 'Stock', icon: 'tag-multiple', component: StockScreen },
+    { name: 'Members', icon: 'account-group', component: MembersScreen },
+  ];
+  return <TabsOf tabs={[...tabs, ...COMMON_TABS]} />;
 }
 
-const SCREENS = {
-  Tabs: StaffTabs,
-  ShipmentDetail: StaffShipmentScreen,
-  CheckIn: CheckInScreen,
-  StockItem: StockItemScreen,
-  ItemForm: ItemFormScreen,
-  Member: MemberScreen,
-  Announce: AnnounceScreen,
-  LookDetail: StaffLookScreen,
+function StylistTabs() {
+  useChatsKeptCurrent();
+  const badge = useChats().firstPage?.unanswered;
+  const inbox = { name: 'Inbox', icon: 'chat', component: ChatsScreen, badge };
+  return <TabsOf tabs={[inbox, ...COMMON_TABS]} />;
+}
+
+const COMMON_SCREENS = {
+  LookDetail: LookDetailScreen,
+  AuthorLooks: AuthorLooksScreen,
+  NameAndPhoto: NameAndPhotoScreen,
+  Password: PasswordScreen,
+};
+
+const SCREENS_OF_ROLE = {
+  ops: {
+    Tabs: OpsTabs,
+    ShipmentDetail: StaffShipmentScreen,
+    CheckIn: CheckInScreen,
+    StockItem: StockItemScreen,
+    ItemForm: ItemFormScreen,
+    Member: MemberScreen,
+    Announce: AnnounceScreen,
+  },
+  stylist: { Tabs: StylistTabs, ClientChat: ClientChatScreen, Client: ClientScreen },
 };
 
 export function StaffNavigator() {
-  return <StackOf screens={SCREENS} />;
+  return <StackOf screens={{ ...SCREENS_OF_ROLE[useMember().role], ...COMMON_SCREENS }} />;
 }

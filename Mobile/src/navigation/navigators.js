@@ -11,7 +11,7 @@ const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
 
 /** @param screens a component for each route's name */
-export function StackOf({ screens, initialRouteName }) {
+export function StackOf({ screens }) {
   const screenOptions = {
     headerShown: false,
     // iOS 26 would otherwise take any swipe to the right, such as rating a preview, as Back.
@@ -21,7 +21,7 @@ export function StackOf({ screens, initialRouteName }) {
     presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
   };
   return (
-    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

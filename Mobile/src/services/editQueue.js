@@ -12,6 +12,12 @@ function isWorthRetrying(error) {
   return isOutcomeUnknown(error) || error.status === 401 || error.status === 429;
 }
 
+const storageKeyOf = (memberId) => `edits:${memberId}`;
+
+export function forgetEdits(memberId) {
+  return storage.remove(storageKeyOf(memberId));
+}
+
 /**
  * One account's closet edits and hearts that the server has not confirmed. They are stored on the
  * device, and sent one at a time, in order, each with a key that makes a repeat harmless.
@@ -27,7 +33,7 @@ export class EditQueue {
   #serverFaults = 0;
 
   constructor(memberId) {
-    this.#storageKey = `edits:${memberId}`;
+    this.#storageKey = storageKeyOf(memberId);
   }
 
   pending = () => this.#edits;

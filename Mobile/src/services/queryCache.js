@@ -8,6 +8,8 @@ const MUTATION_KEPT_MS = 500;
 // How many queries of each kind are kept for offline use. Android caps a stored value at 2 MB.
 const KEPT_OFFLINE = {
   lookDraft: 1,
+  chatDraft: 50,
+  picks: 1,
   closet: 1,
   favorites: 1,
   favoriteIds: 1,

@@ -1,5 +1,4 @@
-import { Refusal } from '@clothing-rental/rules/refusal';
-import { counted } from '@clothing-rental/rules/text';
+import { deletionBlock } from '@clothing-rental/rules/account';
 import { transaction } from '../../database/transaction.js';
 import { paymentPending, pendingCharge } from '../billing/ledger.js';
 import { readStanding } from '../shipping/standing.js';
@@ -18,10 +17,8 @@ const BOOKS = {
 
 async function checkNothingOpen(context, memberId) {
   const { itemsOut } = await readStanding(context, memberId);
-  if (itemsOut > 0) {
-    const message = `You have ${counted(itemsOut, 'piece')} out. You can delete your account once every piece is back with us or bought.`;
-    throw new Refusal('items_out', message, { itemsOut });
-  }
+  const block = deletionBlock(itemsOut);
+  if (block) throw block;
   if (await pendingCharge(context, memberId)) throw paymentPending();
 }
 

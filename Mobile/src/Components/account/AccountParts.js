@@ -1,14 +1,11 @@
-import { displayNameSchema } from '@clothing-rental/rules/schemas/account';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useAppearance } from '../../Context/AppearanceContext';
 import { useSession } from '../../Context/SessionContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { IconButton } from '../controls/IconButton';
-import { MenuCard, MenuRow } from '../controls/MenuRows';
+import { MenuGroup, MenuRow } from '../controls/MenuRows';
 import { Segments } from '../controls/Segments';
-import { SubmitButton, TextField } from '../forms/Fields';
-import { Card, Column, Row, Section } from '../layout/Boxes';
-import { Sheet } from '../layout/Sheet';
+import { Touchable } from '../controls/Touchable';
+import { Column, Row, Section, useCardStyle } from '../layout/Boxes';
+import { Icon } from '../layout/Icon';
 import { Text } from '../layout/Text';
 import { Avatar } from './Avatar';
 
@@ -16,35 +13,26 @@ import { Avatar } from './Avatar';
 
 const APPEARANCES = { system: 'Automatic', light: 'Light', dark: 'Dark' };
 
-function NameSheet({ onClose }) {
-  const { member, updateMember } = useSession();
-  const form = useSchemaForm(displayNameSchema, { displayName: member.displayName }, (changes) =>
-    updateMember(changes).then(onClose),
-  );
-  return (
-    <Sheet title="Your name" onClose={onClose} footer={<SubmitButton form={form} label="Save" />}>
-      <TextField form={form} name="displayName" label="Name" autoCapitalize="words" />
-    </Sheet>
-  );
-}
-
 export function IdentityCard() {
+  const navigation = useNavigation();
   const { member } = useSession();
-  const [isEditing, setIsEditing] = useState(false);
   return (
-    <Card>
+    <Touchable
+      label={`Edit name and photo: ${member.displayName}, ${member.email}`}
+      style={useCardStyle()}
+      onPress={() => navigation.navigate('NameAndPhoto')}
+    >
       <Row>
-        <Avatar name={member.displayName} size={56} />
+        <Avatar person={member} size={56} />
         <Column gap={2} grow>
           <Text variant="title">{member.displayName}</Text>
           <Text variant="small" tone="secondary" numberOfLines={1}>
             {member.email}
           </Text>
         </Column>
-        <IconButton icon="pencil-outline" label="Edit name" onPress={() => setIsEditing(true)} />
+        <Icon name="pencil-outline" />
       </Row>
-      {isEditing && <NameSheet onClose={() => setIsEditing(false)} />}
-    </Card>
+    </Touchable>
   );
 }
 
@@ -57,11 +45,19 @@ export function AppearanceChoice() {
   );
 }
 
-export function SignOutRow() {
+/** @param children further rows, at the end */
+export function SignInRows({ children }) {
+  const navigation = useNavigation();
   const { signOut } = useSession();
   return (
-    <MenuCard>
+    <MenuGroup title="Sign-in">
+      <MenuRow
+        icon="lock-outline"
+        title="Change password"
+        onPress={() => navigation.navigate('Password')}
+      />
       <MenuRow icon="logout" title="Sign out" isDestructive leadsOn={false} onPress={signOut} />
-    </MenuCard>
+      {children}
+    </MenuGroup>
   );
 }

@@ -1,17 +1,15 @@
 import { signInSchema, signUpSchema } from '@clothing-rental/rules/schemas/account';
-import { useState } from 'react';
 import { useSession } from '../../Context/SessionContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { IconButton } from '../controls/IconButton';
+import { Button } from '../controls/Button';
 import { SubmitButton, TextField } from '../forms/Fields';
+import { EmailField, PasswordField } from './CredentialFields';
 
-const BLANK = { displayName: '', email: '', password: '' };
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
-
-export function CredentialsForm({ isNew }) {
+/** @param onForgot gets the email that she has typed so far */
+export function CredentialsForm({ isNew, email, onForgot }) {
   const { signUp, signIn } = useSession();
-  const [showsPassword, setShowsPassword] = useState(false);
-  const form = useSchemaForm(isNew ? signUpSchema : signInSchema, BLANK, isNew ? signUp : signIn);
+  const blank = { displayName: '', email, password: '' };
+  const form = useSchemaForm(isNew ? signUpSchema : signInSchema, blank, isNew ? signUp : signIn);
 
   return (
     <>
@@ -26,35 +24,20 @@ export function CredentialsForm({ isNew }) {
           onSubmitEditing={() => form.setFocus('email')}
         />
       )}
-      <TextField
-        {...AS_TYPED}
+      <EmailField
         form={form}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField
-        {...AS_TYPED}
-        form={form}
-        name="password"
-        label="Password"
-        placeholder={isNew ? 'At least 8 characters' : undefined}
-        secureTextEntry={!showsPassword}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        enterKeyHint="go"
-        onSubmitEditing={() => form.submit()}
-        trailing={
-          <IconButton
-            icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
-            label={showsPassword ? 'Hide password' : 'Show password'}
-            onPress={() => setShowsPassword(!showsPassword)}
-          />
-        }
-      />
+      <PasswordField form={form} name="password" label="Password" isNew={isNew} />
       <SubmitButton form={form} label={isNew ? 'Create account' : 'Sign in'} />
+      {!isNew && (
+        <Button
+          kind="text"
+          label="Forgot your password?"
+          onPress={() => onForgot(form.getValues('email'))}
+        />
+      )}
     </>
   );
 }

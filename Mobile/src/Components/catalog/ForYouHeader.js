@@ -13,6 +13,7 @@ import { MenuCard, MenuRow } from '../controls/MenuRows';
 import { Card, Column, Row, SectionHeading } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { nextStepOf, STEPS } from '../shipments/shipmentWording';
+import { PicksRow } from '../stylist/PicksRow';
 
 const FILLING = [null, 'too_few', 'too_many'];
 
@@ -94,6 +95,7 @@ export function ForYouHeader() {
           onPress={() => navigation.navigate('Preview')}
         />
       </MenuCard>
+      <PicksRow />
       <SectionHeading>{hasProfile ? 'Chosen for you' : 'Newest arrivals'}</SectionHeading>
     </>
   );

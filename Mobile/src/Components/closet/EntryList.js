@@ -9,6 +9,7 @@ import { GUTTER, TOUCH_TARGET } from '../../theme/metrics';
 import { ItemLine } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';
 import { Card } from '../layout/Boxes';
+import { useEndRoom } from '../layout/EndRoom';
 import { Icon } from '../layout/Icon';
 import { Pill } from '../status/Notes';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -73,7 +74,7 @@ export function EntryList({ onEdit, children }) {
       <Animated.ScrollView
         ref={scroller}
         refreshControl={usePullToRefresh(query)}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, useEndRoom()]}
       >
         <Sortable.Grid
           key={gridKey}

@@ -1,21 +1,36 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { formatAge } from '../../services/timeFormats';
+import { TOUCH_TARGET } from '../../theme/metrics';
 import { Avatar } from '../account/Avatar';
+import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
 
+/** Who posted something, and when. Her name opens her Looks. */
 export function Byline({ post: { author, createdAt }, children }) {
+  const navigation = useNavigation();
+  const isShowingHerLooks = useRoute().params?.authorId === author.id;
   return (
     <Row gap={10}>
-      <Avatar name={author.displayName} />
-      <Column gap={0} grow>
-        <Text variant="label" numberOfLines={1}>
-          {author.displayName}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {author.isSample ? `Sample · ${formatAge(createdAt)}` : formatAge(createdAt)}
-        </Text>
-      </Column>
+      <Touchable
+        role="link"
+        label={`Looks by ${author.displayName}`}
+        disabled={isShowingHerLooks}
+        style={styles.author}
+        onPress={() => navigation.push('AuthorLooks', { authorId: author.id })}
+      >
+        <Avatar person={author} />
+        <Column gap={0} grow>
+          <Text variant="label" numberOfLines={1} style={styles.name}>
+            {author.displayName}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {author.isSample ? `Sample · ${formatAge(createdAt)}` : formatAge(createdAt)}
+          </Text>
+        </Column>
+      </Touchable>
       {children}
     </Row>
   );
@@ -32,3 +47,9 @@ export function LookByline({ look }) {
     </Byline>
   );
 }
+
+const styles = StyleSheet.create({
+  author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: TOUCH_TARGET },
+  // A name in a right-to-left script stays beside its avatar.
+  name: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

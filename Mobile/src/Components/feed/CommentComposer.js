@@ -4,8 +4,7 @@ import { useChange } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 import { Button } from '../controls/Button';
 import { Strip } from '../controls/Chips';
-import { IconButton } from '../controls/IconButton';
-import { Input } from '../forms/Input';
+import { Composer } from '../forms/Composer';
 import { ErrorNote } from '../status/Notes';
 
 export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
@@ -35,18 +34,12 @@ export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
           ))}
         </Strip>
       )}
-      <Input
+      <Composer
         label="Add a comment"
-        hidesLabel
-        placeholder="Add a comment"
         limit={COMMENT_LIMIT}
         value={text}
         onChangeText={setText}
-        enterKeyHint="send"
-        onSubmitEditing={() => send({ text })}
-        trailing={
-          <IconButton icon="send" tone="accent" label="Send" onPress={() => send({ text })} />
-        }
+        onSend={() => send({ text })}
       />
     </>
   );

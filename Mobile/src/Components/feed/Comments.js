@@ -1,10 +1,9 @@
 import { QUICK_ANSWERS } from '@clothing-rental/rules/feed';
-import { feedApi } from '../../services/api/feed';
 import { Card, Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
 import { Byline } from './Byline';
-import { PostMenu } from './PostMenu';
+import { CommentAction } from './PostActions';
 
 /** Each member's latest quick answer counts once. */
 export function AnswerTally({ comments }) {
@@ -28,7 +27,7 @@ export function CommentCard({ comment }) {
     <Card>
       <Column gap={6}>
         <Byline post={comment}>
-          <PostMenu post={comment} what="comment" remove={() => feedApi.deleteComment(comment)} />
+          <CommentAction comment={comment} />
         </Byline>
         <Text>{comment.text}</Text>
       </Column>

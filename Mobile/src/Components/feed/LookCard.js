@@ -1,39 +1,70 @@
 import { counted } from '@clothing-rental/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
-import { Card, Column } from '../layout/Boxes';
+import { Card, Column, Divider, Row } from '../layout/Boxes';
 import { Photo } from '../layout/Photo';
 import { Text } from '../layout/Text';
+import { Pill } from '../status/Notes';
 import { LookByline } from './Byline';
+import { LikeButton } from './LikeButton';
+import { TaggedItem } from './TaggedItem';
+
+const TAGS_SHOWN = 2;
 
 export function LookCard({ look }) {
   const navigation = useNavigation();
-  const counts = [
-    counted(look.commentCount, 'comment'),
-    look.photoUrls.length > 1 && counted(look.photoUrls.length, 'photo'),
-    look.taggedItems.length > 0 && counted(look.taggedItems.length, 'tagged piece'),
-  ];
+  const { author, photoUrls, caption, taggedItems } = look;
+  const open = () => navigation.push('LookDetail', { lookId: look.id });
 
   return (
     <Card style={styles.card}>
-      <Touchable role="link" onPress={() => navigation.navigate('LookDetail', { lookId: look.id })}>
-        <View style={styles.part}>
-          <LookByline look={look} />
-        </View>
-        <Photo url={look.photoUrls[0]} size="full" isPrivate />
-        <Column gap={4} style={styles.part}>
-          {look.caption !== '' && <Text numberOfLines={3}>{look.caption}</Text>}
-          <Text variant="small" tone="secondary">
-            {counts.filter(Boolean).join(' · ')}
+      <View style={styles.byline}>
+        <LookByline look={look} />
+      </View>
+      <Touchable role="link" label={`Look by ${author.displayName}. ${caption}`} onPress={open}>
+        <Photo url={photoUrls[0]} size="full" isPrivate />
+        {photoUrls.length > 1 && (
+          <View style={styles.photoCount}>
+            <Pill label={counted(photoUrls.length, 'photo')} />
+          </View>
+        )}
+        {caption !== '' && (
+          <Text numberOfLines={3} style={styles.caption}>
+            {caption}
           </Text>
-        </Column>
+        )}
       </Touchable>
+      <Row gap={4} style={styles.reactions}>
+        <Button
+          kind="text"
+          icon="comment-outline"
+          label={counted(look.commentCount, 'comment')}
+          onPress={open}
+        />
+        <LikeButton look={look} />
+      </Row>
+      {taggedItems.length > 0 && (
+        <Column gap={10} style={styles.tags}>
+          <Divider />
+          {taggedItems.slice(0, TAGS_SHOWN).map((item) => (
+            <TaggedItem key={item.id} item={item} photoWidth={40} />
+          ))}
+          {taggedItems.length > TAGS_SHOWN && (
+            <Button kind="text" label={`See all ${taggedItems.length} pieces`} onPress={open} />
+          )}
+        </Column>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  part: { padding: 12 },
+  card: { padding: 0, gap: 0 },
+  byline: { paddingHorizontal: 12, paddingVertical: 8 },
+  photoCount: { position: 'absolute', top: 10, right: 10 },
+  caption: { paddingHorizontal: 12, paddingTop: 12 },
+  reactions: { justifyContent: 'flex-end', paddingHorizontal: 6 },
+  tags: { paddingHorizontal: 12, paddingBottom: 12 },
 });

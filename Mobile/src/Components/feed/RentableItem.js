@@ -11,7 +11,7 @@ import { Sheet } from '../layout/Sheet';
 import { Text } from '../layout/Text';
 
 /** "Rent" takes her size, not the author's, and asks if none or several match. */
-export function RentableItem({ item }) {
+export function RentableItem({ item, photoWidth }) {
   const navigation = useNavigation();
   const matches = stockedSizesFor(item, useMember().sizes);
   const entry = useCloset().entries.find(({ itemId }) => itemId === item.id);
@@ -31,6 +31,7 @@ export function RentableItem({ item }) {
     <>
       <ItemLine
         item={item}
+        photoWidth={photoWidth}
         role="link"
         detail={entry ? `In your closet, size ${entry.size}` : unavailable}
         onPress={() => navigation.push('ItemDetail', { itemId: item.id })}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { usePages } from '../../hooks/data/useServerData';
-import { feedApi } from '../../services/api/feed';
+import { useLooks } from '../../hooks/data/useFeed';
 import { RADIUS } from '../../theme/metrics';
 import { Strip } from '../controls/Chips';
 import { Touchable } from '../controls/Touchable';
@@ -10,7 +9,7 @@ import { Photo } from '../layout/Photo';
 
 export function TaggedLooks({ itemId }) {
   const navigation = useNavigation();
-  const { rows } = usePages(['looks', { itemId }], feedApi.looks({ itemId, limit: 10 }), 'looks');
+  const { rows } = useLooks({ itemId });
   if (rows.length === 0) return null;
 
   return (

@@ -7,6 +7,8 @@ import { TYPE } from '../../theme/type';
 import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 
+const NEAR_LIMIT = 0.75;
+
 /** A label above a control, and its error or hint below. */
 export function Labelled({ label, hint, error, grow, children }) {
   useAnnouncement(error);
@@ -29,10 +31,21 @@ export function Labelled({ label, hint, error, grow, children }) {
 }
 
 /**
- * @param limit shows how many of this many characters are used. It never cuts her text.
- * @param trailing a control at the field's end
+ * @param limit shows, as she nears it, how many characters are used. It never cuts her text.
+ * @param leading and `trailing`, controls at the field's ends
  */
-export function Input({ label, hidesLabel, hint, error, limit, grow, trailing, ...input }) {
+export function Input({
+  label,
+  hidesLabel,
+  hint,
+  error,
+  limit,
+  grow,
+  leading,
+  trailing,
+  style,
+  ...input
+}) {
   const colors = useColors();
   const count = limit ? characterCount(input.value.trim()) : 0;
   const problem = count > limit ? `That’s ${count - limit} over the limit of ${limit}.` : error;
@@ -45,16 +58,17 @@ export function Input({ label, hidesLabel, hint, error, limit, grow, trailing, .
   return (
     <Labelled
       label={hidesLabel ? null : label}
-      hint={count > 0 ? `${count} / ${limit}` : hint}
+      hint={count > limit * NEAR_LIMIT ? `${count} / ${limit}` : hint}
       error={problem}
       grow={grow}
     >
       <Row gap={4}>
+        {leading}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(problem)}
           placeholderTextColor={colors.secondary}
-          style={[styles.input, input.multiline && styles.multiline, paint]}
+          style={[styles.input, input.multiline && styles.multiline, paint, style]}
           {...input}
         />
         {trailing}

@@ -8,6 +8,7 @@ import { useMessages } from '../../Context/MessagesContext';
 import { GUTTER } from '../../theme/metrics';
 import { OfflineNote } from '../status/OfflineNote';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useEndRoom } from './EndRoom';
 import { TopBar } from './TopBar';
 
 /**
@@ -52,12 +53,13 @@ export function Page({ footer, children, ...topBar }) {
 
 /** A page's scrolling content. Given its `query`, it can be pulled to refresh. */
 export function Scroll({ query, flush, isLocked, ...props }) {
+  const endRoom = useEndRoom();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(query)}
       style={isLocked && styles.locked}
-      contentContainerStyle={!flush && styles.content}
+      contentContainerStyle={!flush && [styles.content, endRoom]}
       {...props}
     />
   );

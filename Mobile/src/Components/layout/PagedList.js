@@ -9,6 +9,7 @@ import { Button } from '../controls/Button';
 import { Loaded } from '../status/Loaded';
 import { RowPlaceholders } from '../status/Placeholders';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useEndRoom } from './EndRoom';
 
 const HALF_GAP = 6;
 
@@ -30,6 +31,7 @@ export function PagedList({
   rows = list.rows,
   renderRow,
   header,
+  footer,
   empty,
   placeholder = <RowPlaceholders />,
   columns = 1,
@@ -59,14 +61,19 @@ export function PagedList({
           </Loaded>
         </View>
       }
-      ListFooterComponent={<ListEnd list={list} />}
+      ListFooterComponent={
+        <>
+          <ListEnd list={list} />
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </>
+      }
       onEndReached={list.loadMore}
       onEndReachedThreshold={1.5}
       refreshControl={usePullToRefresh(list)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ ...styles.content, ...useEndRoom() }}
     />
   );
 }
@@ -74,6 +81,7 @@ export function PagedList({
 const styles = StyleSheet.create({
   content: { padding: GUTTER - HALF_GAP },
   header: { padding: HALF_GAP, gap: 16 },
+  footer: { padding: HALF_GAP, paddingTop: GUTTER },
   cell: { flexGrow: 1, padding: HALF_GAP },
   end: { padding: GUTTER },
 });

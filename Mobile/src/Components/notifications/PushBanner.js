@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +25,7 @@ function withPush(waiting, push) {
 
 /** Shows each push in turn at the top of the screen. */
 export function PushBanner() {
+  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { scrim } = useColors();
   const openUpdate = useOpenUpdate();
@@ -33,8 +35,13 @@ export function PushBanner() {
   const dismiss = () => setPushes((waiting) => waiting.slice(1));
 
   useEffect(
-    () => PushService.onReceive((push) => setPushes((waiting) => withPush(waiting, push))),
-    [],
+    () =>
+      PushService.onReceive((push) => {
+        const isInSight =
+          push.kind === 'stylist_message' && navigation.getCurrentRoute()?.name === 'StylistChat';
+        if (!isInSight) setPushes((waiting) => withPush(waiting, push));
+      }),
+    [navigation],
   );
 
   useAnnouncement(shown && `${shown.title}. ${shown.body}`);

@@ -33,6 +33,8 @@ export function PieceLine({ shipment, piece, detail = `Size ${piece.size}`, ...l
 }
 
 export function ShippingAddress({ address }) {
+  // A deleted account leaves its shipments without one.
+  if (!address) return null;
   return (
     <Section title="Address">
       <Card>

@@ -8,7 +8,7 @@ import { Pill } from '../status/Notes';
 export function MemberLine({ member: { displayName, email, status, planName, itemsOut } }) {
   return (
     <Row top>
-      <Avatar name={displayName} />
+      <Avatar person={{ displayName }} />
       <Column gap={2} grow>
         <Text variant="name">{displayName}</Text>
         <Text variant="small" tone="secondary" numberOfLines={1} selectable>

@@ -54,7 +54,9 @@ export function ShipmentTools({ shipment, onOpenMember }) {
     <>
       <MenuCard>
         <MenuRow icon="printer-outline" title="Packing slip (PDF)" onPress={() => print.mutate()} />
-        <MenuRow icon="account-outline" title="Her plan and charges" onPress={onOpenMember} />
+        {shipment.address && (
+          <MenuRow icon="account-outline" title="Her plan and charges" onPress={onOpenMember} />
+        )}
         {shipment.shippedAt && (
           <MenuRow
             icon="pencil-outline"

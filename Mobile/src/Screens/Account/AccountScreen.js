@@ -1,13 +1,13 @@
-import { AppearanceChoice, IdentityCard, SignOutRow } from '../../Components/account/AccountParts';
+import { AppearanceChoice, IdentityCard, SignInRows } from '../../Components/account/AccountParts';
 import {
   nextBillingFact,
   STATUS_PILLS,
   TEST_CARD_LABELS,
 } from '../../Components/billing/billingWording';
 import { MenuGroup, MenuRow } from '../../Components/controls/MenuRows';
-import { Page, Scroll } from '../../Components/layout/Page';
+import { MemberTab } from '../../Components/layout/MemberTab';
+import { Scroll } from '../../Components/layout/Page';
 import { NotificationToggles } from '../../Components/notifications/NotificationToggles';
-import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { useMember } from '../../Context/SessionContext';
 import { useMembership } from '../../hooks/data/useBilling';
 
@@ -28,12 +28,12 @@ function planRow(membership) {
 }
 
 export function AccountScreen({ navigation }) {
-  const { sizes, shippingAddress, testCard } = useMember();
+  const { id, sizes, shippingAddress, testCard } = useMember();
   const membership = useMembership();
   const open = (screen) => () => navigation.navigate(screen);
 
   return (
-    <Page title="Account" actions={<UpdatesBell />}>
+    <MemberTab title="Account">
       <Scroll query={membership}>
         <IdentityCard />
         <MenuGroup title="Membership">
@@ -64,6 +64,11 @@ export function AccountScreen({ navigation }) {
             onPress={open('Address')}
           />
           <MenuRow
+            icon="image-multiple-outline"
+            title="Your Looks"
+            onPress={() => navigation.navigate('AuthorLooks', { authorId: id })}
+          />
+          <MenuRow
             icon="account-cancel-outline"
             title="Blocked members"
             onPress={open('Blocked')}
@@ -71,8 +76,15 @@ export function AccountScreen({ navigation }) {
         </MenuGroup>
         <NotificationToggles />
         <AppearanceChoice />
-        <SignOutRow />
+        <SignInRows>
+          <MenuRow
+            icon="trash-can-outline"
+            title="Delete account"
+            isDestructive
+            onPress={open('DeleteAccount')}
+          />
+        </SignInRows>
       </Scroll>
-    </Page>
+    </MemberTab>
   );
 }

@@ -12,14 +12,14 @@ import { feedApi } from '../../services/api/feed';
 export function BlockedScreen({ navigation }) {
   const { showError } = useMessages();
   const unblock = useChange(feedApi.unblock, {
-    refreshes: ['blocked', 'looks'],
+    refreshes: ['blocked', 'looks', 'reviews'],
     onError: showError,
   });
 
-  const renderRow = ({ id, displayName }) => (
+  const renderRow = ({ id, displayName, avatarUrl }) => (
     <Card>
       <Row>
-        <Avatar name={displayName} />
+        <Avatar person={{ displayName, avatarUrl }} />
         <Column grow>
           <Text>{displayName}</Text>
         </Column>

@@ -1,13 +1,13 @@
 import { counted } from '@clothing-rental/rules/text';
 import { ItemGrid } from '../../Components/catalog/ItemGrid';
+import { MemberTab } from '../../Components/layout/MemberTab';
 import { RecentSearches } from '../../Components/search/RecentSearches';
 import { SearchFilters } from '../../Components/search/SearchFilters';
 import { Button } from '../../Components/controls/Button';
 import { SearchBox } from '../../Components/controls/SearchBox';
 import { Row } from '../../Components/layout/Boxes';
-import { Page, Toolbar } from '../../Components/layout/Page';
+import { Toolbar } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
-import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { useSearch } from '../../hooks/data/useSearch';
 
@@ -36,7 +36,7 @@ export function BrowseScreen() {
   );
 
   return (
-    <Page title="Browse" actions={<UpdatesBell />}>
+    <MemberTab title="Browse">
       <Toolbar>
         <SearchBox
           label="Search pieces, brands, colors"
@@ -61,6 +61,6 @@ export function BrowseScreen() {
           />
         }
       />
-    </Page>
+    </MemberTab>
   );
 }

@@ -2,8 +2,7 @@ import { neverSendMatches } from '@clothing-rental/rules/catalog';
 import { useEffect, useMemo } from 'react';
 import { ForYouHeader } from '../../Components/catalog/ForYouHeader';
 import { ItemGrid } from '../../Components/catalog/ItemGrid';
-import { Page } from '../../Components/layout/Page';
-import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
+import { MemberTab } from '../../Components/layout/MemberTab';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { useMember } from '../../Context/SessionContext';
 import { usePages } from '../../hooks/data/useServerData';
@@ -36,7 +35,7 @@ export function ForYouScreen({ navigation }) {
   );
 
   return (
-    <Page title="CLOTHING RENTAL" isWordmark actions={<UpdatesBell />}>
+    <MemberTab title="CLOTHING RENTAL" isWordmark>
       <ItemGrid
         list={list}
         rows={rows}
@@ -51,6 +50,6 @@ export function ForYouScreen({ navigation }) {
           />
         }
       />
-    </Page>
+    </MemberTab>
   );
 }

@@ -14,6 +14,7 @@ import { Row, Section } from '../../Components/layout/Boxes';
 import { Padded, Page, Scroll } from '../../Components/layout/Page';
 import { PhotoPager } from '../../Components/layout/PhotoPager';
 import { Sheet } from '../../Components/layout/Sheet';
+import { FitSummary, ItemReviews } from '../../Components/reviews/ItemReviews';
 import { Loaded } from '../../Components/status/Loaded';
 import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
@@ -68,6 +69,7 @@ function ItemDetail({ itemId }) {
                   }
                 >
                   {sizePicker}
+                  <FitSummary itemId={item.id} />
                 </Section>
               )}
               <Prices
@@ -75,6 +77,7 @@ function ItemDetail({ itemId }) {
                 note="Renting is part of your plan. Pay the member price only if you keep it."
               />
               {item.terms && hasFitProfile(member) && <WhyThisPiece item={item} />}
+              {item.status !== 'incoming' && <ItemReviews itemId={item.id} />}
               <TaggedLooks itemId={item.id} />
               <ItemDetails item={item} />
               <NeverSend item={item} />

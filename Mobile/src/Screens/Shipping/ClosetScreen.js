@@ -6,9 +6,9 @@ import { FavoritesGrid } from '../../Components/closet/FavoritesGrid';
 import { ShipBar } from '../../Components/closet/ShipBar';
 import { ShipSheet } from '../../Components/closet/ShipSheet';
 import { ViewSwitch } from '../../Components/controls/ViewSwitch';
-import { Page, Scroll } from '../../Components/layout/Page';
+import { MemberTab } from '../../Components/layout/MemberTab';
+import { Scroll } from '../../Components/layout/Page';
 import { PushInvitation } from '../../Components/notifications/PushInvitation';
-import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
 import { useCloset } from '../../Context/ClosetContext';
@@ -54,9 +54,8 @@ export function ClosetScreen({ navigation, route }) {
   const startShipping = () => setPiecesToShip(entries.filter((entry) => entry.available));
 
   return (
-    <Page
+    <MemberTab
       title="Closet"
-      actions={<UpdatesBell />}
       footer={view === 'closet' && gate && <ShipBar onShip={startShipping} />}
     >
       <ViewSwitch
@@ -71,6 +70,6 @@ export function ClosetScreen({ navigation, route }) {
         onClose={() => setPiecesToShip(null)}
         onShipped={showShipment}
       />
-    </Page>
+    </MemberTab>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../Components/controls/Button';
 import { Card, Fact } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
+import { ReviewButton } from '../../Components/reviews/ReviewInvitation';
 import { Loaded } from '../../Components/status/Loaded';
 import { Pill } from '../../Components/status/Notes';
 import { useRecord } from '../../hooks/data/useServerData';
@@ -27,6 +28,7 @@ export function ReceiptScreen({ navigation, route }) {
               <ItemLine item={purchase.item} photoWidth={120}>
                 <Pill tone="success" label="Owned" />
               </ItemLine>
+              <ReviewButton item={purchase.item} />
             </Card>
             <Card>
               <ChargeLines lines={purchase.lines} total={purchase.price} totalLabel="Paid" />

@@ -1,42 +1,45 @@
 import { formatMoney } from '@clothing-rental/rules/money';
+import { REVIEWABLE_STATES } from '@clothing-rental/rules/reviews';
 import { canBuy } from '@clothing-rental/rules/shipmentSteps';
 import { Button } from '../../Components/controls/Button';
 import { Card, Section } from '../../Components/layout/Boxes';
 import { Text } from '../../Components/layout/Text';
 import { PushInvitation } from '../../Components/notifications/PushInvitation';
+import { ReviewButton } from '../../Components/reviews/ReviewInvitation';
 import { MemberAction } from '../../Components/shipments/MemberActions';
 import { ShipmentHeading } from '../../Components/shipments/ShipmentCard';
 import { ShipmentPage } from '../../Components/shipments/ShipmentPage';
 import { CoveredNote, PieceLine, TrackingCode } from '../../Components/shipments/ShipmentParts';
 import { nextStepOf, STEPS } from '../../Components/shipments/shipmentWording';
 
-function Piece({ shipment, piece, navigation }) {
-  const { itemId, item, size, purchaseId } = piece;
-  const isForSale = canBuy(shipment, piece);
-  const label = purchaseId ? 'Receipt' : 'Buy';
-  const open = () =>
-    purchaseId
-      ? navigation.navigate('Receipt', { purchaseId })
-      : navigation.navigate('Purchase', { shipmentId: shipment.id, itemId });
+function PieceButton({ shipment, piece, navigation }) {
+  const { itemId, item, purchaseId } = piece;
+  const opening = (label, ...route) => (
+    <Button
+      kind="secondary"
+      small
+      label={label}
+      fullLabel={`${label}: ${item.name}`}
+      onPress={() => navigation.navigate(...route)}
+    />
+  );
+  if (purchaseId) return opening('Receipt', 'Receipt', { purchaseId });
+  if (canBuy(shipment, piece))
+    return opening('Buy', 'Purchase', { shipmentId: shipment.id, itemId });
+  return REVIEWABLE_STATES.includes(piece.state) && <ReviewButton item={item} />;
+}
 
+function Piece({ shipment, piece, navigation }) {
+  const { itemId, item, size } = piece;
+  const price = `Size ${size} · ${formatMoney(item.purchasePrice)} to keep`;
   return (
     <PieceLine
       shipment={shipment}
       piece={piece}
       role="link"
-      detail={isForSale ? `Size ${size} · ${formatMoney(item.purchasePrice)} to keep` : undefined}
+      detail={canBuy(shipment, piece) ? price : undefined}
       onPress={() => navigation.push('ItemDetail', { itemId })}
-      trailing={
-        (isForSale || purchaseId) && (
-          <Button
-            kind="secondary"
-            small
-            label={label}
-            fullLabel={`${label}: ${item.name}`}
-            onPress={open}
-          />
-        )
-      }
+      trailing={<PieceButton shipment={shipment} piece={piece} navigation={navigation} />}
     />
   );
 }

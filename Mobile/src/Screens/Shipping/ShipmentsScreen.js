@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ViewSwitch } from '../../Components/controls/ViewSwitch';
-import { Page } from '../../Components/layout/Page';
+import { MemberTab } from '../../Components/layout/MemberTab';
 import { PagedList } from '../../Components/layout/PagedList';
-import { UpdatesBell } from '../../Components/notifications/UpdatesBell';
+import { ReviewInvitation } from '../../Components/reviews/ReviewInvitation';
 import { MemberAction } from '../../Components/shipments/MemberActions';
 import { ShipmentCard } from '../../Components/shipments/ShipmentCard';
 import { nextStepOf } from '../../Components/shipments/shipmentWording';
@@ -33,12 +33,13 @@ export function ShipmentsScreen({ navigation }) {
   );
 
   return (
-    <Page title="Shipments" actions={<UpdatesBell />}>
+    <MemberTab title="Shipments">
       <ViewSwitch options={VIEWS} value={view} onChange={setView} />
       <PagedList
         list={list}
         topKey={view}
         renderRow={renderRow}
+        footer={<ReviewInvitation />}
         empty={
           <EmptyState
             icon="package-variant-closed"
@@ -48,6 +49,6 @@ export function ShipmentsScreen({ navigation }) {
           />
         }
       />
-    </Page>
+    </MemberTab>
   );
 }

@@ -61,7 +61,7 @@ export function CheckInScreen({ navigation, route }) {
     <EmptyState
       icon="check"
       message="No return from this box is waiting."
-      action="Back to work"
+      action="Back to the inbox"
       onPress={navigation.goBack}
     />
   );

@@ -1,4 +1,4 @@
-import { AppearanceChoice, IdentityCard, SignOutRow } from '../../Components/account/AccountParts';
+import { AppearanceChoice, IdentityCard, SignInRows } from '../../Components/account/AccountParts';
 import { Page, Scroll } from '../../Components/layout/Page';
 
 export function StaffAccountScreen() {
@@ -7,7 +7,7 @@ export function StaffAccountScreen() {
       <Scroll>
         <IdentityCard />
         <AppearanceChoice />
-        <SignOutRow />
+        <SignInRows />
       </Scroll>
     </Page>
   );

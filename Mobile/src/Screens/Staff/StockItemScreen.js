@@ -9,6 +9,7 @@ import { PagedList } from '../../Components/layout/PagedList';
 import { Text } from '../../Components/layout/Text';
 import { ItemStatusMoves, ItemStatusPill } from '../../Components/staff/ItemStatus';
 import { conditionLabel } from '../../Components/staff/PieceCheck';
+import { PreviewRatings } from '../../Components/staff/PreviewRatings';
 import { StockCounts } from '../../Components/staff/StockCounts';
 import { Loaded } from '../../Components/status/Loaded';
 import { usePages } from '../../hooks/data/useServerData';
@@ -79,6 +80,7 @@ export function StockItemScreen({ navigation, route }) {
         </ItemLine>
         <ItemStatusMoves item={item} />
       </Card>
+      <PreviewRatings item={item} />
       <Prices item={item} />
       <StockCounts item={item} />
       <Segments

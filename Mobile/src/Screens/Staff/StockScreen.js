@@ -1,6 +1,7 @@
 import { ITEM_STATUSES } from '@clothing-rental/rules/catalog';
 import { capitalize } from '@clothing-rental/rules/text';
 import { useState } from 'react';
+import { ratingText } from '../../Components/catalog/ItemFacts';
 import { ItemLine } from '../../Components/catalog/ItemLine';
 import { ChipGroup } from '../../Components/controls/Chips';
 import { IconButton } from '../../Components/controls/IconButton';
@@ -8,6 +9,7 @@ import { SearchBox } from '../../Components/controls/SearchBox';
 import { Card } from '../../Components/layout/Boxes';
 import { Page, Toolbar } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
+import { Text } from '../../Components/layout/Text';
 import { ItemStatusPill } from '../../Components/staff/ItemStatus';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { useStaffSearch } from '../../hooks/data/useStaffData';
@@ -32,6 +34,11 @@ export function StockScreen({ navigation }) {
         detail={shelfSummary(item)}
         onPress={() => navigation.navigate('StockItem', { itemId: item.id })}
       >
+        {item.status === 'incoming' && (
+          <Text variant="small">
+            {item.ratingCount > 0 ? `Previews: ${ratingText(item)}` : 'No preview ratings yet'}
+          </Text>
+        )}
         <ItemStatusPill item={item} />
       </ItemLine>
     </Card>

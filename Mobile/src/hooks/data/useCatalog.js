@@ -6,9 +6,10 @@ const LISTS_OF_ITEMS = ['forYou', 'search', 'favorites'];
 
 function findInLists(client, itemId) {
   const inCloset = client.getQueryData(['closet'])?.entries.map((entry) => entry.item) ?? [];
+  const picks = client.getQueryData(['picks']) ?? [];
   return LISTS_OF_ITEMS.flatMap((key) => client.getQueriesData({ queryKey: [key] }))
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .concat(inCloset)
+    .concat(inCloset, picks)
     .find((item) => item.id === itemId);
 }
 

@@ -10,6 +10,6 @@ export function useShipment(shipmentId, options) {
 }
 
 export function useShipmentChange(change, handlers) {
-  const refreshes = ['shipment', 'shipments', 'closet', 'subscription', 'staff'];
+  const refreshes = ['shipment', 'shipments', 'closet', 'subscription', 'unreviewedItems', 'staff'];
   return useChange(change, { refreshes, ...handlers });
 }

@@ -1,7 +1,8 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-
+import { useLiveTopic } from '../../Context/LiveContext';
 import { staffApi } from '../../services/api/staff';
+import { stylistApi } from '../../services/api/stylist';
 import { usePausedText } from '../usePausedText';
 import { usePages, useRecord } from './useServerData';
 
@@ -10,6 +11,20 @@ export const KEPT_CURRENT = { refetchInterval: 10_000 };
 
 export function useWorkCounts() {
   return useRecord(['staff', 'counts'], staffApi.counts, KEPT_CURRENT);
+}
+
+export function useReportedLooks() {
+  return usePages(['staff', 'reportedLooks'], staffApi.reportedLooks, 'looks', KEPT_CURRENT);
+}
+
+export function useChats() {
+  return usePages(['chats'], stylistApi.chats, 'chats');
+}
+
+export function useChatsKeptCurrent() {
+  const client = useQueryClient();
+  const catchUp = () => client.invalidateQueries({ queryKey: ['chats'] });
+  useLiveTopic('inbox', { catchUp, onMessage: ({ subject }) => subject === 'chats' && catchUp() });
 }
 
 export function useStaffItem(itemId) {

@@ -5,6 +5,8 @@ export const feedApi = {
   look: (lookId) => http.get(`/looks/${lookId}`).then((reply) => reply.look),
   postLook: (key, look) => sendWithKey(key, 'post', '/looks', look),
   deleteLook: (lookId) => http.delete(`/looks/${lookId}`),
+  setLike: (lookId, isLiked) => http[isLiked ? 'put' : 'delete'](`/looks/${lookId}/like`),
+  report: (lookId) => http.post(`/looks/${lookId}/reports`),
   rentedItems: pagesOf('/members/me/rented-items'),
 
   comments: (lookId) => pagesOf(`/looks/${lookId}/comments`, { limit: 100 }),

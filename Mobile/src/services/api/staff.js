@@ -21,6 +21,9 @@ export const staffApi = {
   ledger: (itemId) => pagesOf(`/staff/items/${itemId}/ledger`),
   damage: (itemId) => pagesOf(`/staff/items/${itemId}/damage`),
 
+  reportedLooks: pagesOf('/staff/looks'),
+  moderate: (lookId, status) => http.patch(`/staff/looks/${lookId}`, { status }),
+
   members: (params) => pagesOf('/staff/members', params),
   member: (memberId) => http.get(`/staff/members/${memberId}`),
   charges: (memberId) => pagesOf(`/staff/members/${memberId}/charges`),

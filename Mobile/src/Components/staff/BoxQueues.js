@@ -1,18 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { SearchBox } from '../../Components/controls/SearchBox';
-import { SectionHeading } from '../../Components/layout/Boxes';
-import { Page, Toolbar } from '../../Components/layout/Page';
-import { PagedList } from '../../Components/layout/PagedList';
-import { ShipmentCard } from '../../Components/shipments/ShipmentCard';
-import { boxName } from '../../Components/shipments/shipmentWording';
-import { CountTiles, QUEUE_LABELS } from '../../Components/staff/CountTiles';
-import { NextAction, piecesIn, queuesOf } from '../../Components/staff/NextAction';
-import { EmptyState } from '../../Components/status/EmptyState';
 import { KEPT_CURRENT, useStaffSearch, useWorkCounts } from '../../hooks/data/useStaffData';
 import { staffApi } from '../../services/api/staff';
 import { formatAge } from '../../services/timeFormats';
+import { SearchBox } from '../controls/SearchBox';
+import { SectionHeading } from '../layout/Boxes';
+import { Toolbar } from '../layout/Page';
+import { PagedList } from '../layout/PagedList';
+import { ShipmentCard } from '../shipments/ShipmentCard';
+import { boxName } from '../shipments/shipmentWording';
+import { EmptyState } from '../status/EmptyState';
+import { CountTiles, QUEUE_LABELS } from './CountTiles';
+import { NextAction, piecesIn, queuesOf } from './NextAction';
 
-export function WorkScreen({ navigation }) {
+export function BoxQueues() {
+  const navigation = useNavigation();
   const counts = useWorkCounts().data;
   const [queue, setQueue] = useState('queued');
   // Someone looking for a box does not know which queue it is in.
@@ -51,7 +53,7 @@ export function WorkScreen({ navigation }) {
     (name) => name !== params.queue && counts?.[name] > 0,
   );
   return (
-    <Page title="Work">
+    <>
       <Toolbar>
         <SearchBox label="Member, box or tracking code" {...searchBox} />
       </Toolbar>
@@ -75,6 +77,6 @@ export function WorkScreen({ navigation }) {
           />
         }
       />
-    </Page>
+    </>
   );
 }

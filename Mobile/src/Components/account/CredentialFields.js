@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { IconButton } from '../controls/IconButton';
+import { TextField } from '../forms/Fields';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
+
+export function EmailField(field) {
+  return (
+    <TextField
+      {...AS_TYPED}
+      name="email"
+      label="Email"
+      inputMode="email"
+      autoComplete="email"
+      {...field}
+    />
+  );
+}
+
+/** @param isNew whether she is choosing it, and not recalling it */
+export function PasswordField({ isNew, ...field }) {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <TextField
+      {...AS_TYPED}
+      placeholder={isNew ? 'At least 8 characters' : undefined}
+      secureTextEntry={!isShown}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      enterKeyHint="go"
+      onSubmitEditing={() => field.form.submit()}
+      trailing={
+        <IconButton
+          icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+          label={`${isShown ? 'Hide' : 'Show'} ${field.label.toLowerCase()}`}
+          onPress={() => setIsShown(!isShown)}
+        />
+      }
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,158 @@
+import { FITS, REVIEW_LIMIT, REVIEW_PHOTO_LIMIT } from '@clothing-rental/rules/reviews';
+import { reviewSchema } from '@clothing-rental/rules/schemas/reviews';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { ItemLine } from '../../Components/catalog/ItemLine';
+import { Button } from '../../Components/controls/Button';
+import { ChoiceField, SubmitButton, TextField } from '../../Components/forms/Fields';
+import { Labelled } from '../../Components/forms/Input';
+import { PhotoChooser } from '../../Components/forms/PhotoChooser';
+import { UnsavedGuard } from '../../Components/forms/UnsavedGuard';
+import { Card } from '../../Components/layout/Boxes';
+import { ConfirmSheet } from '../../Components/layout/ConfirmSheet';
+import { Page, Scroll } from '../../Components/layout/Page';
+import { Stars } from '../../Components/preview/RatingControls';
+import { EmptyState } from '../../Components/status/EmptyState';
+import { Loaded } from '../../Components/status/Loaded';
+import { useMessages } from '../../Context/MessagesContext';
+import { useItem } from '../../hooks/data/useCatalog';
+import { useHerReview } from '../../hooks/data/useReviews';
+import { useChange } from '../../hooks/data/useServerData';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { mediaApi } from '../../services/api/media';
+import { reviewsApi } from '../../services/api/reviews';
+
+const formSchema = reviewSchema.omit({ photoUrls: true }).extend({
+  fit: z.enum(Object.keys(FITS), 'Choose how it fit.'),
+  photos: z.array(z.any()),
+});
+
+function valuesOf({ review, sizeRented }) {
+  return {
+    fit: review?.fit ?? '',
+    sizeWorn: review?.sizeWorn ?? sizeRented,
+    text: review?.text ?? '',
+    stars: review?.stars ?? null,
+    photos: review?.photoUrls.map((url) => ({ url })) ?? [],
+  };
+}
+
+function StarsField({ form }) {
+  const { field } = useController({ control: form.control, name: 'stars' });
+  const choose = ({ stars }) => field.onChange(stars === field.value ? null : stars);
+  return (
+    <Labelled label="Stars (optional)">
+      <Stars rating={{ stars: field.value }} onChange={choose} />
+    </Labelled>
+  );
+}
+
+function DeleteReview({ itemId, onDeleted }) {
+  const [isAsking, setIsAsking] = useState(false);
+  const change = useChange(() => reviewsApi.remove(itemId), { onSuccess: onDeleted });
+  return (
+    <>
+      <Button kind="danger" label="Delete review" onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <ConfirmSheet
+          title="Delete your review?"
+          message="Its photos go too. This can’t be undone."
+          action="Delete review"
+          kind="danger"
+          change={change}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ReviewForm({ item, hers, navigation }) {
+  const { confirm } = useMessages();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const form = useSchemaForm(formSchema, valuesOf(hers), save);
+  const photos = useController({ control: form.control, name: 'photos' }).field;
+
+  function finish(confirmation) {
+    confirm(confirmation);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function save({ photos: chosen, ...review }) {
+    const photoUrls = await mediaApi.uploadAll(chosen, photos.onChange);
+    await reviewsApi.save(item.id, { ...review, photoUrls });
+    finish('Thank you for your review');
+  }
+
+  function showDeleted() {
+    setIsDeleted(true);
+    requestAnimationFrame(() => finish('Review deleted'));
+  }
+
+  return (
+    <Page
+      title="Review"
+      footer={<SubmitButton form={form} isLong label={hers.review ? 'Save' : 'Post review'} />}
+    >
+      <Scroll isLocked={form.isSubmitting}>
+        <Card>
+          <ItemLine item={item} photoWidth={72} />
+        </Card>
+        <Card>
+          <ChoiceField
+            form={form}
+            name="fit"
+            label="How did it fit?"
+            options={Object.keys(FITS)}
+            labelOf={(fit) => FITS[fit]}
+          />
+          <ChoiceField
+            form={form}
+            name="sizeWorn"
+            label="Size worn"
+            options={item.sizes.map(({ size }) => size)}
+          />
+          <TextField
+            form={form}
+            name="text"
+            label="Your review"
+            placeholder="Where was it snug or loose? How did you style it?"
+            multiline
+            limit={REVIEW_LIMIT}
+          />
+          <StarsField form={form} />
+        </Card>
+        <PhotoChooser photos={photos.value} limit={REVIEW_PHOTO_LIMIT} onChange={photos.onChange} />
+        {hers.review && <DeleteReview itemId={item.id} onDeleted={showDeleted} />}
+      </Scroll>
+      {!isDeleted && <UnsavedGuard form={form} />}
+    </Page>
+  );
+}
+
+export function ReviewFormScreen({ navigation, route }) {
+  const { itemId } = route.params;
+  const item = useItem(itemId);
+  const hers = useHerReview(itemId);
+  // A copy from before her last save would put her old words in the form.
+  const isCurrent = hers.isFetchedAfterMount && hers.data;
+
+  if (item.data && isCurrent && hers.data.sizeRented) {
+    return <ReviewForm item={item.data} hers={hers.data} navigation={navigation} />;
+  }
+  return (
+    <Page title="Review">
+      <Loaded query={item.data ? { ...hers, data: isCurrent || undefined } : item}>
+        {() => (
+          <EmptyState
+            icon="tape-measure"
+            message="You can review a piece once it is returned or yours."
+            action="See this piece"
+            onPress={() => navigation.replace('ItemDetail', { itemId })}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,7 @@
+import { stylistApi } from '../../services/api/stylist';
+import { useRecord } from './useServerData';
+
+/** What a stylist knows of a `member`: her fit profile, her closet's `entries`, and her `picks`. */
+export function useClient(memberId) {
+  return useRecord(['client', memberId], () => stylistApi.client(memberId));
+}

@@ -1,0 +1,24 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+/**
+ * Something that she is writing. It is stored with her account's cache, so it outlives the screen.
+ * @returns the draft, and a function that takes changes, or a function from the draft to changes
+ */
+export function useDraft(queryKey, blank) {
+  const client = useQueryClient();
+  // Not useQuery, which reports a change a tick late and would make the text's cursor jump.
+  const draft = useSyncExternalStore(
+    client.getQueryCache().subscribe,
+    () => client.getQueryData(queryKey) ?? blank,
+  );
+
+  function change(changes) {
+    client.setQueryData(queryKey, (before = blank) => ({
+      ...before,
+      ...(typeof changes === 'function' ? changes(before) : changes),
+    }));
+  }
+
+  return [draft, change];
+}
