@@ -14,10 +14,19 @@ export function columnName(field) {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-/** `rows` and `one` over a function that runs a `pg` query. Columns come back in camelCase. */
+/** SQL for a time as text, just as a `Date` in a reply is written. */
+export function isoTime(column) {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** A pattern for `like` that matches any text holding `part`. */
+export function containing(part) {
+  return `%${part.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Ways to query, over a function that runs a `pg` query. Columns come back in camelCase. */
 export function queriesOn(run) {
-  async function rows(text, values = []) {
-    const statement = statementFor(text);
+  async function rowsOf(statement, text, values = []) {
     const result = await run({ name: statement.name, text, values, rowMode: 'array' });
     statement.fields ??= result.fields.map((field) => camelCase(field.name));
     return result.rows.map((cells) => {
@@ -29,8 +38,11 @@ export function queriesOn(run) {
     });
   }
 
+  const rows = (text, values) => rowsOf(statementFor(text), text, values);
   return {
     rows,
     one: async (text, values) => (await rows(text, values))[0] ?? null,
+    /** As `rows`, but planned for these values: a rare word and a common one need different plans. */
+    search: (text, values) => rowsOf({}, text, values),
   };
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { invalid, Refusal } from '@clothing-rental/rules/refusal';
+import { invalid, notFound, Refusal } from '@clothing-rental/rules/refusal';
 import { transaction } from '../database/transaction.js';
 
 const KEY_LIMIT = 200;
@@ -26,10 +26,12 @@ async function commitOrRefuse(context, commit) {
   }
 }
 
-// A twin request waits on this insert until the first one commits.
+// A twin request waits on this insert until the first one commits. Her row is locked before her
+// key, as when a draft is stored, so that the two cannot deadlock.
 async function commitOnce(context, key, commit) {
   const claimed = await context.db.one(
-    `insert into idempotency_keys (member_id, key, fingerprint) values ($1, $2, $3)
+    `insert into idempotency_keys (member_id, key, fingerprint)
+     select id, $2, $3 from members where id = $1 for no key update
      on conflict do nothing returning key`,
     [key.memberId, key.value, key.fingerprint],
   );
@@ -45,6 +47,7 @@ async function commitOnce(context, key, commit) {
     'select fingerprint, committed, reply from idempotency_keys where member_id = $1 and key = $2',
     [key.memberId, key.value],
   );
+  if (!earlier) throw notFound('member');
   if (earlier.fingerprint !== key.fingerprint) {
     throw invalid({ 'Idempotency-Key': 'That key was used for another request.' }, 'key_reused');
   }
@@ -72,23 +75,44 @@ async function replyForKey(context, key, { status, commit, present }) {
   return keepFirstReply(context, key, reply);
 }
 
-/**
- * Answers a request that must not take effect twice, honoring its Idempotency-Key.
- * @param steps.input the validated body
- * @param steps.commit makes the change, in the transaction that claims the key; returns JSON
- * @param steps.present turns that into the reply, outside the transaction; must be safe to repeat
- */
-export async function replyOnce(context, request, response, options) {
-  const { input = request.input, status = response.statusCode, ...steps } = options;
-  const value = request.get('Idempotency-Key');
-  if (!value) {
-    response.status(status).json(await steps.present(await transaction(context, steps.commit)));
-    return;
+async function replyWithoutKey(context, { status, commit, present }) {
+  return { status, body: await present(await transaction(context, commit)) };
+}
+
+/** Resolves to null after a refusal, a rival change or a used key, which the long way sorts out. */
+async function replyFromDraft(key, { status, draft }) {
+  try {
+    const { body, store } = await draft();
+    const reply = { status, body };
+    return (await store(key && { ...key, reply })) ? reply : null;
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
   }
+}
+
+function keyOf(request, input) {
+  const value = request.get('Idempotency-Key');
+  if (!value) return null;
   if (value.length > KEY_LIMIT) {
     throw invalid({ 'Idempotency-Key': `A key can be at most ${KEY_LIMIT} characters.` });
   }
-  const key = { memberId: request.member.id, value, fingerprint: fingerprintOf(request, input) };
-  const reply = await replyForKey(context, key, { status, ...steps });
+  return { memberId: request.member.id, value, fingerprint: fingerprintOf(request, input) };
+}
+
+/**
+ * Answers a request that must not take effect twice, honoring its Idempotency-Key.
+ * @param options.input the validated body
+ * @param options.commit makes the change, in the transaction that claims the key; returns JSON
+ * @param options.present turns that into the reply, outside the transaction; must be safe to repeat
+ * @param options.draft an optional short way, tried first: resolves to the reply's `body` and to
+ *   `store(receipt)`, which makes the change and claims the key in one statement, or does neither
+ */
+export async function replyOnce(context, request, response, options) {
+  const { input = request.input, status = response.statusCode } = options;
+  const steps = { ...options, status };
+  const key = keyOf(request, input);
+  let reply = steps.draft && (await replyFromDraft(key, steps));
+  reply ??= await (key ? replyForKey(context, key, steps) : replyWithoutKey(context, steps));
   response.status(reply.status).json(reply.body);
 }

@@ -3,20 +3,24 @@ import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
 import { idOf } from '../middleware/input.js';
-import { editCloset, fillBox, readCloset } from '../services/closet/closet.js';
+import { draftEdit, editCloset, fillBox, readCloset } from '../services/closet/closet.js';
 
 export function closetRoutes(api, context) {
   api.use('/closet', membersOnly);
 
   // Edits honor Idempotency-Key, which is how the app replays its offline queue only once.
   function editEntry(request, response, edit, item) {
+    const memberId = request.member.id;
+    const entryIn = (entries) => entries.find((entry) => entry.itemId === item?.id);
+    const present = (entry) => ({ entry: entry ? { memberId, ...entry } : null });
     return replyOnce(context, request, response, {
       input: edit,
-      async commit(inside) {
-        const entries = await editCloset(inside, request.member.id, { ...edit, item });
-        return entries.find((entry) => entry.itemId === item?.id);
+      commit: async (inside) => entryIn(await editCloset(inside, memberId, { ...edit, item })),
+      present,
+      async draft() {
+        const { entries, store } = await draftEdit(context, memberId, { ...edit, item });
+        return { body: present(entryIn(entries)), store };
       },
-      present: (entry) => ({ entry: entry ? { memberId: request.member.id, ...entry } : null }),
     });
   }
 

@@ -1,6 +1,7 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { fold } from '@clothing-rental/rules/text';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { containing } from '../../database/queries.js';
 import { OVERDUE, PIECES_OUT } from '../shipping/standing.js';
 
 const SUMMARY = `
@@ -13,11 +14,11 @@ const SUMMARY = `
 
 /** Members as ops sees them, newest first. */
 export async function listMembers({ db }, { q = '', overdue = false, cursor, limit }) {
-  const rows = await db.rows(
-    `${SUMMARY} and m.seq < $1 and strpos(m.search_text, $2) > 0
+  const rows = await db.search(
+    `${SUMMARY} and m.seq < $1 and m.search_text like $2
      ${overdue ? `and ${OVERDUE}` : ''}
      order by m.seq desc limit $3`,
-    [cursor ?? BEFORE_ALL, fold(q), limit + 1],
+    [cursor ?? BEFORE_ALL, containing(fold(q)), limit + 1],
   );
   const page = pageOf(rows, limit);
   return { members: page.rows, nextCursor: page.nextCursor };

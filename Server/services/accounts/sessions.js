@@ -1,4 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { sharedLookup } from '../../database/lookups.js';
 import { transaction } from '../../database/transaction.js';
 import { publish } from '../../live/events.js';
 import { MEMBER_COLUMNS } from './members.js';
@@ -18,15 +20,21 @@ export async function startSession({ db }, member) {
   return { token, member: { ...member, pushToken: null } };
 }
 
+const lookupsByColumns = new LRUCache({
+  max: 10,
+  memoMethod: (columns) =>
+    sharedLookup(
+      'bytea',
+      `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
+         s.push_token, ${columns}
+       from sessions s join members m on m.id = s.member_id
+       where s.token_hash = wanted.key and s.expires_at > now()`,
+    ),
+});
+
 /** @param columns what to read of the member `m`; adding to them can save a route a query */
 export async function findSession({ db }, token, columns = MEMBER_COLUMNS) {
-  const found = await db.one(
-    `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
-       s.push_token, ${columns}
-     from sessions s join members m on m.id = s.member_id
-     where s.token_hash = $1 and s.expires_at > now()`,
-    [hashOf(token)],
-  );
+  const found = await lookupsByColumns.memo(columns)(db, hashOf(token));
   if (!found) return null;
   const { sessionId, isAging, ...member } = found;
   if (isAging) {

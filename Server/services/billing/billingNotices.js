@@ -29,9 +29,18 @@ const WORDING = {
   }),
 };
 
-/** Tells her what a period's end or a retry did. `standing` is from before it. */
-export function announceScheduledChange(context, standing, changes, charge) {
-  const wording = WORDING[changes.status](standing, charge);
-  const notice = { kind: 'billing', ...wording, data: { status: changes.status } };
-  return notify(context, [standing.subscription.memberId], notice);
+/**
+ * Tells members what a period's end or a retry did. Those who get the same words share a statement.
+ * @param decided each a `memberId`, her `standing` from before, the `changes` and any `charge`
+ */
+export async function announceScheduledChanges(context, decided) {
+  const audiences = new Map();
+  for (const { memberId, standing, changes, charge } of decided) {
+    const { status } = changes;
+    const notice = { kind: 'billing', ...WORDING[status](standing, charge), data: { status } };
+    const words = JSON.stringify(notice);
+    if (!audiences.has(words)) audiences.set(words, { notice, memberIds: [] });
+    audiences.get(words).memberIds.push(memberId);
+  }
+  for (const { notice, memberIds } of audiences.values()) await notify(context, memberIds, notice);
 }

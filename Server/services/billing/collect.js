@@ -1,54 +1,70 @@
 import { paymentFailure } from '@clothing-rental/rules/billing/paymentFailure';
+import pMap, { pMapSkip } from 'p-map';
 import { settlePurchase } from '../shipping/purchases.js';
-import { changeStanding } from '../shipping/standing.js';
-import { announceScheduledChange } from './billingNotices.js';
-import { saveSubscription } from './subscriptionRecord.js';
+import { changeStandings } from '../shipping/standing.js';
+import { announceScheduledChanges } from './billingNotices.js';
+import { saveSubscriptions } from './subscriptionRecord.js';
 
 const ABANDONED_AFTER_MS = 60_000;
+const GATEWAY_CALLS_AT_ONCE = 4;
 
-function readCharge({ db }, chargeId) {
-  return db.one(
+function readCharges({ db }, chargeIds) {
+  return db.rows(
     `select c.id, c.member_id, c.kind, c.amount, c.status, c.failure, c.effect, c.created_at,
        m.test_card
-     from charges c join members m on m.id = c.member_id where c.id = $1`,
-    [chargeId],
+     from charges c join members m on m.id = c.member_id where c.id = any((select $1)::uuid[])`,
+    [chargeIds],
   );
 }
 
-async function settlePlanCharge(context, charge, standing, isPaid) {
-  const { changes, onFailure } = charge.effect;
-  const applied = isPaid ? changes : onFailure;
-  if (!applied) return;
-  await saveSubscription(context, charge.memberId, standing.subscription, applied);
-  // Only the clock's charges have `onFailure`. She is there to see how her own turn out.
-  if (onFailure) await announceScheduledChange(context, standing, applied, charge);
-}
-
-/** Writes the gateway's answer and its effect together. Whoever comes second changes nothing. */
-function settle(outside, charge, outcome) {
-  return changeStanding(outside, charge.memberId, async (context, standing) => {
-    const isPaid = outcome === 'paid';
-    const settled = await context.db.one(
-      `update charges set status = $2, failure = $3 where id = $1 and status = 'pending' returning id`,
-      [charge.id, isPaid ? 'paid' : 'failed', isPaid ? null : outcome],
-    );
-    if (!settled) return;
-    if (charge.kind === 'purchase') await settlePurchase(context, charge, isPaid);
-    else await settlePlanCharge(context, charge, standing, isPaid);
-  });
+/** Returns the ids of those charges that were still pending. */
+async function recordOutcomes({ db }, answers) {
+  const settled = await db.rows(
+    `update charges set status = case when outcome = 'paid' then 'paid' else 'failed' end,
+       failure = nullif(outcome, 'paid')
+     from unnest($1::uuid[], $2::text[]) as given (charge_id, outcome)
+     where id = charge_id and status = 'pending' returning id`,
+    [answers.map(({ charge }) => charge.id), answers.map(({ outcome }) => outcome)],
+  );
+  return new Set(settled.map((charge) => charge.id));
 }
 
 /**
- * Takes a charge to the gateway and settles it. Safe to repeat, and never inside a transaction.
- * Resolves to 'paid', 'declined' or 'timeout'.
+ * Writes the gateway's answers and their effects together. Whoever comes second changes nothing.
+ * @param answers each a `charge` with its `outcome`, and no two of one member's
  */
+function settle(outside, answers) {
+  const memberIds = answers.map(({ charge }) => charge.memberId);
+  return changeStandings(outside, memberIds, async (context, standings) => {
+    const settledIds = await recordOutcomes(context, answers);
+    const planChanges = [];
+    for (const [index, { charge, outcome }] of answers.entries()) {
+      if (!settledIds.has(charge.id)) continue;
+      const isPaid = outcome === 'paid';
+      if (charge.kind === 'purchase') await settlePurchase(context, charge, isPaid);
+      const changes = isPaid ? charge.effect.changes : charge.effect.onFailure;
+      if (!changes) continue;
+      planChanges.push({ memberId: charge.memberId, standing: standings[index], changes, charge });
+    }
+    await saveSubscriptions(context, planChanges);
+    // Only the clock's charges have `onFailure`. She is there to see how her own turn out.
+    const scheduled = planChanges.filter(({ charge }) => charge.effect.onFailure);
+    await announceScheduledChanges(context, scheduled);
+  });
+}
+
+/** Safe to repeat, and never inside a transaction. The outcome is 'paid', 'declined' or 'timeout'. */
+async function sendToGateway({ gateway }, charge) {
+  const outcome = (await gateway.charge(charge)) ?? (await gateway.outcomeOf(charge.id));
+  return { charge, outcome };
+}
+
 async function collect(context, chargeId) {
-  const charge = await readCharge(context, chargeId);
+  const [charge] = await readCharges(context, [chargeId]);
   if (charge.status !== 'pending') return charge.failure ?? 'paid';
-  const outcome =
-    (await context.gateway.charge(charge)) ?? (await context.gateway.outcomeOf(charge.id));
-  await settle(context, charge, outcome);
-  return outcome;
+  const answer = await sendToGateway(context, charge);
+  await settle(context, [answer]);
+  return answer.outcome;
 }
 
 export async function collectOrRefuse(context, chargeId) {
@@ -62,15 +78,33 @@ export function abandonedBy(context) {
 }
 
 /**
- * Finishes a pending charge. An abandoned one is only asked about, never sent: she has long
- * stopped waiting for it, and the period that it was priced for may be over.
+ * An abandoned charge is only asked about, never sent: she has long stopped waiting for it, and
+ * the period that it was priced for may be over.
  */
-export async function finishCharge(context, chargeId) {
-  const charge = await readCharge(context, chargeId);
-  if (charge.createdAt > abandonedBy(context)) return collect(context, chargeId);
-  const outcome = await context.gateway.outcomeOf(chargeId);
+async function answerTo(context, charge) {
+  if (charge.createdAt > abandonedBy(context)) return sendToGateway(context, charge);
+  const outcome = await context.gateway.outcomeOf(charge.id);
   // A renewal that never reached her card has not failed. It stays due, and is opened afresh.
-  const effect = outcome === 'timeout' ? {} : charge.effect;
-  await settle(context, { ...charge, effect }, outcome);
-  return outcome;
+  return { charge: outcome === 'timeout' ? { ...charge, effect: {} } : charge, outcome };
+}
+
+/**
+ * Finishes charges of different members, and returns the ids of those whose charge is now settled.
+ * @param onGatewayError hears why one stays pending; unless it throws, the others go on
+ */
+export async function finishCharges(context, chargeIds, onGatewayError) {
+  const charges = await readCharges(context, chargeIds);
+  const unanswered = new Set();
+  const answers = await pMap(
+    charges.filter((charge) => charge.status === 'pending'),
+    (charge) =>
+      answerTo(context, charge).catch((error) => {
+        onGatewayError(error);
+        unanswered.add(charge);
+        return pMapSkip;
+      }),
+    { concurrency: GATEWAY_CALLS_AT_ONCE },
+  );
+  if (answers.length > 0) await settle(context, answers);
+  return charges.filter((charge) => !unanswered.has(charge)).map((charge) => charge.memberId);
 }

@@ -6,19 +6,38 @@ export function paymentPending() {
   return new Refusal('payment_pending', message);
 }
 
-export function pendingCharge({ db }, memberId) {
-  return db.one(`select id from charges where member_id = $1 and status = 'pending'`, [memberId]);
+export function pendingCharges({ db }, memberIds) {
+  return db.rows(
+    `select id, member_id from charges
+     where member_id = any((select $1)::uuid[]) and status = 'pending'`,
+    [memberIds],
+  );
 }
 
-/** Records a charge before the gateway hears of it. Returns its id. */
-export async function openCharge(context, memberId, { kind, amount, lines }, effect) {
-  const charge = await context.db.one(
+export async function pendingCharge(context, memberId) {
+  const [charge = null] = await pendingCharges(context, [memberId]);
+  return charge;
+}
+
+/**
+ * Records charges before the gateway hears of them, and returns their ids.
+ * @param charges each `{ memberId, kind, amount, lines, effect }`
+ */
+export async function openCharges(context, charges) {
+  const opened = await context.db.rows(
     `insert into charges (member_id, kind, amount, lines, effect, created_at)
-     values ($1, $2, $3, $4, $5, $6) on conflict do nothing returning id`,
-    [memberId, kind, amount, JSON.stringify(lines), effect, context.now()],
+     select *, $2 from json_to_recordset($1)
+       as given ("memberId" uuid, kind text, amount integer, lines jsonb, effect jsonb)
+     on conflict do nothing returning id`,
+    [JSON.stringify(charges), context.now()],
   );
-  if (!charge) throw paymentPending();
-  return charge.id;
+  if (opened.length < charges.length) throw paymentPending();
+  return opened.map((charge) => charge.id);
+}
+
+export async function openCharge(context, memberId, charge, effect) {
+  const [chargeId] = await openCharges(context, [{ memberId, ...charge, effect }]);
+  return chargeId;
 }
 
 export async function listCharges({ db }, memberId, { cursor, limit }) {

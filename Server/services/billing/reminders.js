@@ -14,6 +14,7 @@ async function warnOfBlockedPauses(context) {
     [new Date(context.now().getTime() + PAUSE_WARNING_MS)],
   );
   for (const { memberId, currentPeriodEnd } of subscriptions) {
+    if (context.signal?.aborted) return;
     await notify(context, [memberId], {
       kind: 'billing',
       title: 'Send your pieces back to start your pause',
@@ -36,6 +37,7 @@ async function remindCanceledMembers(context) {
     [new Date(context.now() - OVERDUE_REMINDER_MS)],
   );
   for (const { memberId, lastNoticeId } of subscriptions) {
+    if (context.signal?.aborted) return;
     await notify(context, [memberId], {
       kind: 'billing',
       title: 'Please send your pieces back',

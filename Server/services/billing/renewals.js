@@ -1,59 +1,94 @@
 import { isDue, whenDue } from '@clothing-rental/rules/billing/decisions';
-import { changeStanding } from '../shipping/standing.js';
-import { announceScheduledChange } from './billingNotices.js';
-import { abandonedBy, finishCharge } from './collect.js';
-import { openCharge, pendingCharge } from './ledger.js';
-import { listPlans, saveSubscription } from './subscriptionRecord.js';
+import { DatabaseUnavailable } from '../../database/unavailable.js';
+import { changeStandings } from '../shipping/standing.js';
+import { announceScheduledChanges } from './billingNotices.js';
+import { abandonedBy, finishCharges } from './collect.js';
+import { openCharges, pendingCharges } from './ledger.js';
+import { listPlans, saveSubscriptions } from './subscriptionRecord.js';
+
+// A batch's members are locked together, so a larger one would keep them waiting longer.
+const BATCH_SIZE = 50;
 
 const DUE_MEMBERS = `
   select member_id from subscriptions
   where ((status in ('trialing', 'active') and current_period_end <= $1)
     or (status = 'past_due' and next_retry_at <= $1))`;
 
-/** Returns the id of a charge to finish, or null when nothing more is due. */
-function beginWhatIsDue(outside, memberId) {
-  return changeStanding(outside, memberId, async (context, standing) => {
-    const { subscription } = standing;
-    const account = { subscription, plans: await listPlans(context), now: context.now() };
-    if (!isDue(account)) return null;
-    const pending = await pendingCharge(context, memberId);
-    if (pending) return pending.id;
+async function dueAmong(context, memberIds) {
+  const rows = await context.db.rows(`${DUE_MEMBERS} and member_id = any((select $2)::uuid[])`, [
+    context.now(),
+    memberIds,
+  ]);
+  return rows.map((row) => row.memberId);
+}
 
-    const { charge, ...effect } = whenDue(account, standing.piecesNotSentBack);
-    if (charge) return openCharge(context, memberId, charge, effect);
-    await saveSubscription(context, memberId, subscription, effect.changes);
-    await announceScheduledChange(context, standing, effect.changes);
-    return null;
+/** Makes the changes that cost nothing, and returns the ids of the charges to finish. */
+function beginWhatIsDue(outside, memberIds) {
+  return changeStandings(outside, memberIds, async (context, standings) => {
+    const plans = await listPlans(context);
+    const now = context.now();
+    const pending = await pendingCharges(context, memberIds);
+    const [pendingIds, toCharge, toChange] = [[], [], []];
+    for (const standing of standings) {
+      const account = { subscription: standing.subscription, plans, now };
+      if (!isDue(account)) continue;
+      const { memberId } = standing.subscription;
+      const earlier = pending.find((charge) => charge.memberId === memberId);
+      const { charge, ...effect } = whenDue(account, standing.piecesNotSentBack);
+      if (earlier) pendingIds.push(earlier.id);
+      else if (charge) toCharge.push({ memberId, ...charge, effect });
+      else toChange.push({ memberId, standing, changes: effect.changes });
+    }
+    await saveSubscriptions(context, toChange);
+    await announceScheduledChanges(context, toChange);
+    return [...pendingIds, ...(await openCharges(context, toCharge))];
   });
 }
 
-async function runWhatIsDue(context, memberId) {
-  let chargeId = await beginWhatIsDue(context, memberId);
-  while (chargeId) {
-    await finishCharge(context, chargeId);
-    chargeId = await beginWhatIsDue(context, memberId);
+/** @param onGatewayError as `finishCharges` takes it */
+async function runWhatIsDue(context, memberIds, onGatewayError) {
+  let dueIds = memberIds;
+  while (dueIds.length > 0) {
+    const chargeIds = await beginWhatIsDue(context, dueIds);
+    dueIds = await dueAmong(context, await finishCharges(context, chargeIds, onGatewayError));
   }
 }
 
 /** Runs her renewal now if the job has not reached it, so she never acts on a lapsed period. */
 export async function bringUpToDate(context, memberId) {
-  const isBehind = await context.db.one(`${DUE_MEMBERS} and member_id = $2`, [
-    context.now(),
-    memberId,
-  ]);
-  if (isBehind) await runWhatIsDue(context, memberId);
+  await runWhatIsDue(context, await dueAmong(context, [memberId]), (error) => {
+    throw error;
+  });
+}
+
+/** Runs `work(someIds, logFailure)` on each batch in turn, until the server begins to stop. */
+async function inBatches(context, ids, work) {
+  function logFailure(error) {
+    if (error instanceof DatabaseUnavailable) throw error;
+    context.log.error({ error }, 'billing a member failed');
+  }
+
+  for (let start = 0; start < ids.length && !context.signal?.aborted; start += BATCH_SIZE) {
+    const batch = ids.slice(start, start + BATCH_SIZE);
+    try {
+      await work(batch, logFailure);
+    } catch (error) {
+      logFailure(error);
+      // One member's trouble must not stop the others of her batch.
+      for (const id of batch) await work([id], logFailure).catch(logFailure);
+    }
+  }
 }
 
 export async function runDueBilling(context) {
-  // One member's trouble must not stop everyone else's renewal.
-  const logFailure = (error) => context.log.error({ error }, 'billing a member failed');
-
   const abandoned = await context.db.rows(
     `select id from charges where status = 'pending' and created_at <= $1`,
     [abandonedBy(context)],
   );
-  for (const { id } of abandoned) await finishCharge(context, id).catch(logFailure);
+  const chargeIds = abandoned.map((charge) => charge.id);
+  await inBatches(context, chargeIds, (ids, onError) => finishCharges(context, ids, onError));
 
   const due = await context.db.rows(DUE_MEMBERS, [context.now()]);
-  for (const { memberId } of due) await runWhatIsDue(context, memberId).catch(logFailure);
+  const memberIds = due.map((subscription) => subscription.memberId);
+  await inBatches(context, memberIds, (ids, onError) => runWhatIsDue(context, ids, onError));
 }

@@ -14,19 +14,27 @@ const FIELDS = [
   'nextRetryAt',
 ];
 
-const COLUMNS = FIELDS.map(columnName).join(', ');
-const VALUES = FIELDS.map((_field, index) => `$${index + 2}`).join(', ');
+const COLUMNS = FIELDS.map(columnName);
+
+const SAVE = `
+  insert into subscriptions (member_id, ${COLUMNS})
+  select member_id, ${COLUMNS} from json_populate_recordset(null::subscriptions, $1)
+  on conflict (member_id) do update set (${COLUMNS}) = (${COLUMNS.map((name) => `excluded.${name}`)})`;
 
 export function listPlans({ db }) {
   return db.rows('select * from plans order by price');
 }
 
-/** Applies a decision's `changes` to her subscription, which was read under her lock. */
-export async function saveSubscription({ db }, memberId, before, changes) {
-  const after = { ...before, ...changes };
-  await db.rows(
-    `insert into subscriptions (member_id, ${COLUMNS}) values ($1, ${VALUES})
-     on conflict (member_id) do update set (${COLUMNS}) = (${VALUES})`,
-    [memberId, ...FIELDS.map((field) => after[field])],
-  );
+function rowAfter({ memberId, standing, changes }) {
+  const after = { ...standing.subscription, ...changes };
+  const row = { member_id: memberId };
+  FIELDS.forEach((field, index) => {
+    row[COLUMNS[index]] = after[field];
+  });
+  return row;
+}
+
+/** @param decided each a `memberId`, her `standing` as read under her lock, and its `changes` */
+export async function saveSubscriptions({ db }, decided) {
+  if (decided.length > 0) await db.rows(SAVE, [JSON.stringify(decided.map(rowAfter))]);
 }

@@ -2,7 +2,7 @@ import { checkAccepted, isDue } from '@clothing-rental/rules/billing/decisions';
 import { quoteFor } from '@clothing-rental/rules/billing/quote';
 import { changeStanding, readStanding } from '../shipping/standing.js';
 import { openCharge, paymentPending, pendingCharge } from './ledger.js';
-import { listPlans, saveSubscription } from './subscriptionRecord.js';
+import { listPlans, saveSubscriptions } from './subscriptionRecord.js';
 
 async function accountOf(context, { subscription }) {
   return { subscription, plans: await listPlans(context), now: context.now() };
@@ -31,7 +31,7 @@ export function beginPlanChange(outside, memberId, decide, expectedAmount) {
     checkAccepted(decision, expectedAmount);
     const { charge, changes } = decision;
     if (charge) return openCharge(context, memberId, charge, { changes });
-    await saveSubscription(context, memberId, standing.subscription, changes);
+    await saveSubscriptions(context, [{ memberId, standing, changes }]);
     return null;
   });
 }

@@ -4,11 +4,7 @@ import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 
 const STILL_TYPING_MS = 10_000;
 
-/**
- * Saves a search. One that she has only typed further since is replaced.
- * Her results don't wait for the disk, so a database crash may forget the last moment's searches.
- * Never call it inside a transaction, which would lose its durability too.
- */
+/** Saves a search. One that she has only typed further since is replaced. */
 export async function rememberSearch(context, memberId, { query, filters: allFilters }) {
   const filters = Object.fromEntries(Object.entries(allFilters).filter(([, value]) => value));
   if (!query && Object.keys(filters).length === 0) return;
@@ -24,8 +20,7 @@ export async function rememberSearch(context, memberId, { query, filters: allFil
      insert into search_entries (member_id, identity, query, filters, created_at)
      values ($1, $2, $3, $4, $5)
      on conflict (member_id, identity)
-       do update set seq = default, query = excluded.query, created_at = excluded.created_at
-     returning set_config('synchronous_commit', 'off', true)`,
+       do update set seq = default, query = excluded.query, created_at = excluded.created_at`,
     [memberId, identity, query, filters, now, new Date(now - STILL_TYPING_MS)],
   );
 }

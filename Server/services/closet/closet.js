@@ -8,7 +8,7 @@ import { addFavorites } from '../catalog/favorites.js';
 import { bestInHerSize, catalogAndTaste } from '../catalog/recommendations.js';
 import { withItems } from '../catalog/memory/snapshot.js';
 import { PIECES_OUT, readStanding } from '../shipping/standing.js';
-import { readEntries, writeEntries } from './entries.js';
+import { readEntries, readVersionedEntries, writeEntries } from './entries.js';
 
 /** `standing` lets the app run the same gate on edits that it has not sent yet. */
 export async function readCloset(context, memberId) {
@@ -20,15 +20,32 @@ export async function readCloset(context, memberId) {
   return { entries, ship: shipGate(standing, entries, 'UTC'), standing };
 }
 
+function afterEdit(entries, edit) {
+  if (edit.type === 'put' && !edit.item.sizes.some(({ size }) => size === edit.size)) {
+    throw invalid({ size: `${edit.item.name} doesn’t come in size ${edit.size}.` });
+  }
+  return applyClosetEdit(entries, edit);
+}
+
+/**
+ * Works out an edit without locking her. Resolves to the `entries` after it, and `store(receipt)`,
+ * which takes one round trip and resolves to false if her closet has changed meanwhile.
+ */
+export async function draftEdit(context, memberId, edit) {
+  const { version, entries: before } = await readVersionedEntries(context, memberId);
+  const entries = afterEdit(before, edit);
+  return {
+    entries,
+    store: (receipt) => writeEntries(context, memberId, entries, { version, receipt }),
+  };
+}
+
 /** @param edit as `applyClosetEdit` takes it */
 export function editCloset(outside, memberId, edit) {
   return transaction(outside, async (context) => {
-    if (edit.type === 'put' && !edit.item.sizes.some(({ size }) => size === edit.size)) {
-      throw invalid({ size: `${edit.item.name} doesn’t come in size ${edit.size}.` });
-    }
     await lockMember(context, memberId);
     const before = await readEntries(context, memberId);
-    const after = applyClosetEdit(before, edit);
+    const after = afterEdit(before, edit);
     await writeEntries(context, memberId, after);
     if (edit.type === 'toFavorites') {
       const moved = before.map((entry) => entry.itemId).filter((id) => edit.itemIds.includes(id));

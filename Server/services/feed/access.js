@@ -1,5 +1,6 @@
 import { mayPostToFeed, mayReadFeed } from '@clothing-rental/rules/feed';
 import { forbidden, notFound } from '@clothing-rental/rules/refusal';
+import { sharedLookup } from '../../database/lookups.js';
 
 /** SQL for all that other members see of the member `m`. */
 export const AUTHOR = `json_build_object(
@@ -17,8 +18,13 @@ export function visibleTo(viewerId) {
   return `l.status = 'visible' and ${notBlocked('l.author_id', viewerId)}`;
 }
 
+const lookUpSubscription = sharedLookup(
+  'uuid',
+  'select status from subscriptions where member_id = wanted.key',
+);
+
 function subscriptionOf({ db }, member) {
-  return db.one('select status from subscriptions where member_id = $1', [member.id]);
+  return lookUpSubscription(db, member.id);
 }
 
 function notAMember() {

@@ -1,13 +1,16 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { sizesMatching } from '@clothing-rental/rules/sizes';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { isoTime } from '../../database/queries.js';
 import { AUTHOR, checkMayRead, visibleTo } from './access.js';
 
 export const LOOKS_WITH_AUTHORS = 'looks l join members m on m.id = l.author_id';
 
-export const LOOK_COLUMNS = `l.id, l.seq, l.author_id, l.photo_urls, l.caption, l.tagged_item_ids,
-  l.feedback_size, l.feedback_size is not null as ask_feedback, l.like_count, l.comment_count,
-  l.status, l.created_at, ${AUTHOR} as author`;
+// Arrays and times come as JSON and text, which cost a page far less to read and write again.
+export const LOOK_COLUMNS = `l.id, l.seq, l.author_id, to_json(l.photo_urls) as photo_urls,
+  l.caption, to_json(l.tagged_item_ids) as tagged_item_ids, l.feedback_size,
+  l.feedback_size is not null as ask_feedback, l.like_count, l.comment_count, l.status,
+  ${isoTime('l.created_at')} as created_at, ${AUTHOR} as author`;
 
 const VISIBLE_LOOKS = `
   select ${LOOK_COLUMNS},
@@ -16,10 +19,8 @@ const VISIBLE_LOOKS = `
 
 export async function withTaggedItems(context, looks) {
   const catalog = await context.catalog.refresh();
-  return looks.map((look) => ({
-    ...look,
-    taggedItems: look.taggedItemIds.map((itemId) => catalog.item(itemId)),
-  }));
+  for (const look of looks) look.taggedItems = look.taggedItemIds.map((id) => catalog.item(id));
+  return looks;
 }
 
 /**

@@ -1,32 +1,12 @@
-import { ITEM_STATUSES } from '@clothing-rental/rules/catalog';
-import { fold } from '@clothing-rental/rules/text';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
-
-const searchTexts = new WeakMap();
-
-function searchTextOf(item) {
-  if (!searchTexts.has(item)) {
-    searchTexts.set(item, fold(`${item.name} ${item.brand} ${item.styleCode ?? ''}`));
-  }
-  return searchTexts.get(item);
-}
 
 /** Styles of every status for ops, the latest added first, with a count per status. */
 export async function listInventory(context, { q = '', status, cursor, limit }) {
-  const catalog = await context.catalog.refresh();
-  const words = fold(q).split(' ');
-  const found = catalog
-    .allItems()
-    .filter((item) => words.every((word) => searchTextOf(item).includes(word)));
-  const counts = ITEM_STATUSES.map((name) => [
-    name,
-    found.filter((item) => item.status === name).length,
-  ]);
-  const listed = found
-    .filter((item) => item.seq < Number(cursor ?? Infinity) && (!status || item.status === status))
-    .sort((first, second) => second.seq - first.seq);
-  const { rows: items, nextCursor } = pageOf(listed, limit);
-  return { items, nextCursor, counts: Object.fromEntries(counts) };
+  const { inventory } = await context.catalog.refresh();
+  const before = cursor && Number(cursor);
+  const found = inventory.find({ query: q, status, before, limit: limit + 1 });
+  const { rows: items, nextCursor } = pageOf(found.items, limit);
+  return { items, nextCursor, counts: found.counts };
 }
 
 export async function stockLedger({ db }, itemId, { cursor, limit }) {

@@ -1,6 +1,8 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { isOut } from '@clothing-rental/rules/shipmentSteps';
+import { rowsByKey } from '../../database/lookups.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { isoTime } from '../../database/queries.js';
 import { PIECES_OUT } from './standing.js';
 
 export const SHIPMENT_COLUMNS = `s.id, s.seq, s.member_id, m.display_name as member_name, s.status,
@@ -11,37 +13,50 @@ export const SHIPMENTS_WITH_MEMBERS = 'shipments s join members m on m.id = s.me
 const SHIPMENTS = `select ${SHIPMENT_COLUMNS} from ${SHIPMENTS_WITH_MEMBERS}`;
 
 const PIECES = `
-  select piece.shipment_id, piece.item_id, piece.size, piece.state, bought.id as purchase_id
+  select json_build_object(
+    'shipmentId', piece.shipment_id, 'itemId', piece.item_id, 'size', piece.size,
+    'state', piece.state, 'purchaseId', bought.id
+  )
   from shipment_items piece
   left join purchases bought on bought.status = 'paid'
     and (bought.shipment_id, bought.item_id) = (piece.shipment_id, piece.item_id)
-  where piece.shipment_id = any($1) order by piece.position`;
+  where piece.shipment_id = wanted.key order by piece.position`;
 
 const RETURNS = `
-  select r.shipment_id, r.id, r.status, r.created_at,
-    json_agg(sent.item_id order by piece.position) as item_ids,
-    json_agg(json_build_object(
+  select json_build_object(
+    'shipmentId', r.shipment_id, 'id', r.id, 'status', r.status,
+    'createdAt', ${isoTime('r.created_at')},
+    'itemIds', json_agg(sent.item_id order by piece.position),
+    'items', json_agg(json_build_object(
       'itemId', sent.item_id, 'condition', sent.condition, 'retired', sent.retired
-    ) order by piece.position) as items
+    ) order by piece.position)
+  )
   from returns r
   join return_items sent on sent.return_id = r.id
   join shipment_items piece using (shipment_id, item_id)
-  where r.shipment_id = any($1) group by r.id order by r.seq`;
+  where r.shipment_id = wanted.key group by r.id order by r.seq`;
 
 const EVENTS = `
-  select e.shipment_id, e.step, e.item_id, e.created_at, actor.display_name as actor_name
+  select json_build_object(
+    'shipmentId', e.shipment_id, 'step', e.step, 'itemId', e.item_id,
+    'createdAt', ${isoTime('e.created_at')}, 'actorName', actor.display_name
+  )
   from shipment_events e join members actor on actor.id = e.actor_id
-  where e.shipment_id = any($1) order by e.id`;
+  where e.shipment_id = wanted.key order by e.id`;
 
+const readParts = rowsByKey(
+  'uuid',
+  `select to_json(array(${PIECES})) as items, to_json(array(${RETURNS})) as returns,
+     to_json(array(${EVENTS})) as events`,
+);
+
+/** Adds each shipment's `items`, `returns` and `events`. */
 export async function withParts({ db }, shipments) {
-  const ids = [shipments.map((shipment) => shipment.id)];
-  const pieces = await db.rows(PIECES, ids);
-  const returns = await db.rows(RETURNS, ids);
-  const events = await db.rows(EVENTS, ids);
-  return shipments.map((shipment) => {
-    const own = (rows) => rows.filter((row) => row.shipmentId === shipment.id);
-    return { ...shipment, items: own(pieces), returns: own(returns), events: own(events) };
-  });
+  const parts = await readParts(
+    db,
+    shipments.map((shipment) => shipment.id),
+  );
+  return shipments.map((shipment, index) => ({ ...shipment, ...parts[index] }));
 }
 
 /** Someone else's shipment is missing, unless the viewer is ops. */

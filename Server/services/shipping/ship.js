@@ -28,15 +28,26 @@ function checkBox(standing, entries, seen) {
 
 async function insertShipment(context, member, subscription, pieces) {
   const shipment = await context.db.one(
-    `insert into shipments (member_id, status, address, period_start, created_at)
-     values ($1, 'queued', $2, $3, $4) returning id`,
-    [member.id, member.shippingAddress, subscription.currentPeriodStart, context.now()],
-  );
-  await context.db.rows(
-    `insert into shipment_items (shipment_id, item_id, size, position, state)
-     select $1, item_id, size, place, 'out'
-     from unnest($2::uuid[], $3::text[]) with ordinality as given (item_id, size, place)`,
-    [shipment.id, pieces.map((piece) => piece.itemId), pieces.map((piece) => piece.size)],
+    `with box as (
+       insert into shipments (member_id, status, address, period_start, created_at)
+       values ($1, 'queued', $2, $3, $4) returning id
+     ), packed as (
+       insert into shipment_items (shipment_id, item_id, size, position, state)
+       select box.id, item_id, size, place, 'out'
+       from box, unnest($5::uuid[], $6::text[]) with ordinality as given (item_id, size, place)
+     ), counted as (
+       update subscriptions set swaps_used_this_period = swaps_used_this_period + 1
+       where member_id = $1
+     )
+     select id from box`,
+    [
+      member.id,
+      member.shippingAddress,
+      subscription.currentPeriodStart,
+      context.now(),
+      pieces.map((piece) => piece.itemId),
+      pieces.map((piece) => piece.size),
+    ],
   );
   await recordStep(context, shipment, member, 'queued');
   return shipment.id;
@@ -56,11 +67,6 @@ export function ship(outside, memberId, seen) {
     }
 
     const shipmentId = await insertShipment(context, member, standing.subscription, pieces);
-    await context.db.rows(
-      `update subscriptions set swaps_used_this_period = swaps_used_this_period + 1
-       where member_id = $1`,
-      [memberId],
-    );
     // Her entries go first, so that she is not told of a sell-out that she caused.
     const staying = entries.filter((entry) => !entry.available);
     await writeEntries(context, memberId, staying);

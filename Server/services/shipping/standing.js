@@ -1,5 +1,6 @@
 import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
 import { holdOn } from '@clothing-rental/rules/shipGate';
+import { rowsByKey, sharedLookup } from '../../database/lookups.js';
 import { transaction } from '../../database/transaction.js';
 import { lockMember } from '../accounts/members.js';
 import { notify } from '../notifications/notify.js';
@@ -20,24 +21,29 @@ export const OVERDUE = `s.status in ('past_due', 'paused', 'canceled') and exist
     and (s.status <> 'paused' or piece.state = 'kept')
 )`;
 
+const IS_HERS = 'box.member_id = s.member_id';
+
 const lastEvent = (condition) => `coalesce((
   select max(e.id) from shipment_events e join shipments box on box.id = e.shipment_id
-  where box.member_id = $1 and ${condition}
+  where ${IS_HERS} and ${condition}
 ), 0)`;
 
 const STANDING = `
   select s.*, p.name as plan_name, p.slots, p.cadence, p.price,
-    (select count(*)::int from ${PIECES_OUT} and box.member_id = $1) as items_out,
-    (select count(*)::int from ${PIECES_NOT_SENT_BACK} and box.member_id = $1) as pieces_not_sent_back,
+    (select count(*)::int from ${PIECES_OUT} and ${IS_HERS}) as items_out,
+    (select count(*)::int from ${PIECES_NOT_SENT_BACK} and ${IS_HERS}) as pieces_not_sent_back,
     exists (
       select from returns r join shipments box on box.id = r.shipment_id
-      where box.member_id = $1 and r.status = 'started'
+      where ${IS_HERS} and r.status = 'started'
     ) as return_pending,
     ${lastEvent(`e.step = 'return_received'`)}
       > ${lastEvent(`e.step = 'queued' and box.status not in ('canceled', 'lost')`)}
       as returned_since_last_shipment
   from subscriptions s join plans p on p.id = s.plan_id
-  where s.member_id = $1`;
+  where s.member_id = wanted.key`;
+
+const lookUpStanding = sharedLookup('uuid', STANDING);
+const standingRows = rowsByKey('uuid', STANDING);
 
 const NEVER_SUBSCRIBED = {
   subscription: null,
@@ -47,13 +53,35 @@ const NEVER_SUBSCRIBED = {
   returnedSinceLastShipment: false,
 };
 
-/** Her subscription and where her pieces are: what the Ship gate and billing decide from. */
-export async function readStanding({ db }, memberId) {
-  const row = await db.one(STANDING, [memberId]);
+function standingOf(row) {
   if (!row) return NEVER_SUBSCRIBED;
   const { itemsOut, piecesNotSentBack, returnPending, returnedSinceLastShipment, ...subscription } =
     row;
   return { subscription, itemsOut, piecesNotSentBack, returnPending, returnedSinceLastShipment };
+}
+
+/** Her subscription and where her pieces are: what the Ship gate and billing decide from. */
+export async function readStanding({ db }, memberId) {
+  return standingOf(await lookUpStanding(db, memberId));
+}
+
+async function readStandings({ db }, memberIds) {
+  return (await standingRows(db, memberIds)).map(standingOf);
+}
+
+const memberIdsOf = (standings) => standings.map(({ subscription }) => subscription.memberId);
+
+/** Tells those whose last hold on their next box has been cleared since these standings. */
+async function announceIfReady(context, standingsBefore) {
+  const held = standingsBefore.filter(holdOn);
+  if (held.length === 0) return;
+  const standings = await readStandings(context, memberIdsOf(held));
+  const ready = standings.filter((now) => !holdOn(now) && hasPaidPeriod(now.subscription));
+  await notify(context, memberIdsOf(ready), {
+    kind: 'box_ready',
+    title: 'Your next box is ready to fill',
+    body: 'Pick your pieces and tap Ship whenever you like.',
+  });
 }
 
 /**
@@ -63,19 +91,22 @@ export async function readStanding({ db }, memberId) {
 export function changeStanding(outside, memberId, work) {
   return transaction(outside, async (context) => {
     const member = await lockMember(context, memberId);
-    const before = await readStanding(context, memberId);
+    const [before] = await readStandings(context, [memberId]);
     const result = await work(context, before, member);
-    if (holdOn(before)) await announceIfReady(context, memberId);
+    await announceIfReady(context, [before]);
     return result;
   });
 }
 
-async function announceIfReady(context, memberId) {
-  const standing = await readStanding(context, memberId);
-  if (holdOn(standing) || !hasPaidPeriod(standing.subscription)) return;
-  await notify(context, [memberId], {
-    kind: 'box_ready',
-    title: 'Your next box is ready to fill',
-    body: 'Pick your pieces and tap Ship whenever you like.',
+/** The same for many members: runs `work(context, standings)`, with theirs in the order given. */
+export function changeStandings(outside, memberIds, work) {
+  return transaction(outside, async (context) => {
+    await context.db.rows('select from members where id = any($1) order by id for no key update', [
+      memberIds,
+    ]);
+    const before = await readStandings(context, memberIds);
+    const result = await work(context, before);
+    await announceIfReady(context, before);
+    return result;
   });
 }

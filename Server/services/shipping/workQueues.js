@@ -1,25 +1,35 @@
 import { fold } from '@clothing-rental/rules/text';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { containing } from '../../database/queries.js';
 import { presentShipments, SHIPMENT_COLUMNS, SHIPMENTS_WITH_MEMBERS } from './records.js';
 import { OVERDUE } from './standing.js';
 
-const hasReturn = (status) =>
-  `s.id = any(array(select shipment_id from returns where status = '${status}'))`;
+const withStatus = (status) => `select id, seq as place from shipments where status = '${status}'`;
 
 // Returns are found by their own status: an older one can await cleaning while a newer one travels.
-const IN_QUEUE = {
-  queued: `s.status = 'queued'`,
-  packing: `s.status = 'packing'`,
-  shipped: `s.status = 'shipped'`,
-  returning: hasReturn('started'),
-  cleaning: hasReturn('received'),
-  kept: `s.id in (select shipment_id from shipment_items where state = 'kept')`,
+// A return has waited since it was started, however old its box is.
+const withReturn = (status) => `
+  select shipment_id as id, seq as place from returns r
+  where status = '${status}' and not exists (
+    select from returns where shipment_id = r.shipment_id and status = '${status}' and seq < r.seq
+  )`;
+
+/** SQL for the `id` and `place` of each shipment in a queue. */
+const QUEUES = {
+  queued: withStatus('queued'),
+  packing: withStatus('packing'),
+  shipped: withStatus('shipped'),
+  returning: withReturn('started'),
+  cleaning: withReturn('received'),
+  kept: `select id, seq as place from shipments
+    where id = any(array(select shipment_id from shipment_items where state = 'kept'))`,
 };
 
+const EVERY_SHIPMENT = 'select id, seq as place from shipments';
+
 export function countWork({ db }) {
-  const counts = Object.entries(IN_QUEUE).map(
-    ([queue, condition]) =>
-      `(select count(*)::int from shipments s where ${condition}) as ${queue}`,
+  const counts = Object.entries(QUEUES).map(
+    ([name, queue]) => `(select count(*)::int from (${queue}) queue) as ${name}`,
   );
   return db.one(
     `select ${counts.join(', ')},
@@ -27,31 +37,34 @@ export function countWork({ db }) {
   );
 }
 
-const oldestReturn = (status) =>
-  `(select min(seq) from returns where shipment_id = s.id and status = '${status}')`;
+// Each is searched by itself, since each has an index of its own.
+const WAYS_TO_MATCH = [
+  'm.search_text like $3',
+  `replace(lower(s.tracking_code), ' ', '') like replace($3, ' ', '')`,
+  's.seq = $4',
+];
 
-// A return has waited since it was started, however old its box is.
-const PLACE_IN_QUEUE = { returning: oldestReturn('started'), cleaning: oldestReturn('received') };
-
-const MATCHES_SEARCH = `(
-  s.member_id in (select id from members where strpos(search_text, $3) > 0)
-  or s.seq::text = ltrim($3, '#')
-  or strpos(replace(lower(s.tracking_code), ' ', ''), replace($3, ' ', '')) > 0
-)`;
+const shipmentNumberIn = (words) => /^#*([1-9]\d{0,14})$/.exec(words)?.[1];
 
 /** A queue runs oldest first; 'all' is for looking things up, and runs newest first. */
 export async function listQueue(context, viewer, { queue, q = '', cursor, limit }) {
+  const { db } = context;
+  const [range, order, firstCursor] =
+    queue in QUEUES ? ['place > $1', 'place', 0] : ['place < $1', 'place desc', BEFORE_ALL];
+  const pageWhere = (condition) => `(
+    select ${SHIPMENT_COLUMNS}, place
+    from ${SHIPMENTS_WITH_MEMBERS} join (${QUEUES[queue] ?? EVERY_SHIPMENT}) queue on queue.id = s.id
+    where ${range} and ${condition} order by ${order} limit $2
+  )`;
+
+  const values = [cursor ?? firstCursor, limit + 1];
   const words = fold(q);
-  const place = PLACE_IN_QUEUE[queue] ?? 's.seq';
-  const [range, firstCursor] =
-    queue in IN_QUEUE
-      ? [`${IN_QUEUE[queue]} and ${place} > $1 order by place`, 0]
-      : ['s.seq < $1 order by place desc', BEFORE_ALL];
-  const rows = await context.db.rows(
-    `select ${SHIPMENT_COLUMNS}, ${place} as place from ${SHIPMENTS_WITH_MEMBERS}
-     where ${words ? `${MATCHES_SEARCH} and` : ''} ${range} limit $2`,
-    [cursor ?? firstCursor, limit + 1, ...(words ? [words] : [])],
-  );
+  const rows = words
+    ? await db.search(
+        `${WAYS_TO_MATCH.map(pageWhere).join(' union ')} order by ${order} limit $2`,
+        [...values, containing(words), shipmentNumberIn(words)],
+      )
+    : await db.rows(pageWhere('true'), values);
   const page = pageOf(rows, limit, 'place');
   const shipments = await presentShipments(context, viewer, page.rows);
   return { shipments, nextCursor: page.nextCursor };

@@ -1,5 +1,6 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { compareSizes } from '@clothing-rental/rules/sizes';
+import { InventoryIndex } from './inventoryIndex.js';
 import { LiveItems } from './liveItems.js';
 import { SearchIndex } from './searchIndex.js';
 
@@ -42,6 +43,7 @@ const CHANGED_ITEMS = itemsQuery(`i.id = any(array(
 export class CatalogSnapshot {
   live = new LiveItems();
   search = new SearchIndex(this.live);
+  inventory = new InventoryIndex();
 
   #db;
   #items = new Map();
@@ -73,10 +75,6 @@ export class CatalogSnapshot {
     return item;
   }
 
-  allItems() {
-    return [...this.#items.values()];
-  }
-
   async #fetchChanges() {
     const { seen, items } = this.#seen
       ? await this.#db.one(CHANGED_ITEMS, [this.#seen])
@@ -90,6 +88,7 @@ export class CatalogSnapshot {
     item.sizes.sort((first, second) => compareSizes(first.size, second.size));
     const before = this.#items.get(item.id);
     this.#items.set(item.id, item);
+    this.inventory.put(item);
     for (const index of [this.live, this.search]) {
       if (before?.status === 'live') index.remove(before);
       if (item.status === 'live') index.add(item);
