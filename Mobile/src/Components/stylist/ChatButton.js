@@ -17,7 +17,7 @@ export function ChatButton() {
       count={unread}
       label={unread > 0 ? `Chat with your stylist, ${unread} unread` : 'Chat with your stylist'}
       onPress={() => navigation.navigate('StylistChat')}
-      style={[styles.button, { backgroundColor: accent, boxShadow: `0 2px 10px ${scrim}` }]}
+      style={[styles.button, { backgroundColor: accent, boxShadow: `0 2px 6px -1px ${scrim}` }]}
     />
   );
 }

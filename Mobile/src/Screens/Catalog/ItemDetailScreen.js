@@ -76,9 +76,10 @@ function ItemDetail({ itemId }) {
                 item={item}
                 note="Renting is part of your plan. Pay the member price only if you keep it."
               />
-              {item.terms && hasFitProfile(member) && <WhyThisPiece item={item} />}
+
               {item.status !== 'incoming' && <ItemReviews itemId={item.id} />}
               <TaggedLooks itemId={item.id} />
+              {item.terms && hasFitProfile(member) && <WhyThisPiece item={item} />}
               <ItemDetails item={item} />
               <NeverSend item={item} />
             </Padded>
