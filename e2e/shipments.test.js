@@ -87,7 +87,7 @@ test('ops finds a box by its tracking code, checks it in, and writes off what is
   await checkOf(torn).getByRole('radio', { name: 'Major damage' }).click();
   await ops.tap('Retire this garment', 'switch');
   await ops.tap('Check in 4 pieces');
-  await ops.control('heading', 'Work').waitFor();
+  await ops.control('heading', 'Inbox').waitFor();
   await ops.open('Sample Inès');
   await ops.tap('Write off');
   await ops.tap('Write it off');
