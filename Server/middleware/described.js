@@ -7,6 +7,7 @@ import { bodyOf, queryOf } from './input.js';
  * @param details.status of a success, if not 200
  * @param details.file the name of a multipart field, which the route reads itself
  * @param details.isPublic true if the route takes requests without a token
+ * @param details.roles who may call it, where its service checks that in place of a guard
  */
 export function described(summary, details = {}) {
   const { body, query, status } = details;

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { searchSchema } from '@clothing-rental/rules/schemas/catalog';
 import { id, wholeNumber } from '@clothing-rental/rules/schemas/fields';
@@ -5,19 +6,31 @@ import express from 'express';
 import { z } from 'zod';
 import { unreadable } from './errors.js';
 
-export const jsonBodies = express.json({ limit: '100kb' });
+// Decoding would turn each wrong byte into “�”, and we would store that.
+function checkEncoding(_request, _response, bytes, charset) {
+  if (charset === 'utf-8' && !isUtf8(bytes)) throw new Error('The body is not UTF-8.');
+}
+
+export const jsonBodies = express.json({ limit: '100kb', verify: checkEncoding });
+
+/** For the mistakes that a schema has no message for, since zod's own are not fit to show. */
+const PLAIN_MESSAGES = { error: () => 'Part of that request is missing or of the wrong kind.' };
 
 export function parse(schema, input) {
-  const { data, error } = schema.safeParse(input);
+  const { data, error } = schema.safeParse(input, PLAIN_MESSAGES);
   if (!error) return data;
   const fields = {};
   for (const issue of error.issues) fields[issue.path.join('.') || 'body'] ??= issue.message;
   throw invalid(fields);
 }
 
+function hasContent(request) {
+  return Number(request.get('Content-Length')) > 0 || Boolean(request.get('Transfer-Encoding'));
+}
+
 export function bodyOf(request, schema) {
   // Ignoring a body of another type would silently apply the route's defaults.
-  if (request.body === undefined && Number(request.get('Content-Length')) > 0) {
+  if (request.body === undefined && hasContent(request)) {
     throw unreadable('Send the body as application/json.');
   }
   return parse(schema, request.body ?? {});

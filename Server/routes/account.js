@@ -8,6 +8,7 @@ import {
   signInSchema,
   signUpSchema,
 } from '@clothing-rental/rules/schemas/account';
+import { flag } from '@clothing-rental/rules/schemas/fields';
 import { z } from 'zod';
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
@@ -18,7 +19,7 @@ import { setNeverSend, updateMember } from '../services/accounts/members.js';
 import { changePassword, mailResetCode, resetPassword } from '../services/accounts/passwords.js';
 import { endSession, setPushToken, startSession } from '../services/accounts/sessions.js';
 
-const neverSendChangeSchema = z.object({ entry: neverSendEntry, listed: z.boolean() });
+const neverSendChangeSchema = z.object({ entry: neverSendEntry, listed: flag('listed') });
 
 export function signInRoutes(api, context) {
   const byAddress = rateLimit(context, 'signInsByAddress');

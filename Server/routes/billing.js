@@ -15,6 +15,8 @@ import { bringUpToDate } from '../services/billing/renewals.js';
 import { listPlans } from '../services/billing/subscriptionRecord.js';
 import { beginPlanChange, quotePlan, readSubscription } from '../services/billing/subscriptions.js';
 
+const quoteQuery = planChoiceSchema.omit({ expectedAmount: true });
+
 export function planRoutes(api, context) {
   api.get('/plans', described('List the plans', { isPublic: true }), async (_request, response) => {
     response.json({ plans: await listPlans(context) });
@@ -48,7 +50,7 @@ export function billingRoutes(api, context) {
 
   api.get(
     '/subscription/quote',
-    described('Quote a plan', { query: planChoiceSchema }),
+    described('Quote a plan', { query: quoteQuery }),
     async (request, response) => {
       await bringUpToDate(context, request.member.id);
       response.json({ quote: await quotePlan(context, request.member.id, request.input) });

@@ -7,12 +7,14 @@ import { rateLimit } from '../../middleware/rateLimits.js';
 import { listMessages, readMessage, sendMessage } from '../../services/stylist/chat.js';
 import { listPicks } from '../../services/stylist/picks.js';
 
+const roles = ['member', 'stylist'];
+
 const threadIdOf = (request) => idOf(request, 'threadId', 'chat');
 
 export function chatRoutes(api, context) {
   api.get(
     '/chat/:threadId/messages',
-    described('List a chat’s latest messages', { query: pageQuery }),
+    described('List a chat’s latest messages', { query: pageQuery, roles }),
     async (request, response) => {
       response.json(
         await listMessages(context, request.member, threadIdOf(request), request.input),
@@ -23,7 +25,7 @@ export function chatRoutes(api, context) {
   api.post(
     '/chat/:threadId/messages',
     rateLimit(context, 'messages'),
-    described('Send a message', { body: messageSchema, status: 201 }),
+    described('Send a message', { body: messageSchema, status: 201, roles }),
     (request, response) =>
       replyOnce(context, request, response, {
         commit: (inside) => sendMessage(inside, request.member, threadIdOf(request), request.input),
