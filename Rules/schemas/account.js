@@ -65,9 +65,10 @@ export const addressSchema = z
   });
 
 function measurement(field, unit) {
-  const { label } = MEASUREMENTS[field];
+  const { label, min, max } = MEASUREMENTS[field];
   return z
     .union([text(label, 30), z.number()], `${label} is needed.`)
+    .describe(`From ${min} to ${max} cm. Text can name its unit, as in 5'6" or 36 in.`)
     .transform((typed, context) => {
       const { cm, problem } = readMeasurement(field, typed, unit);
       if (problem) context.addIssue(problem);

@@ -21,7 +21,8 @@ export function text(label, limit) {
       (value) => characterCount(value) <= limit,
       `${label} can be at most ${limit} characters.`,
     )
-    .refine(isStorable, `${label} has a character that we can’t save.`);
+    .refine(isStorable, `${label} has a character that we can’t save.`)
+    .meta({ maxLength: limit });
 }
 
 export function requiredText(label, limit) {

@@ -6,7 +6,7 @@ import { bodyOf, queryOf } from './input.js';
  * @param details.body or `details.query`, a zod schema
  * @param details.status of a success, if not 200
  * @param details.file the name of a multipart field, which the route reads itself
- * @param details.isPublic true if the route takes requests without a token
+ * @param details.isPublic true if it needs no token; `isPublicInPart` if only some records need one
  * @param details.roles who may call it, where its service checks that in place of a guard
  */
 export function described(summary, details = {}) {

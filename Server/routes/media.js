@@ -28,7 +28,7 @@ const NO_FILE = 'Send one photo, as multipart form data in the field “file”.
 export function photoRoutes(api, context) {
   api.get(
     '/media/:mediaId',
-    described('Read a photo', { query: photoQuery, isPublic: true }),
+    described('Read a photo', { query: photoQuery, isPublicInPart: true }),
     async (request, response) => {
       const { w: width } = request.input;
       const photo = await findPhoto(context, idOf(request, 'mediaId', 'photo'));
