@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createApp } from './app.js';
+import { createApp, messageClassesOf } from './app.js';
 import { StartupProblem } from './config/startupProblem.js';
 import { prepareToDrain } from './drain.js';
 import { startJobs } from './jobs.js';
@@ -31,7 +31,10 @@ export async function startServer(opened, extraRoutes) {
   const jobs = startJobs(baseContext);
   const context = { ...baseContext, jobs };
   const app = createApp(context, extraRoutes?.(context));
-  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const server = http.createServer(
+    { ...messageClassesOf(app), keepAliveTimeout: KEEP_ALIVE_MS },
+    app,
+  );
   const drain = prepareToDrain(server, context.log);
   const live = await openLive(context, server);
   await listen(server, context.settings);
