@@ -1,7 +1,7 @@
 import { applyClosetEdit, isClosetEdit } from '@clothing-rental/rules/closet';
 import { shipGate } from '@clothing-rental/rules/shipGate';
 import { onlineManager, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { pagedQuery } from '../hooks/data/useServerData';
 import { catalogApi } from '../services/api/catalog';
 import { closetApi } from '../services/api/closet';
@@ -11,6 +11,7 @@ import { useMessages } from './MessagesContext';
 import { useMember } from './SessionContext';
 
 const ClosetContext = createContext(null);
+const StoreContext = createContext(null);
 
 function useEditQueue() {
   const member = useMember();
@@ -47,32 +48,56 @@ function useEditQueue() {
   return [queue, useSyncExternalStore(queue.subscribe, queue.pending)];
 }
 
-/** Her closet and hearts as she last left them: the server's word with unsent edits on top. */
-export function ClosetProvider({ children }) {
+/** A function that makes an edit, unless the closet's rules refuse it, and returns whether it did. */
+function useEdit(queue) {
+  const client = useQueryClient();
   const { showError } = useMessages();
-  const [queue, edits] = useEditQueue();
-  const query = useQuery({ queryKey: ['closet'], queryFn: closetApi.read });
-  const savedIds = useQuery({ queryKey: ['favoriteIds'], queryFn: catalogApi.favoriteIds }).data;
-  // Kept loaded so that Favorites opens offline even if she has not looked at it lately.
-  useInfiniteQuery({ ...pagedQuery(['favorites'], catalogApi.favorites), notifyOnChangeProps: [] });
-  const { data, error, fetchStatus, refetch } = query;
 
-  const closet = useMemo(() => {
-    const entries = entriesWith(data?.entries ?? [], edits);
-
-    /** Makes an edit, unless the closet's rules refuse it. Returns whether it was made. */
-    function edit(change) {
+  return useCallback(
+    (change) => {
+      // Not the rendered entries, which lack the first half of a swap.
+      const saved = client.getQueryData(['closet'])?.entries ?? [];
       try {
-        if (isClosetEdit(change)) applyClosetEdit(entries, change);
+        if (isClosetEdit(change)) applyClosetEdit(entriesWith(saved, queue.pending()), change);
       } catch (refusal) {
         showError(refusal);
         return false;
       }
       queue.add(change).catch(() => showError({ message: 'This device is out of storage.' }));
       return true;
-    }
+    },
+    [client, queue, showError],
+  );
+}
 
-    return {
+function createStore(closet) {
+  const listeners = new Set();
+  return {
+    read: () => closet,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    publish(next) {
+      closet = next;
+      listeners.forEach((listener) => listener());
+    },
+  };
+}
+
+/** Her closet and hearts as she last left them: the server's word with unsent edits on top. */
+export function ClosetProvider({ children }) {
+  const [queue, edits] = useEditQueue();
+  const edit = useEdit(queue);
+  const query = useQuery({ queryKey: ['closet'], queryFn: closetApi.read });
+  const savedIds = useQuery({ queryKey: ['favoriteIds'], queryFn: catalogApi.favoriteIds }).data;
+  // Kept loaded so that Favorites opens offline even if she has not looked at it lately.
+  useInfiniteQuery({ ...pagedQuery(['favorites'], catalogApi.favorites), notifyOnChangeProps: [] });
+  const { data, error, fetchStatus, refetch } = query;
+
+  const entries = useMemo(() => entriesWith(data?.entries ?? [], edits), [data, edits]);
+  const closet = useMemo(
+    () => ({
       query: { data, error, fetchStatus, refetch },
       entries,
       standing: data?.standing,
@@ -80,10 +105,24 @@ export function ClosetProvider({ children }) {
       favoriteIds: new Set(favoriteIdsWith(savedIds ?? [], edits)),
       edits,
       edit,
-    };
-  }, [data, error, fetchStatus, refetch, savedIds, edits, queue, showError]);
+    }),
+    [data, error, fetchStatus, refetch, entries, savedIds, edits, edit],
+  );
 
-  return <ClosetContext value={closet}>{children}</ClosetContext>;
+  const [store] = useState(() => createStore(closet));
+  useLayoutEffect(() => store.publish(closet), [store, closet]);
+
+  return (
+    <StoreContext value={store}>
+      <ClosetContext value={closet}>{children}</ClosetContext>
+    </StoreContext>
+  );
 }
 
 export const useCloset = () => use(ClosetContext);
+
+/** For what is on screen many times: it renders again only when `select(closet)` changes. */
+export function useClosetPart(select) {
+  const store = use(StoreContext);
+  return useSyncExternalStore(store.subscribe, () => select(store.read()));
+}

@@ -1,9 +1,9 @@
-import { useCloset } from '../../Context/ClosetContext';
+import { useClosetPart } from '../../Context/ClosetContext';
 import { IconButton } from '../controls/IconButton';
 
 export function Heart({ item, ...button }) {
-  const { favoriteIds, edit } = useCloset();
-  const isFavorite = favoriteIds.has(item.id);
+  const isFavorite = useClosetPart(({ favoriteIds }) => favoriteIds.has(item.id));
+  const edit = useClosetPart((closet) => closet.edit);
   return (
     <IconButton
       icon={isFavorite ? 'heart' : 'heart-outline'}

@@ -3,7 +3,7 @@ import { stockedSizesFor } from '@clothing-rental/rules/sizes';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCloset } from '../../Context/ClosetContext';
+import { useClosetPart } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
 import { RADIUS } from '../../theme/metrics';
 import { Touchable } from '../controls/Touchable';
@@ -35,13 +35,11 @@ function Availability({ item, member }) {
 }
 
 function Mark({ item, member, showsReason }) {
-  const { entries } = useCloset();
+  const isInCloset = useClosetPart(({ entries }) => entries.some(({ itemId }) => itemId === item.id));
   if (neverSendMatches(item, member.neverSend).length > 0) {
     return <Pill tone="warning" label="Never send" />;
   }
-  if (entries.some((entry) => entry.itemId === item.id)) {
-    return <Pill tone="success" label="In your closet" />;
-  }
+  if (isInCloset) return <Pill tone="success" label="In your closet" />;
   return showsReason && item.reasons[0] ? <Pill label={item.reasons[0]} /> : null;
 }
 

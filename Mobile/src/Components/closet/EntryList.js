@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useCloset } from '../../Context/ClosetContext';
+import { idOf } from '../../hooks/data/useServerData';
 import { useClosetActions } from '../../hooks/useClosetActions';
 import { GUTTER, TOUCH_TARGET } from '../../theme/metrics';
 import { ItemLine } from '../catalog/ItemLine';
@@ -14,14 +16,15 @@ import { Icon } from '../layout/Icon';
 import { Pill } from '../status/Notes';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
+const ROWS_PER_FRAME = 7;
+
 const MOVES = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
 ];
 
-function EntryCard({ entry, onEdit }) {
-  const { move } = useClosetActions();
-  const { item, size, available } = entry;
+const EntryCard = memo(function EntryCard({ item, size, available, onEdit, onMove }) {
+  const edit = () => onEdit(item.id);
 
   return (
     <Card style={styles.card}>
@@ -33,9 +36,9 @@ function EntryCard({ entry, onEdit }) {
         label={`Edit ${item.name}, size ${size}${available ? '' : ', unavailable'}`}
         accessibilityActions={MOVES}
         onAccessibilityAction={({ nativeEvent }) =>
-          move(entry, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+          onMove(item.id, nativeEvent.actionName === 'moveUp' ? -1 : 1)
         }
-        onPress={onEdit}
+        onPress={edit}
         trailing={
           <Sortable.Handle>
             <View testID="drag-handle" style={styles.handle}>
@@ -51,19 +54,58 @@ function EntryCard({ entry, onEdit }) {
           kind="secondary"
           small
           label="See other sizes and similar pieces"
-          onPress={onEdit}
+          onPress={edit}
         />
       )}
     </Card>
   );
+});
+
+/** Rows that can be dragged are slow to mount, so a screenful shows first and the rest follow. */
+function useRowsSoFar(entries) {
+  const [count, setCount] = useState(ROWS_PER_FRAME);
+  const isComplete = count >= entries.length;
+
+  useEffect(() => {
+    if (isComplete) return undefined;
+    let timer;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => setCount(count + ROWS_PER_FRAME));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [count, isComplete]);
+
+  return useMemo(() => entries.slice(0, count), [entries, count]);
+}
+
+/** The same function at every render, so that an edit leaves the other rows alone. */
+function useMoveById(entries) {
+  const { move } = useClosetActions();
+  const latest = useRef(null);
+  useEffect(() => {
+    latest.current = (itemId, steps) => move(entries.find((entry) => entry.itemId === itemId), steps);
+  });
+  return useCallback((itemId, steps) => latest.current(itemId, steps), []);
 }
 
 export function EntryList({ onEdit, children }) {
   const { entries, edit, query } = useCloset();
+  const rows = useRowsSoFar(entries);
+  const onMove = useMoveById(entries);
   const scroller = useAnimatedRef();
   // On iOS, gesture-handler 2 can leave a drag stuck once its screen has been away.
   const isFocused = useIsFocused();
   const gridKey = Platform.select({ ios: String(isFocused) });
+
+  const renderRow = useCallback(
+    ({ item: { item, size, available } }) => (
+      <EntryCard item={item} size={size} available={available} onEdit={onEdit} onMove={onMove} />
+    ),
+    [onEdit, onMove],
+  );
 
   function reorder({ data, fromIndex, toIndex }) {
     if (fromIndex !== toIndex) edit({ type: 'order', itemIds: data.map((entry) => entry.itemId) });
@@ -79,11 +121,9 @@ export function EntryList({ onEdit, children }) {
         <Sortable.Grid
           key={gridKey}
           customHandle
-          data={entries}
-          keyExtractor={(entry) => entry.itemId}
-          renderItem={({ item: entry }) => (
-            <EntryCard entry={entry} onEdit={() => onEdit(entry.itemId)} />
-          )}
+          data={rows}
+          keyExtractor={idOf}
+          renderItem={renderRow}
           rowGap={12}
           overDrag="vertical"
           activeItemScale={1.03}
