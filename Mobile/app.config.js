@@ -1,42 +1,70 @@
 const firebaseFiles = require('./firebaseFiles');
+const { version } = require('./package.json');
+const { DARK, LIGHT } = require('./src/theme/colors.js');
 
 const APP_ID = process.env.APP_ID ?? 'com.example.clothingrental';
-const LAVENDER = '#6B6593';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+
+const MARK = './assets/mark.png';
 
 const firebasePlugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+  [
+    'expo-build-properties',
+    // As frameworks, these two cannot see the headers of React Native's prebuilt core.
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
 ];
 
 module.exports = {
   name: 'Clothing Rental',
   slug: 'clothing-rental',
   scheme: 'clothingrental',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: LIGHT.accent,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, googleServicesFile: firebaseFiles?.ios },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
+    googleServicesFile: firebaseFiles?.ios,
+    // It uses only the system's TLS and keychain.
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    adaptiveIcon: {
+      foregroundImage: MARK,
+      monochromeImage: MARK,
+      backgroundImage: './assets/ground.png',
+    },
     googleServicesFile: firebaseFiles?.android,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: LAVENDER },
+    // Expo's template asks for these. A debug build's own manifest still has the first.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
   },
-  web: { output: 'single', favicon: './assets/icon.png', themeColor: LAVENDER },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: LIGHT.header },
   plugins: [
     'expo-font',
     'expo-image',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/mark.png', imageWidth: 200, backgroundColor: LAVENDER },
+      {
+        image: MARK,
+        imageWidth: 288,
+        backgroundColor: LIGHT.header,
+        dark: { image: MARK, backgroundColor: DARK.page },
+      },
     ],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose photos of your outfits to share as Looks.',
-        cameraPermission: 'Take photos of your outfits to share as Looks.',
+        photosPermission: 'Choose photos for your Looks, your reviews and your profile.',
+        cameraPermission: 'Take photos for your Looks, your reviews and your profile.',
         microphonePermission: false,
       },
     ],

@@ -3,7 +3,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/phone.js'],
-  // Node's builds of these reach a real server, which the presets' stand-ins for XHR do not.
+  // The tests' own client needs Node's build of axios, and the socket Node's build of ws.
   moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
 });
 

@@ -30,3 +30,18 @@ test('with it, a report carries the error and the member’s id, which goes at s
   expect(firebase.recordError).toHaveBeenCalledWith(crashlytics, error);
   expect(firebase.setUserId.mock.calls.map(([, memberId]) => memberId)).toEqual(['a-member', '']);
 });
+
+test('a release reports a rejection that nothing handled, unless it is a refusal', () => {
+  const firebase = { getCrashlytics: () => ({}), recordError: jest.fn() };
+  const enablePromiseRejectionTracker = jest.fn();
+  Object.assign(globalThis, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker } });
+  startWith(() => firebase);
+  Object.assign(globalThis, { __DEV__: true, HermesInternal: undefined });
+
+  const { Refusal } = require('@clothing-rental/rules/refusal');
+  const [[{ onUnhandled }]] = enablePromiseRejectionTracker.mock.calls;
+  const fault = new TypeError('A fault');
+  onUnhandled(1, new Refusal('not_found', 'Her own words'));
+  onUnhandled(2, fault);
+  expect(firebase.recordError.mock.calls.map(([, error]) => error)).toEqual([fault]);
+});

@@ -2,32 +2,34 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { PushService } from '../src/services/push/PushService';
 import { launchAs, press, pressText, world } from './support/app';
-
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: async () => ({ granted: false }),
-  requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
-}));
+import { picker } from './support/camera';
 
 const SCRIPTED = { id: '1', kind: 'billing', title: 'A scripted push', body: 'Hello', data: {} };
 
-afterEach(() => {
-  PushService.playDeniedPermission(false);
-  jest.clearAllMocks();
-});
+const deny = (request) => () => request.mockResolvedValueOnce({ granted: false });
+const denyStorage = () =>
+  picker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+afterEach(() => PushService.playDeniedPermission(false));
 
 test.each([
-  ['Camera', /^Camera access is off/],
-  ['Library', /^Photo access is off/],
-])('denied %s access is explained, with a link to settings', async (button, explanation) => {
-  await launchAs(await world.member());
-  await press('Feed');
-  await press('New Look');
-  await press(button);
-  expect(await screen.findByText(explanation)).toBeOnTheScreen();
+  ['camera', 'Camera', deny(picker.requestCameraPermissionsAsync), /^Camera access is off/],
+  ['photo', 'Library', deny(picker.requestMediaLibraryPermissionsAsync), /^Photo access is off/],
+  ['storage', 'Camera', denyStorage, /^Camera access is off/],
+])(
+  'denied %s access is explained, with a link to settings',
+  async (_kind, button, refuse, explanation) => {
+    refuse();
+    await launchAs(await world.member());
+    await press('Feed');
+    await press('New Look');
+    await press(button);
+    expect(await screen.findByText(explanation)).toBeOnTheScreen();
 
-  await press('Open Settings');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-});
+    await press('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('with notifications denied, Account says that they are off and no banner shows', async () => {
   await PushService.setEnabled(true);

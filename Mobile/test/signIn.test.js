@@ -41,6 +41,10 @@ test('the token is kept only in the keychain, and opens the app on the next laun
   await launchAs(member);
   const token = await SecureStore.getItemAsync('sessionToken');
   expect((await apiClient(world.url, token).get('/members/me')).member.id).toBe(member.id);
+  const keychainAccessible = SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('sessionToken', token, {
+    keychainAccessible,
+  });
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain(token);
 

@@ -2,7 +2,6 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { http } from './api/client';
-import { SERVER_URL } from './device/serverAddress';
 
 const PROBE_EVERY_MS = 3000;
 
@@ -13,11 +12,8 @@ export function probeServer() {
 
 /** Keeps Query's ideas of "online" and "in the foreground" true. Returns a function that stops. */
 export function watchConnection() {
-  // By default NetInfo polls a Google host on iOS.
-  NetInfo.configure({
-    reachabilityUrl: `${SERVER_URL}/api/health`,
-    reachabilityTest: async (response) => response.ok,
-  });
+  // NetInfo would poll a Google host on iOS. Only the server's own answers count here.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false || !onlineManager.isOnline()) probeServer();
   });

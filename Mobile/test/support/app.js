@@ -3,6 +3,7 @@ import { configure, fireEvent, render, screen, waitFor } from '@testing-library/
 import { openWorld, PASSWORD } from '../../../testing/world';
 import App from '../../App';
 import { SERVER_URL } from '../../src/services/device/serverAddress';
+import { network } from './network';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -15,7 +16,11 @@ beforeAll(async () => {
   Object.assign(world, await openWorld(SERVER_URL));
 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  Object.assign(network, { isDown: false, hold: null });
+  jest.clearAllMocks();
+  return AsyncStorage.clear();
+});
 
 export async function press(name) {
   const control = await waitFor(() => {

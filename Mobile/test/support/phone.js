@@ -1,4 +1,4 @@
-/* Stands in for the phone's native modules. The server, and the network to it, are real. */
+/* Stands in for the phone's native modules. The server is real. */
 
 const workerIndex = process.env.JEST_WORKER_ID - 1;
 process.env.EXPO_PUBLIC_SERVER_URL = process.env.STAND_IN_URLS.split(',')[workerIndex];
@@ -11,10 +11,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => {
+  const safeArea = require('react-native-safe-area-context/jest/mock').default;
+  // A phone with a notch and a home bar.
+  Object.assign(safeArea.initialWindowMetrics.insets, { top: 47, bottom: 34 });
+  return safeArea;
+});
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = () => ({ x: 0, y: 0, width: 390, height: 844 });
@@ -29,10 +31,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => keychain.set(key, value)),
     deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
 
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+
+jest.mock('expo-image-picker', () => require('./camera').picker);
+jest.mock('expo-image-manipulator', () => require('./camera').manipulator);
+
+require('./network');

@@ -7,6 +7,7 @@ import { useColors } from '../../Context/AppearanceContext';
 import { useMessages } from '../../Context/MessagesContext';
 import { GUTTER } from '../../theme/metrics';
 import { OfflineNote } from '../status/OfflineNote';
+import { useFieldInView } from '../../hooks/useFieldInView';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useEndRoom } from './EndRoom';
 import { TopBar } from './TopBar';
@@ -22,13 +23,16 @@ export function Page({ footer, children, ...topBar }) {
   const isTab = tabBarHeight !== undefined;
   const isFirst = useNavigationState((state) => state.routes[0].key === route.key);
   const { bottom } = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [pageHeight, setPageHeight] = useState(0);
+  const [contentEnd, setContentEnd] = useState(0);
   const { setBarsHeight } = useMessages();
-  const barsHeight = (tabBarHeight ?? bottom) + (footer ? footerHeight : 0);
+  // The footer, the home bar and the keyboard all lie between the two.
+  const barsHeight = (tabBarHeight ?? 0) + pageHeight - contentEnd;
   useFocusEffect(useCallback(() => setBarsHeight(barsHeight), [setBarsHeight, barsHeight]));
 
   return (
     <View
+      onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
       style={[
         styles.fill,
         { backgroundColor: footer ? colors.card : colors.page, paddingBottom: isTab ? 0 : bottom },
@@ -37,15 +41,13 @@ export function Page({ footer, children, ...topBar }) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <TopBar hasBack={!isTab && !isFirst} {...topBar} />
         <OfflineNote />
-        <View style={[styles.fill, { backgroundColor: colors.page }]}>{children}</View>
-        {footer && (
-          <View
-            style={[styles.footer, { borderColor: colors.quiet }]}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        )}
+        <View
+          onLayout={({ nativeEvent: { layout } }) => setContentEnd(layout.y + layout.height)}
+          style={[styles.fill, { backgroundColor: colors.page }]}
+        >
+          {children}
+        </View>
+        {footer && <View style={[styles.footer, { borderColor: colors.quiet }]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -57,6 +59,7 @@ export function Scroll({ query, flush, isLocked, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      {...useFieldInView()}
       refreshControl={usePullToRefresh(query)}
       style={isLocked && styles.locked}
       contentContainerStyle={!flush && [styles.content, endRoom]}

@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
+import { useFieldInView } from '../../hooks/useFieldInView';
 import { COLUMN_WIDTH, GUTTER, RADIUS } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
 import { Row } from './Boxes';
@@ -12,11 +21,17 @@ import { Text } from './Text';
 export function Sheet({ title, onClose, isBusy, footer, children }) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   const close = () => !isBusy && onClose();
 
   // A browser's Back button can leave the screen from under its sheet.
   const navigation = useNavigation();
   useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
+  // A sheet would open under a keyboard that is already up, as it hears only of changes.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   return (
     <Modal
@@ -29,6 +44,8 @@ export function Sheet({ title, onClose, isBusy, footer, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard takes the place of the home bar.
+        keyboardVerticalOffset={-bottom}
         style={[styles.screen, { backgroundColor: colors.scrim, paddingTop: top + 32 }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
@@ -39,7 +56,11 @@ export function Sheet({ title, onClose, isBusy, footer, children }) {
             </Text>
             <IconButton icon="close" label="Close" onPress={close} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            {...fieldInView}
+          >
             {children}
           </ScrollView>
           {footer && <View style={[styles.footer, { borderColor: colors.quiet }]}>{footer}</View>}

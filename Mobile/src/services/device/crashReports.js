@@ -1,15 +1,28 @@
+import { Refusal } from '@clothing-rental/rules/refusal';
+
 let firebase = null;
 let crashlytics = null;
 
-/** Crashlytics installs its own handler for unhandled errors when it starts. */
+// Crashlytics watches a Promise polyfill, which Hermes does not use.
+function reportUnhandledRejections() {
+  globalThis.HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    // A refusal is no fault of the app, and its message can quote her.
+    onUnhandled: (_id, error) => !(error instanceof Refusal) && reportCrash(error),
+  });
+}
+
+/** Crashlytics installs its own handler for thrown errors when it starts. */
 export function startCrashReports() {
   try {
     // Importing it throws in a build without Firebase's native module, such as Expo Go.
     firebase = require('@react-native-firebase/crashlytics');
     crashlytics = firebase.getCrashlytics();
   } catch {
-    crashlytics = null;
+    return;
   }
+  // In development, React Native's own tracker shows them on screen.
+  if (!__DEV__) reportUnhandledRejections();
 }
 
 /** The member's id is all that a report says about her. */

@@ -3,17 +3,20 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 const LONGEST_EDGE = 1600;
+const NOT_A_PHOTO = 'We couldn’t open that as a photo. Please try another.';
 
 const SOURCES = {
   camera: {
     askPermission: ImagePicker.requestCameraPermissionsAsync,
     open: ImagePicker.launchCameraAsync,
     denied: 'Camera access is off, so we can’t take a photo. You can allow it in Settings.',
+    failed: 'We couldn’t open the camera. You can choose a photo from your library instead.',
   },
   library: {
     askPermission: ImagePicker.requestMediaLibraryPermissionsAsync,
     open: ImagePicker.launchImageLibraryAsync,
     denied: 'Photo access is off, so we can’t open your library. You can allow it in Settings.',
+    failed: NOT_A_PHOTO,
   },
 };
 
@@ -25,7 +28,22 @@ async function toSmallJpeg({ uri, width, height }) {
   }
   const rendered = await photo.renderAsync();
   const saved = await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  // A decoded photo takes tens of megabytes, which the garbage collector cannot see.
+  photo.release();
+  rendered.release();
   return saved.uri;
+}
+
+async function choose(source, options) {
+  const denied = new Refusal('permission_denied', source.denied);
+  if (!(await source.askPermission()).granted) throw denied;
+  try {
+    return (await source.open({ mediaTypes: ['images'], ...options })).assets ?? [];
+  } catch (error) {
+    // Before Android 10, the camera also asks for storage as it opens.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') throw denied;
+    throw new Refusal('not_a_photo', source.failed);
+  }
 }
 
 /**
@@ -33,16 +51,17 @@ async function toSmallJpeg({ uri, width, height }) {
  * @returns the `uris` of up to `limit` resized photos, and how many more were `leftOut`
  */
 export async function pickPhotos(sourceName, limit) {
-  const source = SOURCES[sourceName];
-  const { granted } = await source.askPermission();
-  if (!granted) throw new Refusal('permission_denied', source.denied);
+  const allowsMultipleSelection = sourceName === 'library';
+  const assets = await choose(SOURCES[sourceName], {
+    allowsMultipleSelection,
+    selectionLimit: limit,
+  });
 
+  const uris = [];
   try {
-    const options = { allowsMultipleSelection: sourceName === 'library', selectionLimit: limit };
-    const assets = (await source.open({ mediaTypes: ['images'], ...options })).assets ?? [];
-    const uris = await Promise.all(assets.slice(0, limit).map(toSmallJpeg));
-    return { uris, leftOut: assets.length - uris.length };
+    for (const asset of assets.slice(0, limit)) uris.push(await toSmallJpeg(asset));
   } catch {
-    throw new Refusal('not_a_photo', 'We couldn’t open that as a photo. Please try another.');
+    throw new Refusal('not_a_photo', NOT_A_PHOTO);
   }
+  return { uris, leftOut: assets.length - uris.length };
 }

@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import * as SecureStore from 'expo-secure-store';
+import { launchAs, press, pressText, type, world } from './support/app';
+import { picker, resizer } from './support/camera';
+import { network } from './support/network';
+
+async function startLook() {
+  const member = await world.member();
+  const caption = `A Look by ${member.id}`;
+  await launchAs(member);
+  await press('Feed');
+  await press('New Look');
+  await type('Caption', caption);
+  const posted = async () =>
+    (await member.get('/looks')).looks.filter((look) => look.caption === caption);
+  return { member, posted };
+}
+
+const shownSources = () => screen.UNSAFE_getAllByType(Image).map((image) => image.props.source);
+
+test('chosen photos are shrunk, uploaded, and fetched back with her token', async () => {
+  const { member, posted } = await startLook();
+  await press('Library');
+  await screen.findByText(/^Photos \(2 of/);
+  expect(resizer.resize.mock.calls).toEqual([[{ height: 1600 }], [{ height: 1600 }]]);
+  expect(resizer.save).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  expect(resizer.release).toHaveBeenCalledTimes(4);
+
+  await press('Post');
+  await screen.findByText('Your Look is posted');
+  const [{ photoUrls }] = await posted();
+  expect(photoUrls).toHaveLength(2);
+  const stored = await member.http.get(`${world.url}${photoUrls[0]}`);
+  expect(stored.headers['content-type']).toMatch(/^image\//);
+
+  const headers = { Authorization: `Bearer ${await SecureStore.getItemAsync('sessionToken')}` };
+  const uri = expect.stringContaining(photoUrls[0]);
+  await waitFor(() => expect(shownSources()).toContainEqual({ uri, headers }));
+});
+
+test('a post that fails offline keeps its photo, and goes once on the next try', async () => {
+  const { posted } = await startLook();
+  await press('Camera');
+  await screen.findByText(/^Photos \(1 of/);
+  network.isDown = true;
+  await press('Post');
+  await screen.findByLabelText('Try again');
+
+  network.isDown = false;
+  await press('Try again');
+  await screen.findByText('Your Look is posted');
+  expect(await posted()).toHaveLength(1);
+});
+
+test('closing the picker changes nothing, and a camera that cannot open is explained', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  picker.launchCameraAsync.mockRejectedValueOnce(new Error('Camera not available'));
+  await startLook();
+  await press('Library');
+  await press('Camera');
+  expect(await screen.findByText(/^We couldn’t open the camera/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Photos \(0 of/)).toBeOnTheScreen();
+});
+
+test('signing out clears the photos that the phone has kept', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await launchAs(await world.member());
+  await press('Account');
+  await pressText('Sign out');
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
+  expect(await SecureStore.getItemAsync('sessionToken')).toBeNull();
+});
