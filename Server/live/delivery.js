@@ -7,6 +7,10 @@ function sendToAll(listeners, message) {
   for (const connection of listeners) connection.send(message);
 }
 
+function refreshInboxes(connections) {
+  sendToAll(connections.on('inbox'), { type: 'changed', subject: 'chats' });
+}
+
 /** What this process does for its own sockets on each event that any process published. */
 const DELIVERIES = {
   async notified({ db }, connections, event) {
@@ -43,10 +47,14 @@ const DELIVERIES = {
   },
 
   async messaged(context, connections, { threadId, messageId }) {
-    sendToAll(connections.on('inbox'), { type: 'changed', subject: 'chats' });
+    refreshInboxes(connections);
     const listeners = connections.on(`thread:${threadId}`);
     const message = listeners.length > 0 && (await readMessage(context, messageId));
     if (message) sendToAll(listeners, { type: 'message', message });
+  },
+
+  accountDeleted(_context, connections) {
+    refreshInboxes(connections);
   },
 
   changed(_context, connections, { memberId, subject }) {

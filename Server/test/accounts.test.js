@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 import { apiClient } from '../../testing/client.js';
+import { upload } from '../../testing/photos.js';
 import { startWorld } from '../../testing/server.js';
 import { ADDRESS, PASSWORD } from '../../testing/world.js';
 
@@ -122,6 +123,38 @@ describe('her profile', () => {
     const member = await change({ sizes: { top: 'L' }, notifPrefs: { promos: true } });
     assert.deepEqual(member.sizes, { ...earlier.sizes, top: 'L' });
     assert.deepEqual(member.notifPrefs, { ...earlier.notifPrefs, promos: true });
+  });
+});
+
+describe('her avatar', () => {
+  const statusOf = async (her, url) => (await her.http.get(url.replace('/api', ''))).status;
+  const setAvatar = (her, avatarUrl) => her.patch('/members/me', { avatarUrl });
+
+  test('is shown to anyone signed in, and is deleted when she replaces or removes it', async () => {
+    const [her, other] = [await world.member(), await world.member({ plan: null })];
+    const [first, second] = [await upload(her), await upload(her)];
+    await setAvatar(her, first);
+    await setAvatar(her, first);
+    assert.deepEqual(
+      [await statusOf(other, first), await statusOf(world.visitor, first)],
+      [200, 401],
+    );
+
+    await setAvatar(her, second);
+    assert.deepEqual([await statusOf(her, first), await statusOf(her, second)], [404, 200]);
+    assert.equal((await setAvatar(her, null)).member.avatarUrl, null);
+    assert.equal(await statusOf(her, second), 404);
+  });
+
+  test('must be her own upload, and a refusal keeps the one that she has', async () => {
+    const her = await world.member();
+    const avatarUrl = await upload(her);
+    await setAvatar(her, avatarUrl);
+    for (const url of [await upload(world.ops), 'https://example.com/me.jpg', '']) {
+      assert.deepEqual(Object.keys(await invalidFieldsOf(setAvatar(her, url))), ['avatarUrl']);
+    }
+    assert.equal((await her.get('/members/me')).member.avatarUrl, avatarUrl);
+    assert.equal(await statusOf(her, avatarUrl), 200);
   });
 });
 

@@ -1,5 +1,6 @@
 import { deletionBlock } from '@clothing-rental/rules/account';
 import { transaction } from '../../database/transaction.js';
+import { publish } from '../../live/events.js';
 import { paymentPending, pendingCharge } from '../billing/ledger.js';
 import { readStanding } from '../shipping/standing.js';
 import { lockMember } from './members.js';
@@ -29,11 +30,11 @@ async function removeWhatQuotesHer({ db }, memberId) {
        and n.kind = 'look_comment' and n.data ->> 'commentId' = c.id::text`,
     [memberId],
   );
-  // The replies kept for her stylists' retries hold their messages to her.
+  // The replies kept for her stylists' retries hold their messages to her. They are found by the
+  // message's id, since the reply itself may be written a moment from now.
   await db.rows(
-    `delete from idempotency_keys
-     where member_id in (select sender_id from chat_messages where thread_id = $1)
-       and strpos(reply::text, $1::text) > 0`,
+    `delete from idempotency_keys k using chat_messages c
+     where c.thread_id = $1 and k.member_id = c.sender_id and k.committed #>> '{}' = c.id::text`,
     [memberId],
   );
 }
@@ -63,6 +64,8 @@ async function passBooksToNobody(context, memberId) {
  */
 export function deleteAccount(outside, memberId) {
   return transaction(outside, async (context) => {
+    // Members who reacted to each other's Looks would deadlock, so deletions take turns.
+    await context.db.rows(`select pg_advisory_xact_lock(hashtext('account deletion'))`);
     await lockMember(context, memberId);
     // The stronger lock also waits for rows that are being added in her name.
     await context.db.rows('select from members where id = $1 for update', [memberId]);
@@ -71,5 +74,6 @@ export function deleteAccount(outside, memberId) {
     await passBooksToNobody(context, memberId);
     await endSessionsOf(context, memberId);
     await context.db.rows('delete from members where id = $1', [memberId]);
+    await publish(context, { type: 'accountDeleted' });
   });
 }

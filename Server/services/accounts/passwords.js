@@ -56,6 +56,8 @@ export async function mailResetCode(context, email) {
   );
   if (!member) return;
   const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
+  // Mailed first, so that a failure leaves the code that she already has in force.
+  await sendMail(context, resetMail(member, code));
   const expiresAt = new Date(context.now().getTime() + RESET_CODE_MINUTES * 60_000);
   await context.db.rows(
     `insert into password_resets (member_id, code_hash, tries_left, expires_at)
@@ -63,7 +65,6 @@ export async function mailResetCode(context, email) {
      on conflict (member_id) do update set (code_hash, tries_left, expires_at) = ($2, $3, $4)`,
     [member.id, hashOf(code), TRIES_PER_CODE, expiresAt],
   );
-  await sendMail(context, resetMail(member, code));
 }
 
 function wrongCode() {
