@@ -29,6 +29,14 @@ export default defineConfig([
     files: ['Rules/**', 'Mobile/src/**'],
     ignores: ['Rules/test/**'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A browser ignores a stray space outside Text, but a phone crashes on it.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         notInHermes({ property: 'toSorted' }),

@@ -55,7 +55,7 @@ export function WelcomeScreen() {
                 options={MODES}
                 value={mode}
                 onChange={setMode}
-              />{' '}
+              />
               <CredentialsForm isNew={mode === 'signUp'} email={email} onForgot={startReset} />
             </>
           )}

@@ -25,7 +25,9 @@ export function IdentityCard() {
       <Row>
         <Avatar person={member} size={56} />
         <Column gap={2} grow>
-          <Text variant="title">{member.displayName}</Text>
+          <Text variant="title" numberOfLines={2}>
+            {member.displayName}
+          </Text>
           <Text variant="small" tone="secondary" numberOfLines={1}>
             {member.email}
           </Text>

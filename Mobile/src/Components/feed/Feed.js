@@ -34,7 +34,7 @@ export function Feed({ views, header }) {
       )}
       <LookList
         list={list}
-        header={header}
+        header={list.data && header}
         topKey={`${view} ${params?.postedAt}`}
         emptyMessage={VIEWS[view].emptyMessage}
       />

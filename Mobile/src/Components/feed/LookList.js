@@ -3,22 +3,14 @@ import { useMayPost } from '../../hooks/data/useFeed';
 import { PagedList } from '../layout/PagedList';
 import { EmptyState } from '../status/EmptyState';
 import { LookCard } from './LookCard';
+import { MembersOnly } from './MembersOnly';
 
 /** @param list from `useLooks` */
 export function LookList({ list, emptyMessage, ...pagedList }) {
   const navigation = useNavigation();
   const mayPost = useMayPost();
 
-  if (list.error?.status === 403) {
-    return (
-      <EmptyState
-        icon="lock-outline"
-        message={list.error.message}
-        action="See plans"
-        onPress={() => navigation.navigate('Plans')}
-      />
-    );
-  }
+  if (list.error?.status === 403) return <MembersOnly error={list.error} />;
 
   const whenEmpty = mayPost
     ? { action: 'Post a Look', onPress: () => navigation.navigate('NewLook') }

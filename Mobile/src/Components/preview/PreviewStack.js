@@ -48,9 +48,8 @@ function TopOfStack({ item, next, onSkip }) {
       </Column>
       <ErrorNote error={save.error} />
       <Row gap={8}>
-        {' '}
-        {next && <Button kind="text" label="Skip" onPress={onSkip} />}{' '}
-        <WouldRent rating={rating} onChange={setRating} />{' '}
+        {next && <Button kind="text" label="Skip" onPress={onSkip} />}
+        <WouldRent rating={rating} onChange={setRating} />
         <Button
           grow
           small

@@ -26,7 +26,7 @@ export function TrackingCode({ code }) {
 
 export function PieceLine({ shipment, piece, detail = `Size ${piece.size}`, ...line }) {
   return (
-    <ItemLine item={piece.item} detail={detail} photoWidth={66} {...line}>
+    <ItemLine item={piece.item} detail={detail} {...line}>
       <Pill {...piecePill(shipment, piece)} />
     </ItemLine>
   );

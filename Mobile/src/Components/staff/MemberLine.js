@@ -14,11 +14,13 @@ export function MemberLine({ member: { displayName, email, status, planName, ite
         <Text variant="small" tone="secondary" numberOfLines={1} selectable>
           {email}
         </Text>
-        <Text variant="small">
-          {planName ? `${planName} · ${counted(itemsOut, 'piece')} out` : 'No plan'}
-        </Text>
+        <Row wrap spread gap={4}>
+          <Text variant="small">
+            {planName ? `${planName} · ${counted(itemsOut, 'piece')} out` : 'No plan'}
+          </Text>
+          {status && <Pill {...STATUS_PILLS[status]} />}
+        </Row>
       </Column>
-      {status && <Pill {...STATUS_PILLS[status]} />}
     </Row>
   );
 }

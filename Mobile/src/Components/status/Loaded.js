@@ -10,7 +10,7 @@ export function isWithheld({ error }) {
 
 /** Calls `children` with a query's data once there is any, and until then says why not. */
 export function Loaded({ query, placeholder = <RowPlaceholders padded />, children }) {
-  const { data, error, fetchStatus, refetch } = query;
+  const { data, error, failureReason, fetchStatus, refetch } = query;
   if (isWithheld(query)) return <EmptyState icon="eye-off-outline" message={error.message} />;
   if (data !== undefined) return children(data);
   if (fetchStatus === 'paused') {
@@ -23,11 +23,13 @@ export function Loaded({ query, placeholder = <RowPlaceholders padded />, childr
       />
     );
   }
-  if (error && fetchStatus === 'idle') {
+  // A screen that polls is always trying again, so she is told without waiting for it to give up.
+  const problem = failureReason ?? (fetchStatus === 'idle' && error);
+  if (problem) {
     return (
       <EmptyState
         icon="alert-circle-outline"
-        message={error.message}
+        message={problem.message}
         action="Try again"
         onPress={refetch}
       />

@@ -32,8 +32,8 @@ export function SentMessage({ message, ...bubble }) {
   const stylistName = senderId !== threadId && sender.displayName;
   return (
     <Bubble text={text} items={suggestedItems} {...bubble}>
-      <Text variant="caption" tone="secondary">
-        {[stylistName, formatMoment(createdAt)].filter(Boolean).join(' · ')}
+      <Text variant="caption" tone="secondary" numberOfLines={1}>
+        {[formatMoment(createdAt), stylistName].filter(Boolean).join(' · ')}
       </Text>
     </Bubble>
   );

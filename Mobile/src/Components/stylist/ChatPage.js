@@ -5,6 +5,7 @@ import { Button } from '../controls/Button';
 import { Composer } from '../forms/Composer';
 import { Page, Scroll } from '../layout/Page';
 import { isWithheld, Loaded } from '../status/Loaded';
+import { RowPlaceholders } from '../status/Placeholders';
 import { SentMessage, UnsentMessage } from './Bubbles';
 
 /** Keeps the latest message in view as it arrives and as the keyboard opens. */
@@ -74,7 +75,7 @@ export function ChatPage({ chat, renderItem, empty, attachments, leading, childr
             onPress={list.loadMore}
           />
         )}
-        <Loaded query={list}>
+        <Loaded query={list} placeholder={<RowPlaceholders />}>
           {() => (messages.length + unsent.length > 0 ? renderMessages() : empty)}
         </Loaded>
         {unsent.map((outgoing) => (

@@ -49,7 +49,7 @@ function ItemDetail({ itemId }) {
   );
 
   return (
-    <Page title={item?.brand} footer={footer}>
+    <Page title={item?.brand ?? 'Piece'} footer={footer}>
       <Loaded query={query}>
         {() => (
           <Scroll query={query} flush>

@@ -4,6 +4,7 @@ import { LookByline } from '../../Components/feed/Byline';
 import { CommentComposer } from '../../Components/feed/CommentComposer';
 import { AnswerTally, CommentCard } from '../../Components/feed/Comments';
 import { LikeButton } from '../../Components/feed/LikeButton';
+import { MembersOnly } from '../../Components/feed/MembersOnly';
 import { LookActions } from '../../Components/feed/PostActions';
 import { TaggedItem } from '../../Components/feed/TaggedItem';
 import { Card, Column, Row, Section, SectionHeading } from '../../Components/layout/Boxes';
@@ -27,8 +28,10 @@ function LookHeader({ look, comments }) {
       </View>
       <Column gap={4}>
         <LookByline look={look} />
-        <Row>
-          <Column grow>{look.caption !== '' && <Text>{look.caption}</Text>}</Column>
+        <Row top>
+          <Column grow style={styles.caption}>
+            {look.caption !== '' && <Text>{look.caption}</Text>}
+          </Column>
           <LikeButton look={look} />
         </Row>
       </Column>
@@ -58,6 +61,14 @@ function LookDetail({ lookId, onGone }) {
   function showPosted(comment) {
     comments.add(comment);
     requestAnimationFrame(() => list.current?.scrollToEnd());
+  }
+
+  if (query.error?.status === 403) {
+    return (
+      <Page title="Look">
+        <MembersOnly error={query.error} />
+      </Page>
+    );
   }
 
   const composer = look && mayComment && (
@@ -97,5 +108,6 @@ export function LookDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  caption: { paddingTop: 10 },
   photos: { marginHorizontal: -GUTTER, marginTop: -GUTTER },
 });

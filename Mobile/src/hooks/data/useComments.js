@@ -15,7 +15,9 @@ const without = (comments, commentId) => comments.filter(({ id }) => id !== comm
 export function useComments(lookId) {
   const client = useQueryClient();
   const queryKey = ['comments', lookId];
-  const { data, error, fetchStatus, refetch } = useRecord(queryKey, () => fetchFrom(lookId));
+  const { data, error, failureReason, fetchStatus, refetch } = useRecord(queryKey, () =>
+    fetchFrom(lookId),
+  );
   const catchUp = () => fetchAfresh(client, queryKey);
 
   function apply(change) {
@@ -38,5 +40,5 @@ export function useComments(lookId) {
     },
   });
 
-  return { data, error, fetchStatus, refetch, rows: data ?? [], add };
+  return { data, error, failureReason, fetchStatus, refetch, rows: data ?? [], add };
 }

@@ -30,7 +30,8 @@ export function usePages(queryKey, fetchPage, field, options) {
     subscribed: useIsFocused(),
     ...options,
   });
-  const { data, error, fetchStatus, refetch, hasNextPage, isFetchingNextPage } = query;
+  const { data, error, failureReason, fetchStatus, refetch, hasNextPage, isFetchingNextPage } =
+    query;
 
   const rows = useMemo(() => {
     const all = data?.pages.flatMap((page) => page[field]) ?? [];
@@ -40,6 +41,7 @@ export function usePages(queryKey, fetchPage, field, options) {
   return {
     data,
     error,
+    failureReason,
     fetchStatus,
     refetch,
     rows,
