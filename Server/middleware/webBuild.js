@@ -13,6 +13,12 @@ function screensAsPage(request, _response, next) {
   next();
 }
 
+// A bad Range or If-Match is found after the file's headers are set.
+function neverCacheRefusal(error, _request, response, next) {
+  if (!response.headersSent) response.set('Cache-Control', 'no-store');
+  next(error);
+}
+
 export function serveWebBuild(webRoot) {
-  return [screensAsPage, express.static(webRoot, { setHeaders })];
+  return [screensAsPage, express.static(webRoot, { setHeaders }), neverCacheRefusal];
 }
