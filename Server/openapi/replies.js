@@ -59,7 +59,7 @@ const ACCOUNT = {
 };
 
 const PLANS = {
-  'GET /plans': json({ plans: z.array(records.plan) }),
+  'GET /plans': page('plans', records.plan),
   'GET /subscription': json({ subscription: records.subscription.nullable() }),
   'GET /subscription/quote': json({ quote: records.quote }),
   'POST /subscription': once(SUBSCRIPTION),
@@ -141,7 +141,7 @@ const REVIEWS = {
   'GET /items/:itemId/reviews': page('reviews', records.review, {
     fitCounts: z.record(records.fit, count),
   }),
-  'POST /items/:itemId/reviews': json({ review: records.review }),
+  'POST /items/:itemId/reviews': once(json({ review: records.review })),
   'GET /items/:itemId/reviews/mine': json({
     review: records.review.nullable(),
     sizeRented: size.nullable(),

@@ -19,7 +19,7 @@ const quoteQuery = planChoiceSchema.omit({ expectedAmount: true });
 
 export function planRoutes(api, context) {
   api.get('/plans', described('List the plans', { isPublic: true }), async (_request, response) => {
-    response.json({ plans: await listPlans(context) });
+    response.json({ plans: await listPlans(context), nextCursor: null });
   });
 }
 

@@ -1,6 +1,7 @@
 import { reviewSchema } from '@clothing-rental/rules/schemas/reviews';
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
+import { replyOnce } from '../middleware/idempotency.js';
 import { idOf, pageQuery } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import {
@@ -28,10 +29,11 @@ export function reviewRoutes(api, context) {
     membersOnly,
     rateLimit(context, 'posts'),
     described('Write or replace her review', { body: reviewSchema, status: 201 }),
-    async (request, response) => {
-      const review = await saveReview(context, request.member.id, itemIdOf(request), request.input);
-      response.json({ review });
-    },
+    (request, response) =>
+      replyOnce(context, request, response, {
+        commit: (inside) => saveReview(inside, request.member.id, itemIdOf(request), request.input),
+        present: (review) => ({ review }),
+      }),
   );
 
   api.get(

@@ -134,6 +134,16 @@ describe('her photos', () => {
   });
 });
 
+test('no other spelling of a staff address gets a member past its guard', async () => {
+  const spellings = ['/STAFF/members', '/staff/members/', '//staff/members', '/%73taff/members'];
+  for (const path of [...spellings, '/items/../staff/members']) {
+    for (const method of ['GET', 'OPTIONS']) {
+      const { status } = await send(world, { method, path }, { by: scene.her });
+      assert.ok([403, 404].includes(status), `${method} ${path}: ${status}`);
+    }
+  }
+});
+
 test('her idempotency key does not replay her reply to anyone else', async () => {
   const { owner, shipmentId } = await scene.newBox('delivered');
   const startReturn = (by) => by.post(`/shipments/${shipmentId}/returns`, {}, { key: 'hers' });
