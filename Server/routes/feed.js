@@ -45,6 +45,7 @@ function lookRoutes(api, context, postingLimit) {
 
   api.post(
     '/looks',
+    membersOnly,
     postingLimit,
     described('Post a Look', { body: lookSchema, status: 201 }),
     async (request, response) => {
@@ -77,7 +78,7 @@ function reactionRoutes(api, context) {
     response.json({});
   };
 
-  api.put('/looks/:lookId/like', described('Like a Look'), reactBy(like));
+  api.put('/looks/:lookId/like', membersOnly, described('Like a Look'), reactBy(like));
   api.delete('/looks/:lookId/like', membersOnly, described('Take a like back'), reactBy(unlike));
   api.post('/looks/:lookId/reports', membersOnly, described('Report a Look'), reactBy(reportLook));
 }
@@ -93,6 +94,7 @@ function commentRoutes(api, context, postingLimit) {
 
   api.post(
     '/looks/:lookId/comments',
+    membersOnly,
     postingLimit,
     described('Comment on a Look', { body: commentSchema, status: 201 }),
     (request, response) =>
