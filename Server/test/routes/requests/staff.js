@@ -42,8 +42,10 @@ const REQUESTS = {
 
   'GET /staff/shipments/:shipmentId/packing-slip': ({ shipmentId }) => ({ params: { shipmentId } }),
 
-  async 'POST /staff/returns/:returnId/receive'({ newReturn, item }) {
-    const { owner, returnId } = await newReturn();
+  async 'POST /staff/returns/:returnId/receive'({ newReturn, world }) {
+    // An item of its own, since `retireStyle` can retire it.
+    const item = await world.item();
+    const { owner, returnId } = await newReturn(null, item);
     const piece = { itemId: item.id, condition: 'good', retire: false, retireStyle: false };
     return { owner, params: { returnId }, body: { items: [piece] } };
   },

@@ -22,14 +22,14 @@ export const SECRETS = {
 const PLENTY = [{ size: 'M', stock: 5000 }];
 
 /** Steps that make new records, for the requests that use theirs up. */
-function arrangements(world, item, photo) {
+function arrangements(world, usualItem, photo) {
   const privateIds = new Set();
   const privateEmails = new Set();
   const keptPrivate = (record) => {
     privateIds.add(record.id);
     return record;
   };
-  const piece = { itemId: item.id, size: 'M' };
+  const pieceOf = (item) => ({ itemId: item.id, size: 'M' });
 
   async function newOwner(plan = 'unlimited') {
     const profile = { ...FIT_PROFILE, neverSend: [SECRETS.neverSend] };
@@ -39,22 +39,22 @@ function arrangements(world, item, photo) {
     return owner;
   }
 
-  async function newCloset() {
+  async function newCloset(item = usualItem) {
     const owner = await newOwner();
     await world.fillCloset(owner, [item]);
     return owner;
   }
 
-  async function newBox(status) {
-    const owner = await newCloset();
-    const { shipment } = await owner.post('/shipments', { items: [piece] });
+  async function newBox(status, item = usualItem) {
+    const owner = await newCloset(item);
+    const { shipment } = await owner.post('/shipments', { items: [pieceOf(item)] });
     await world.advance(keptPrivate(shipment), status);
     return { owner, shipmentId: shipment.id };
   }
 
   /** @param condition if given, ops has checked the piece in */
-  async function newReturn(condition) {
-    const box = await newBox('delivered');
+  async function newReturn(condition, item = usualItem) {
+    const box = await newBox('delivered', item);
     const started = await box.owner.post(`/shipments/${box.shipmentId}/returns`);
     const returnId = keptPrivate(started.return).id;
     const items = [{ itemId: item.id, condition }];
@@ -73,7 +73,7 @@ function arrangements(world, item, photo) {
   return {
     privateIds,
     privateEmails,
-    piece,
+    piece: pieceOf(usualItem),
     newOwner,
     newCloset,
     newBox,
