@@ -1,21 +1,18 @@
 import assert from 'node:assert/strict';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import os from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { scratchFolder } from '../catalogImport/fixtures.js';
 import { startQuietWorld } from '../community/support.js';
 
 const SCRIPT = `/app-${'0a'.repeat(16)}.js`;
 
-const folder = await mkdtemp(path.join(os.tmpdir(), 'clothing-rental-web-'));
-after(() => rm(folder, { recursive: true }));
-const webRoot = path.join(folder, 'dist');
-await mkdir(webRoot);
-await writeFile(path.join(webRoot, 'index.html'), 'The page');
-await writeFile(path.join(webRoot, SCRIPT), 'The script');
-await writeFile(path.join(webRoot, '.hidden.txt'), 'Not for visitors');
-await writeFile(path.join(folder, 'outside.txt'), 'Not for visitors');
-const world = await startQuietWorld({ webRoot });
+const folder = scratchFolder();
+after(folder.remove);
+folder.write('dist/index.html', 'The page');
+folder.write(`dist${SCRIPT}`, 'The script');
+folder.write('dist/.hidden.txt', 'Not for visitors');
+folder.write('outside.txt', 'Not for visitors');
+const world = await startQuietWorld({ webRoot: path.join(folder.path, 'dist') });
 
 const get = (address, headers) => fetch(world.url + address, { headers });
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import os from 'node:os';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after } from 'node:test';
 import { simpleParser } from 'mailparser';
 import { samplePhoto, upload } from '../../../../testing/photos.js';
 import { ADDRESS, FIT_PROFILE } from '../../../../testing/world.js';
+import { scratchFolder } from '../../catalogImport/fixtures.js';
 import { startQuietWorld } from '../../community/support.js';
 
 /** What she keeps to herself. No other record holds these words, so a leak can be searched for. */
@@ -107,9 +107,9 @@ async function memberWithHistory(scene) {
 }
 
 /** Has the server write its mail to a folder, as the demo does. */
-async function catchMail({ context }) {
-  const dataDir = await mkdtemp(path.join(os.tmpdir(), 'clothing-rental-mail-'));
-  after(() => rm(dataDir, { recursive: true }));
+function catchMail({ context }) {
+  const { path: dataDir, remove } = scratchFolder();
+  after(remove);
   Object.assign(context.settings, { dataDir, databaseUrl: null });
   const folder = path.join(dataDir, 'mail');
 
@@ -137,7 +137,7 @@ export async function openScene() {
     stylist: await world.staff('stylist'),
     neighbor: await world.member(),
     newEmail: () => `member-${randomUUID()}@example.com`,
-    mailTo: await catchMail(world),
+    mailTo: catchMail(world),
     ...arrangements(world, item, photo),
   };
   return { ...scene, ...(await memberWithHistory(scene)) };
