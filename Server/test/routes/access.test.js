@@ -102,6 +102,15 @@ test('the requests and expectations name exactly the router’s routes', () => {
   assert.deepEqual(Object.keys(EXPECTED_ACCESS).sort(), names);
 });
 
+test('the list of routes says who may call each', () => {
+  for (const { name, roles, isPublic } of routes) {
+    const { signedOut, ...byRole } = EXPECTED_ACCESS[name];
+    const letIn = Object.keys(byRole).filter((role) => byRole[role] !== WRONG_ROLE);
+    assert.deepEqual(roles, letIn, name);
+    assert.equal(isPublic, signedOut === THEIR_OWN, name);
+  }
+});
+
 describe('signed out, as another member, as a stylist and as ops', () => {
   for (const route of routes) test(route.name, () => tryEveryCaller(route));
 
