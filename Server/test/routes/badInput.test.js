@@ -66,11 +66,11 @@ async function tryEveryCase(route) {
   const { status, text } = await send(world, route, request);
   assert.equal(status, route.status, `The unspoiled request failed: ${text}`);
 
-  // A change that went through may have used up its record, which would hide later cases.
-  let isUsedUp = true;
+  let hasSucceeded = true;
   for (const odd of cases.filter(({ statuses }) => !statuses)) {
-    if (isUsedUp && route.method !== 'GET') await arrange();
-    isUsedUp = (await attempt(odd)).status === route.status;
+    // A change that went through may have used up its record, which would hide later cases.
+    if (hasSucceeded && (await changedRows()).length > 0) await arrange();
+    hasSucceeded = (await attempt(odd)).status === route.status;
   }
   assert.deepEqual(problems, []);
 }
