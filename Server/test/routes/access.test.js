@@ -7,6 +7,7 @@ import {
   MAY_KNOW,
   STYLISTS_TABLES,
   THEIR_OWN,
+  WRONG_ROLE,
 } from './expectedAccess.js';
 import { VALID_REQUESTS, validRequest } from './requests/index.js';
 import { watchRows } from './support/rows.js';
