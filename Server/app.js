@@ -3,6 +3,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { keepHeapLean } from './config/heap.js';
 import { compressedJson } from './middleware/compressedJson.js';
 import { replyWithError, unknownRoute } from './middleware/errors.js';
 import { logRequests } from './middleware/logRequests.js';
@@ -34,6 +35,7 @@ export function messageClassesOf(app) {
 
 export function createApp(context, extraRoutes) {
   const { corsOrigins, trustedProxies, webRoot } = context.settings;
+  keepHeapLean();
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);

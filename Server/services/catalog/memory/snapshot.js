@@ -4,22 +4,28 @@ import { InventoryIndex } from './inventoryIndex.js';
 import { LiveItems } from './liveItems.js';
 import { SearchIndex } from './searchIndex.js';
 
-// One statement, so that the rows and the database snapshot that they came from agree.
-const itemsQuery = (condition) => `
-  select pg_current_snapshot()::text as seen, (
-    select json_agg(json_build_object(
-      'id', i.id, 'seq', i.seq, 'styleCode', i.style_code, 'brand', i.brand, 'name', i.name,
-      'category', i.category, 'colors', i.colors, 'occasions', i.occasions,
-      'styleTags', i.style_tags, 'retailPrice', i.retail_price, 'purchasePrice', i.purchase_price,
-      'photoUrls', i.photo_urls, 'status', i.status, 'liveOrder', i.live_order,
-      'avgRating', i.rating_sum::float8 / greatest(i.rating_count, 1),
-      'ratingCount', i.rating_count, 'isSample', i.is_sample,
-      'sizes', (
-        select coalesce(json_agg(json_build_object('size', size, 'stock', stock)), '[]')
-        from item_sizes where item_id = i.id
-      )
-    )) from items i where ${condition}
-  ) as items`;
+// One huge reply would double the process's memory, and hold up its other work while being read.
+const ITEMS_PER_QUERY = 500;
+
+const ITEMS = `
+  select json_agg(json_build_object(
+    'id', i.id, 'seq', i.seq, 'styleCode', i.style_code, 'brand', i.brand, 'name', i.name,
+    'category', i.category, 'colors', i.colors, 'occasions', i.occasions,
+    'styleTags', i.style_tags, 'retailPrice', i.retail_price, 'purchasePrice', i.purchase_price,
+    'photoUrls', i.photo_urls, 'status', i.status, 'liveOrder', i.live_order,
+    'avgRating', i.rating_sum::float8 / greatest(i.rating_count, 1),
+    'ratingCount', i.rating_count, 'isSample', i.is_sample,
+    'sizes', (
+      select coalesce(json_agg(json_build_object('size', size, 'stock', stock)), '[]')
+      from item_sizes where item_id = i.id
+    )
+  ) order by i.seq) as items
+  from items i where i.id = any((select $1)::uuid[])`;
+
+// One statement, so that the ids and the database snapshot that they came from agree. The items
+// are read afterwards, so one may be newer than the snapshot; it is then just read again next time.
+const idsQuery = (ids) => `
+  select pg_current_snapshot()::text as seen, to_json(array(${ids})) as item_ids`;
 
 // Transactions that have ended since the snapshot $1: those begun after it, and those open in it.
 // Naming just these keeps a long transaction, such as an import, from slowing every request.
@@ -34,10 +40,10 @@ const changedIn = (table, idColumn) => `
   select unnest(array(select ${idColumn} from ${table} where changed_xid between xid and xid))
   from pg_snapshot_xip($1) as xid where pg_visible_in_snapshot(xid, pg_current_snapshot())`;
 
-const ALL_ITEMS = itemsQuery('true');
-const CHANGED_ITEMS = itemsQuery(`i.id = any(array(
-  ${changedIn('items', 'id')} union all ${changedIn('item_sizes', 'item_id')}
-))`);
+const ALL_IDS = idsQuery('select id from items order by seq');
+const CHANGED_IDS = idsQuery(
+  `${changedIn('items', 'id')} union all ${changedIn('item_sizes', 'item_id')}`,
+);
 
 /** The whole catalog in this process's memory, with the indexes that rank and search it. */
 export class CatalogSnapshot {
@@ -76,10 +82,14 @@ export class CatalogSnapshot {
   }
 
   async #fetchChanges() {
-    const { seen, items } = this.#seen
-      ? await this.#db.one(CHANGED_ITEMS, [this.#seen])
-      : await this.#db.one(ALL_ITEMS);
-    for (const item of items ?? []) this.#replace(item);
+    const { seen, itemIds } = this.#seen
+      ? await this.#db.one(CHANGED_IDS, [this.#seen])
+      : await this.#db.one(ALL_IDS);
+    const unread = [...new Set(itemIds)];
+    while (unread.length > 0) {
+      const { items } = await this.#db.one(ITEMS, [unread.splice(0, ITEMS_PER_QUERY)]);
+      for (const item of items) this.#replace(item);
+    }
     this.#seen = seen;
     return this;
   }
