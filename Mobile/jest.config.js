@@ -3,6 +3,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/phone.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/network.js'],
   // The tests' own client needs Node's build of axios, and the socket Node's build of ws.
   moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
 });

@@ -26,10 +26,10 @@ async function openAddress() {
   return screen.findByLabelText('City');
 }
 
-async function openNameSheet() {
-  await press('Account');
-  await press('Edit name');
-  return screen.findByLabelText('Name');
+async function openSheet() {
+  await press('Browse');
+  await press(/^Category/);
+  return screen.findByLabelText('Close');
 }
 
 afterEach(hideKeyboard);
@@ -80,12 +80,12 @@ test('a sheet puts away an open keyboard, and then sits on its own', async () =>
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   await launchAs(await world.member());
   await showKeyboard();
-  const room = keyboardRoomOf(await openNameSheet());
+  const room = keyboardRoomOf(await openSheet());
   expect(dismiss).toHaveBeenCalled();
 
   await layOut(room, { height: SCREEN.height });
   await showKeyboard();
-  const sheetPadding = paddedAround(screen.getByLabelText('Save'), 'paddingBottom');
+  const sheetPadding = paddedAround(screen.getByLabelText('Close'), 'paddingBottom');
   expect(styleOf(room).paddingBottom + sheetPadding).toBe(KEYBOARD_HEIGHT);
 });
 
@@ -102,10 +102,10 @@ test('the system’s own controls follow her choice of appearance', async () => 
 if (Platform.OS === 'android') {
   test('Back closes a sheet, then returns to the first tab', async () => {
     await launchAs(await world.member());
-    await openNameSheet();
+    await openSheet();
     pressBack();
-    await waitFor(() => expect(screen.queryByText('Your name')).toBeNull());
-    expect(screen.getByLabelText('Edit name')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByLabelText('Close')).toBeNull());
+    expect(screen.getByLabelText('Browse')).toBeSelected();
 
     pressBack();
     await waitFor(() => expect(screen.getByLabelText('For You')).toBeSelected());

@@ -19,6 +19,15 @@ async function startLook() {
 
 const shownSources = () => screen.UNSAFE_getAllByType(Image).map((image) => image.props.source);
 
+async function expectPrivatePhoto(member, url) {
+  const stored = await member.http.get(`${world.url}${url}`);
+  expect(stored.headers['content-type']).toMatch(/^image\//);
+
+  const headers = { Authorization: `Bearer ${await SecureStore.getItemAsync('sessionToken')}` };
+  const uri = expect.stringContaining(url);
+  await waitFor(() => expect(shownSources()).toContainEqual({ uri, headers }));
+}
+
 test('chosen photos are shrunk, uploaded, and fetched back with her token', async () => {
   const { member, posted } = await startLook();
   await press('Library');
@@ -31,12 +40,7 @@ test('chosen photos are shrunk, uploaded, and fetched back with her token', asyn
   await screen.findByText('Your Look is posted');
   const [{ photoUrls }] = await posted();
   expect(photoUrls).toHaveLength(2);
-  const stored = await member.http.get(`${world.url}${photoUrls[0]}`);
-  expect(stored.headers['content-type']).toMatch(/^image\//);
-
-  const headers = { Authorization: `Bearer ${await SecureStore.getItemAsync('sessionToken')}` };
-  const uri = expect.stringContaining(photoUrls[0]);
-  await waitFor(() => expect(shownSources()).toContainEqual({ uri, headers }));
+  await expectPrivatePhoto(member, photoUrls[0]);
 });
 
 test('a post that fails offline keeps its photo, and goes once on the next try', async () => {
@@ -61,6 +65,20 @@ test('closing the picker changes nothing, and a camera that cannot open is expla
   await press('Camera');
   expect(await screen.findByText(/^We couldn’t open the camera/)).toBeOnTheScreen();
   expect(screen.getByText(/^Photos \(0 of/)).toBeOnTheScreen();
+});
+
+test('her new avatar is uploaded, and fetched back with her token', async () => {
+  const member = await world.member();
+  await launchAs(member);
+  await press('Account');
+  await press(/^Edit name and photo/);
+  await press('Library');
+  await screen.findByLabelText('Remove photo');
+  await press('Save');
+  await screen.findByText('Profile saved');
+
+  const { avatarUrl } = (await member.get('/members/me')).member;
+  await expectPrivatePhoto(member, avatarUrl);
 });
 
 test('signing out clears the photos that the phone has kept', async () => {

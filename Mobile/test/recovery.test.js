@@ -36,7 +36,7 @@ test('a screen that crashes is reported under her id, and she can carry on', asy
 test('after a crash she can sign out', async () => {
   await crash();
   await press('Sign out');
-  expect(await screen.findByLabelText('Create account')).toBeOnTheScreen();
+  expect(await screen.findByText('You are signed out.')).toBeOnTheScreen();
   expect(setCrashReportMember).toHaveBeenLastCalledWith(null);
 });
 

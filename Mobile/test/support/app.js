@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
 import { openWorld, PASSWORD } from '../../../testing/world';
 import App from '../../App';
 import { SERVER_URL } from '../../src/services/device/serverAddress';
@@ -44,11 +45,22 @@ export function launch() {
   render(<App />);
 }
 
-export async function launchAs({ email }) {
-  launch();
+export async function signIn({ email }) {
   await press('I’m a member');
   await type('Email', email);
   await type('Password', PASSWORD);
   await press('Sign in');
+}
+
+export async function launchAs(account) {
+  launch();
+  await signIn(account);
   await screen.findByLabelText('Account');
+}
+
+/** Starts the app as one who signed in earlier. */
+export async function resumeAs({ token, id, role, displayName, email }) {
+  await SecureStore.setItemAsync('sessionToken', token);
+  await AsyncStorage.setItem('member', JSON.stringify({ id, role, displayName, email }));
+  launch();
 }

@@ -15,6 +15,12 @@ const BOUNDARY = 'sample-boundary';
 /** While `isDown`, requests fail. While there is a `hold`, they wait for that promise. */
 export const network = { isDown: false, hold: null };
 
+// A reply can come after the file's last test, when there is no app left to hear it.
+let isOver = false;
+afterAll(() => {
+  isOver = true;
+});
+
 // Android is given headers as pairs, and iOS as an object.
 const asObject = (headers) => (Array.isArray(headers) ? Object.fromEntries(headers) : headers);
 
@@ -43,7 +49,7 @@ async function exchange({ method, url, headers, data }) {
 }
 
 async function send(id, query) {
-  const emit = (event, ...details) => DeviceEventEmitter.emit(event, [id, ...details]);
+  const emit = (event, ...details) => isOver || DeviceEventEmitter.emit(event, [id, ...details]);
   try {
     const { response, bytes } = await exchange(query);
     emit('didReceiveNetworkResponse', response.statusCode, response.headers, query.url);

@@ -42,5 +42,3 @@ jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').random
 
 jest.mock('expo-image-picker', () => require('./camera').picker);
 jest.mock('expo-image-manipulator', () => require('./camera').manipulator);
-
-require('./network');
