@@ -33,7 +33,7 @@ test('a screen reader can move an entry down', async () => {
   await launchAs(member);
   await press('Closet');
 
-  const entry = await screen.findByLabelText(`Edit ${first.name}, size M`);
+  const entry = await screen.findByLabelText(`${first.brand} ${first.name}, size M, edit`);
   fireEvent(entry, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
   await waitFor(async () => expect(await closetIds(member)).toEqual([second.id, first.id]));
 });

@@ -13,7 +13,7 @@ test('signing up leads through the fit profile, with its errors inline, to three
   await press('Create account');
 
   for (const label of ['Tops', 'Bottoms', 'Dresses']) {
-    await press(`${label} size: not chosen`);
+    await press(new RegExp(`^${label} size`));
     await press('M');
   }
   await type('Height', '167,5');

@@ -1,7 +1,16 @@
 import { applyClosetEdit, isClosetEdit } from '@clothing-rental/rules/closet';
 import { shipGate } from '@clothing-rental/rules/shipGate';
 import { onlineManager, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useCallback, useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { pagedQuery } from '../hooks/data/useServerData';
 import { catalogApi } from '../services/api/catalog';
 import { closetApi } from '../services/api/closet';

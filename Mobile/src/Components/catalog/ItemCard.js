@@ -35,7 +35,9 @@ function Availability({ item, member }) {
 }
 
 function Mark({ item, member, showsReason }) {
-  const isInCloset = useClosetPart(({ entries }) => entries.some(({ itemId }) => itemId === item.id));
+  const isInCloset = useClosetPart(({ entries }) =>
+    entries.some(({ itemId }) => itemId === item.id),
+  );
   if (neverSendMatches(item, member.neverSend).length > 0) {
     return <Pill tone="warning" label="Never send" />;
   }

@@ -33,7 +33,7 @@ const EntryCard = memo(function EntryCard({ item, size, available, onEdit, onMov
         photoWidth={72}
         isDimmed={!available}
         detail={`Size ${size} · Edit`}
-        label={`Edit ${item.name}, size ${size}${available ? '' : ', unavailable'}`}
+        label={`${item.brand} ${item.name}, size ${size}, edit${available ? '' : ', unavailable'}`}
         accessibilityActions={MOVES}
         onAccessibilityAction={({ nativeEvent }) =>
           onMove(item.id, nativeEvent.actionName === 'moveUp' ? -1 : 1)
@@ -50,12 +50,7 @@ const EntryCard = memo(function EntryCard({ item, size, available, onEdit, onMov
         {!available && <Pill tone="danger" label="Unavailable" />}
       </ItemLine>
       {!available && (
-        <Button
-          kind="secondary"
-          small
-          label="See other sizes and similar pieces"
-          onPress={edit}
-        />
+        <Button kind="secondary" small label="See other sizes and similar pieces" onPress={edit} />
       )}
     </Card>
   );
@@ -86,7 +81,11 @@ function useMoveById(entries) {
   const { move } = useClosetActions();
   const latest = useRef(null);
   useEffect(() => {
-    latest.current = (itemId, steps) => move(entries.find((entry) => entry.itemId === itemId), steps);
+    latest.current = (itemId, steps) =>
+      move(
+        entries.find((entry) => entry.itemId === itemId),
+        steps,
+      );
   });
   return useCallback((itemId, steps) => latest.current(itemId, steps), []);
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
 import { useMessages } from '../../Context/MessagesContext';
 import { GUTTER } from '../../theme/metrics';
+import { scrollStop } from '../focus/scrollStop';
 import { OfflineNote } from '../status/OfflineNote';
 import { useFieldInView } from '../../hooks/useFieldInView';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -59,6 +60,7 @@ export function Scroll({ query, flush, isLocked, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      {...scrollStop('Page')}
       {...useFieldInView()}
       refreshControl={usePullToRefresh(query)}
       style={isLocked && styles.locked}

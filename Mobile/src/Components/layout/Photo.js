@@ -1,8 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
-import { useOnline } from '../../hooks/useOnline';
 import { authHeaders } from '../../services/api/client';
 import { SERVER_URL } from '../../services/device/serverAddress';
 import { PHOTO_RATIO } from '../../theme/metrics';
@@ -10,38 +10,58 @@ import { Icon } from './Icon';
 
 const WIDTHS = { thumbnail: 160, card: 480, full: 960 };
 
+const sizedUri = (url, size) => `${SERVER_URL}${url}?w=${WIDTHS[size]}`;
+
+/** Whether `uri` could not load. It is tried again when the network comes back. */
+function useFailure(uri) {
+  const [failedUri, setFailedUri] = useState(null);
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && setFailedUri(null)), []);
+  return [failedUri === uri, () => setFailedUri(uri)];
+}
+
+function Layer({ uri, isPrivate, label = '', fit, onError }) {
+  const source = useMemo(
+    () => ({ uri, headers: isPrivate ? authHeaders() : undefined }),
+    [uri, isPrivate],
+  );
+  return (
+    <Image
+      // A recycled cell must go blank, not keep the last item's photo while it loads.
+      key={uri}
+      source={source}
+      accessibilityLabel={label}
+      contentFit={fit}
+      cachePolicy="memory-disk"
+      draggable={false}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 /**
  * @param url a photo on the server; `isPrivate` if it is a member's
  * @param localUri a photo on this device, shown instead
  */
 export function Photo({ url, localUri, size = 'card', fit, isPrivate, label, style }) {
-  const source = useMemo(() => {
-    if (localUri) return { uri: localUri };
-    const headers = isPrivate ? authHeaders() : undefined;
-    return url && { uri: `${SERVER_URL}${url}?w=${WIDTHS[size]}`, headers };
-  }, [url, localUri, size, isPrivate]);
-
-  // One that could not load is tried again when the network is back.
-  const [failedUri, setFailedUri] = useState(null);
-  const isOnline = useOnline();
-  const isWaiting = !isOnline && failedUri === source?.uri;
+  const uri = localUri ?? (url && sizedUri(url, size));
+  const [hasFailed, fail] = useFailure(uri);
+  const isShown = Boolean(uri) && !hasFailed;
+  // The grid has cached this size, so it shows at once, and offline.
+  const hasCardBeneath = size === 'full' && Boolean(url) && !isPrivate;
 
   return (
     <View style={[styles.frame, { backgroundColor: useColors().quiet }, style]}>
-      {source && !isWaiting ? (
-        <Image
-          // A recycled cell must go blank, not keep the last item's photo while it loads.
-          key={source.uri}
-          source={source}
-          accessibilityLabel={label ?? ''}
-          contentFit={fit}
-          cachePolicy="memory-disk"
-          draggable={false}
-          onError={() => setFailedUri(source.uri)}
-          style={StyleSheet.absoluteFill}
+      {!isShown && <Icon name="hanger" size={size === 'thumbnail' ? 22 : 48} tone="outline" />}
+      {hasCardBeneath && <Layer uri={sizedUri(url, 'card')} fit={fit} />}
+      {isShown && (
+        <Layer
+          uri={uri}
+          isPrivate={isPrivate && !localUri}
+          label={label}
+          fit={fit}
+          onError={fail}
         />
-      ) : (
-        <Icon name="hanger" size={size === 'thumbnail' ? 22 : 48} tone="outline" />
       )}
     </View>
   );

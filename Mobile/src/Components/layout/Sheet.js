@@ -4,6 +4,7 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -14,8 +15,12 @@ import { useColors } from '../../Context/AppearanceContext';
 import { useFieldInView } from '../../hooks/useFieldInView';
 import { COLUMN_WIDTH, GUTTER, RADIUS } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
+import { scrollStop } from '../focus/scrollStop';
 import { Row } from './Boxes';
 import { Text } from './Text';
+
+// On the web, Modal would put the focus even on an index of -1.
+const NEVER_FOCUSED = Platform.OS === 'web' ? null : -1;
 
 /** A bottom sheet, shown for as long as it is rendered. It cannot be closed while `isBusy`. */
 export function Sheet({ title, onClose, isBusy, footer, children }) {
@@ -48,7 +53,12 @@ export function Sheet({ title, onClose, isBusy, footer, children }) {
         keyboardVerticalOffset={-bottom}
         style={[styles.screen, { backgroundColor: colors.scrim, paddingTop: top + 32 }]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
+        <Pressable
+          aria-hidden
+          tabIndex={NEVER_FOCUSED}
+          style={StyleSheet.absoluteFill}
+          onPress={close}
+        />
         <View style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: bottom }]}>
           <Row style={styles.heading}>
             <Text variant="title" role="heading" style={styles.title}>
@@ -59,6 +69,7 @@ export function Sheet({ title, onClose, isBusy, footer, children }) {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            {...scrollStop('Details')}
             {...fieldInView}
           >
             {children}
