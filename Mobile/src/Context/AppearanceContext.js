@@ -14,7 +14,10 @@ export function AppearanceProvider({ children }) {
   const [choice, setChoice] = useState(null);
 
   useEffect(() => {
-    storage.read(STORAGE_KEY).then((stored) => setChoice(stored ?? 'system'));
+    storage
+      .read(STORAGE_KEY)
+      .catch(() => null)
+      .then((stored) => setChoice(stored ?? 'system'));
   }, []);
 
   const appearance = useMemo(() => {

@@ -10,6 +10,7 @@ import { Text } from '../Components/layout/Text';
 import { Note } from '../Components/status/Notes';
 import { useColors } from '../Context/AppearanceContext';
 import { useSession } from '../Context/SessionContext';
+import { useFieldInView } from '../hooks/useFieldInView';
 import { GUTTER, RADIUS } from '../theme/metrics';
 
 const MODES = { signUp: 'I’m new', signIn: 'I’m a member' };
@@ -29,6 +30,7 @@ export function WelcomeScreen() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScrollView
+        {...useFieldInView()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -17,11 +17,7 @@ export function IdentityCard() {
   const navigation = useNavigation();
   const { member } = useSession();
   return (
-    <Touchable
-      label={`Edit name and photo: ${member.displayName}, ${member.email}`}
-      style={useCardStyle()}
-      onPress={() => navigation.navigate('NameAndPhoto')}
-    >
+    <Touchable style={useCardStyle()} onPress={() => navigation.navigate('NameAndPhoto')}>
       <Row>
         <Avatar person={member} size={56} />
         <Column gap={2} grow>
@@ -32,7 +28,9 @@ export function IdentityCard() {
             {member.email}
           </Text>
         </Column>
-        <Icon name="pencil-outline" />
+        <Column role="img" aria-label="Edit name and photo">
+          <Icon name="pencil-outline" />
+        </Column>
       </Row>
     </Touchable>
   );

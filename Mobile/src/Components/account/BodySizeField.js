@@ -25,7 +25,7 @@ export function BodySizeField({ form, name, label }) {
     <Labelled grow label={label} error={fieldState.error?.message}>
       <Chip
         label={field.value || 'Choose'}
-        fullLabel={`${label} size: ${field.value || 'not chosen'}`}
+        fullLabel={`${label} size: ${field.value || 'choose'}`}
         icon="chevron-down"
         isSelected={Boolean(field.value)}
         onPress={() => setIsOpen(true)}

@@ -16,7 +16,7 @@ export function Byline({ post: { author, createdAt }, children }) {
     <Row gap={10}>
       <Touchable
         role="link"
-        label={`Looks by ${author.displayName}`}
+        accessibilityHint="Opens her Looks"
         disabled={isShowingHerLooks}
         style={styles.author}
         onPress={() => navigation.push('AuthorLooks', { authorId: author.id })}

@@ -16,6 +16,8 @@ const TAGS_SHOWN = 2;
 export function LookCard({ look }) {
   const navigation = useNavigation();
   const { author, photoUrls, caption, taggedItems } = look;
+  const photoCount = photoUrls.length > 1 && counted(photoUrls.length, 'photo');
+  const label = [`Look by ${author.displayName}`, photoCount, caption].filter(Boolean).join('. ');
   const open = () => navigation.push('LookDetail', { lookId: look.id });
 
   return (
@@ -23,11 +25,11 @@ export function LookCard({ look }) {
       <View style={styles.byline}>
         <LookByline look={look} />
       </View>
-      <Touchable role="link" label={`Look by ${author.displayName}. ${caption}`} onPress={open}>
+      <Touchable role="link" label={label} onPress={open}>
         <Photo url={photoUrls[0]} size="full" isPrivate />
-        {photoUrls.length > 1 && (
+        {photoCount && (
           <View style={styles.photoCount}>
-            <Pill label={counted(photoUrls.length, 'photo')} />
+            <Pill label={photoCount} />
           </View>
         )}
         {caption !== '' && (

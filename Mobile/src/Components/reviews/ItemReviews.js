@@ -30,8 +30,7 @@ function WriteButton({ itemId }) {
   return (
     <Button
       kind="text"
-      label={data.review ? 'Edit yours' : 'Write one'}
-      fullLabel={data.review ? 'Edit your review' : 'Write a review'}
+      label={data.review ? 'Edit your review' : 'Write a review'}
       onPress={() => navigation.navigate('ReviewForm', { itemId })}
     />
   );

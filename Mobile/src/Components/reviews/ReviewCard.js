@@ -35,7 +35,7 @@ export function ReviewCard({ review }) {
       </Row>
       <Text>{text}</Text>
       {photoUrls.length > 0 && (
-        <Strip>
+        <Strip label="Photos">
           {photoUrls.map((url, index) => (
             <Photo
               key={url}

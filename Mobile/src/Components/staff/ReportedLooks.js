@@ -30,7 +30,7 @@ function ReportedLook({ look }) {
           <Pill tone="danger" label={counted(look.reportCount, 'report')} />
         </Column>
       </Byline>
-      <Strip>
+      <Strip label="Photos">
         {look.photoUrls.map((url, index) => (
           <Photo key={url} url={url} isPrivate label={`Photo ${index + 1}`} style={styles.photo} />
         ))}

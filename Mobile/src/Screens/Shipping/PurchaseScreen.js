@@ -6,6 +6,7 @@ import { ItemLine } from '../../Components/catalog/ItemLine';
 import { Button } from '../../Components/controls/Button';
 import { Card } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
+import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
 import { ErrorNote, Note } from '../../Components/status/Notes';
 import { useShipment, useShipmentChange } from '../../hooks/data/useShipments';
@@ -48,7 +49,7 @@ export function PurchaseScreen({ navigation, route }) {
     <Page title="Make it yours" footer={piece && renderFooter()}>
       <Loaded query={query}>
         {() =>
-          piece && (
+          piece ? (
             <Scroll>
               <Card>
                 <ItemLine item={piece.item} photoWidth={120} detail={`Size ${piece.size}`} />
@@ -59,6 +60,12 @@ export function PurchaseScreen({ navigation, route }) {
                 <TestCard />
               </Card>
             </Scroll>
+          ) : (
+            <EmptyState
+              isProblem
+              icon="eye-off-outline"
+              message="We couldn’t find that piece in this box."
+            />
           )
         }
       </Loaded>

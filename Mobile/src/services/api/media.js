@@ -1,11 +1,14 @@
 import { photoFile } from '../device/photoFile';
 import { http } from './client';
 
+// The usual 10 seconds would call a slow uplink offline, however often she tried.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
 async function upload(uri) {
   const form = new FormData();
   form.append('file', await photoFile(uri));
   const headers = { 'Content-Type': 'multipart/form-data' };
-  return (await http.post('/media', form, { headers })).url;
+  return (await http.post('/media', form, { headers, timeout: UPLOAD_TIMEOUT_MS })).url;
 }
 
 export const mediaApi = {
