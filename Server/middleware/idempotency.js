@@ -14,44 +14,47 @@ function replyOfRefusal(error) {
   return { status: error.status, body: error.toJSON() };
 }
 
-// A refusal undoes the change but keeps the claim, so that a waiting twin is refused alike.
-async function commitOrRefuse(context, commit) {
-  await context.db.rows('savepoint claimed');
-  try {
-    return { committed: JSON.stringify((await commit(context)) ?? null), reply: null };
-  } catch (error) {
-    const reply = JSON.stringify(replyOfRefusal(error));
-    await context.db.rows('rollback to savepoint claimed');
-    return { committed: null, reply };
-  }
+class KeyTaken extends Error {}
+
+/** Resolves to whether the key was free. If a twin request is taking it, this waits to see. */
+async function takeKey({ db }, key, { committed = null, reply = null }) {
+  const taken = await db.one(
+    `insert into idempotency_keys (member_id, key, fingerprint, committed, reply)
+     select id, $2, $3, $4, $5 from members where id = $1
+     on conflict do nothing returning key`,
+    [key.memberId, key.value, key.fingerprint, committed, reply],
+  );
+  return taken !== null;
 }
 
-// A twin request waits on this insert until the first one commits. Her row is locked before her
-// key, as when a draft is stored, so that the two cannot deadlock.
-async function commitOnce(context, key, commit) {
-  const claimed = await context.db.one(
-    `insert into idempotency_keys (member_id, key, fingerprint)
-     select id, $2, $3 from members where id = $1 for no key update
-     on conflict do nothing returning key`,
-    [key.memberId, key.value, key.fingerprint],
-  );
-  if (claimed) {
-    const { committed, reply } = await commitOrRefuse(context, commit);
-    return context.db.one(
-      `update idempotency_keys set committed = $3, reply = $4 where member_id = $1 and key = $2
-       returning committed, reply`,
-      [key.memberId, key.value, committed, reply],
-    );
-  }
-  const earlier = await context.db.one(
+async function earlierRecord({ db }, key) {
+  const earlier = await db.one(
     'select fingerprint, committed, reply from idempotency_keys where member_id = $1 and key = $2',
     [key.memberId, key.value],
   );
-  if (!earlier) throw notFound('member');
+  if (!earlier) throw notFound('request');
   if (earlier.fingerprint !== key.fingerprint) {
     throw invalid({ 'Idempotency-Key': 'That key was used for another request.' }, 'key_reused');
   }
   return earlier;
+}
+
+/**
+ * Resolves to what the key's first request `committed`, or to its `reply`. The key is taken last,
+ * which spares a first request two round trips; a repeat finds it taken and is rolled back.
+ */
+async function commitOnce(outside, key, commit) {
+  try {
+    return await transaction(outside, async (context) => {
+      const committed = JSON.stringify((await commit(context)) ?? null);
+      if (!(await takeKey(context, key, { committed }))) throw new KeyTaken();
+      return { committed: JSON.parse(committed) };
+    });
+  } catch (error) {
+    if (error instanceof KeyTaken) return earlierRecord(outside, key);
+    const reply = replyOfRefusal(error);
+    return (await takeKey(outside, key, { reply })) ? { reply } : earlierRecord(outside, key);
+  }
 }
 
 async function keepFirstReply({ db }, key, reply) {
@@ -64,7 +67,7 @@ async function keepFirstReply({ db }, key, reply) {
 }
 
 async function replyForKey(context, key, { status, commit, present }) {
-  const record = await transaction(context, (inside) => commitOnce(inside, key, commit));
+  const record = await commitOnce(context, key, commit);
   if (record.reply) return record.reply;
   let reply;
   try {
@@ -103,10 +106,11 @@ function keyOf(request, input) {
 /**
  * Answers a request that must not take effect twice, honoring its Idempotency-Key.
  * @param options.input the validated body
- * @param options.commit makes the change, in the transaction that claims the key; returns JSON
+ * @param options.commit makes the change, in the transaction that takes the key, and nowhere else;
+ *   returns JSON
  * @param options.present turns that into the reply, outside the transaction; must be safe to repeat
  * @param options.draft an optional short way, tried first: resolves to the reply's `body` and to
- *   `store(receipt)`, which makes the change and claims the key in one statement, or does neither
+ *   `store(receipt)`, which makes the change and takes the key in one statement, or does neither
  */
 export async function replyOnce(context, request, response, options) {
   const { input = request.input, status = response.statusCode } = options;

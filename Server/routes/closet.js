@@ -3,7 +3,13 @@ import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
 import { idOf } from '../middleware/input.js';
-import { draftEdit, editCloset, fillBox, readCloset } from '../services/closet/closet.js';
+import {
+  draftEdit,
+  editCloset,
+  fillBox,
+  presentCloset,
+  readCloset,
+} from '../services/closet/closet.js';
 
 export function closetRoutes(api, context) {
   api.use('/closet', membersOnly);
@@ -25,13 +31,20 @@ export function closetRoutes(api, context) {
   }
 
   const editList = (type) => (request, response) => {
+    const memberId = request.member.id;
     const edit = { type, ...request.input };
+    async function draft() {
+      const { entries, store } = await draftEdit(context, memberId, edit);
+      return { body: await presentCloset(context, memberId, entries), store };
+    }
     return replyOnce(context, request, response, {
       input: edit,
       async commit(inside) {
-        await editCloset(inside, request.member.id, edit);
+        await editCloset(inside, memberId, edit);
       },
-      present: () => readCloset(context, request.member.id),
+      present: () => readCloset(context, memberId),
+      // A draft stores only the closet, and a move changes Favorites too.
+      draft: type === 'toFavorites' ? null : draft,
     });
   };
 

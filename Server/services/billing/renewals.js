@@ -1,4 +1,5 @@
 import { isDue, whenDue } from '@clothing-rental/rules/billing/decisions';
+import { sharedLookup } from '../../database/lookups.js';
 import { DatabaseUnavailable } from '../../database/unavailable.js';
 import { changeStandings } from '../shipping/standing.js';
 import { announceScheduledChanges } from './billingNotices.js';
@@ -11,15 +12,18 @@ const BATCH_SIZE = 50;
 
 const DUE_MEMBERS = `
   select member_id from subscriptions
-  where ((status in ('trialing', 'active') and current_period_end <= $1)
-    or (status = 'past_due' and next_retry_at <= $1))`;
+  where (status in ('trialing', 'active') and current_period_end <= $1)
+    or (status = 'past_due' and next_retry_at <= $1)`;
+
+const lookUpDates = sharedLookup(
+  'uuid',
+  'select status, current_period_end, next_retry_at from subscriptions where member_id = wanted.key',
+);
 
 async function dueAmong(context, memberIds) {
-  const rows = await context.db.rows(`${DUE_MEMBERS} and member_id = any((select $2)::uuid[])`, [
-    context.now(),
-    memberIds,
-  ]);
-  return rows.map((row) => row.memberId);
+  const dates = await Promise.all(memberIds.map((id) => lookUpDates(context.db, id)));
+  const now = context.now();
+  return memberIds.filter((_id, index) => isDue({ subscription: dates[index], now }));
 }
 
 /** Makes the changes that cost nothing, and returns the ids of the charges to finish. */

@@ -10,14 +10,18 @@ import { withItems } from '../catalog/memory/snapshot.js';
 import { PIECES_OUT, readStanding } from '../shipping/standing.js';
 import { readEntries, readVersionedEntries, writeEntries } from './entries.js';
 
-/** `standing` lets the app run the same gate on edits that it has not sent yet. */
-export async function readCloset(context, memberId) {
-  const [rows, standing] = await Promise.all([
-    readEntries(context, memberId),
-    readStanding(context, memberId),
-  ]);
+/**
+ * @param stored her entries, or a promise of them
+ * @returns also her `standing`, so the app can run the same gate on edits that it has not sent yet
+ */
+export async function presentCloset(context, memberId, stored) {
+  const [rows, standing] = await Promise.all([stored, readStanding(context, memberId)]);
   const entries = await withItems(context, rows);
   return { entries, ship: shipGate(standing, entries, 'UTC'), standing };
+}
+
+export function readCloset(context, memberId) {
+  return presentCloset(context, memberId, readEntries(context, memberId));
 }
 
 function afterEdit(entries, edit) {

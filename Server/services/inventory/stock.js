@@ -42,11 +42,15 @@ async function applyMoves(context, moves, { reason, actorId = null, shipmentId =
   await announceStockChanges(context, crossedZero);
 }
 
-/** Takes one garment of each piece off the shelf (`change` -1) or puts one back (+1). */
+/** Takes one garment of each locked piece off the shelf (`change` -1) or puts one back (+1). */
+export function moveLockedStock(context, pieces, change, cause) {
+  const moves = pieces.map(({ itemId, size }) => ({ itemId, size, change }));
+  return applyMoves(context, moves, cause);
+}
+
 export async function moveStock(context, pieces, change, cause) {
   await lockStock(context, pieces);
-  const moves = pieces.map(({ itemId, size }) => ({ itemId, size, change }));
-  await applyMoves(context, moves, cause);
+  await moveLockedStock(context, pieces, change, cause);
 }
 
 /** Sets counts of `{ itemId, size, stock, expectedStock? }`, adding sizes that are new. */

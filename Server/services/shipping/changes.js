@@ -1,13 +1,13 @@
 import { Refusal } from '@clothing-rental/rules/refusal';
 import { notify } from '../notifications/notify.js';
-import { findShipment, withParts } from './records.js';
+import { findOwnerId, findShipment } from './records.js';
 import { changeStanding } from './standing.js';
 
 /** Runs `work(context, shipment, standing)` on the shipment as it is once its member is locked. */
 export async function changeShipment(outside, actor, shipmentId, work) {
-  const { memberId } = await findShipment(outside, actor, shipmentId);
+  const memberId = await findOwnerId(outside, actor, shipmentId);
   return changeStanding(outside, memberId, async (context, standing) => {
-    const [shipment] = await withParts(context, [await findShipment(context, actor, shipmentId)]);
+    const shipment = await findShipment(context, actor, shipmentId);
     return work(context, shipment, standing);
   });
 }

@@ -4,7 +4,7 @@ import { bringUpToDate } from '../billing/renewals.js';
 import { moveStock } from '../inventory/stock.js';
 import { restoreToCloset } from '../closet/closet.js';
 import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } from './changes.js';
-import { findShipment } from './records.js';
+import { findOwnerId } from './records.js';
 
 const NOTICES = {
   packing: () => ({ title: 'We’re packing your box', body: 'Your pieces are being prepared.' }),
@@ -85,8 +85,7 @@ async function correctTracking(context, shipment, actor, { status, trackingCode 
 /** Moves a shipment one step, or corrects its tracking code. Repeating a step changes nothing. */
 export async function moveShipment(outside, actor, shipmentId, step) {
   // A shipment given back to a period that has already ended would be wiped by its renewal.
-  const { memberId } = await findShipment(outside, actor, shipmentId);
-  await bringUpToDate(outside, memberId);
+  await bringUpToDate(outside, await findOwnerId(outside, actor, shipmentId));
 
   return changeShipment(outside, actor, shipmentId, async (context, shipment) => {
     const { status = shipment.status, trackingCode = shipment.trackingCode } = step;

@@ -1,6 +1,6 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { isOut } from '@clothing-rental/rules/shipmentSteps';
-import { rowsByKey } from '../../database/lookups.js';
+import { rowsByKey, sharedLookup } from '../../database/lookups.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { isoTime } from '../../database/queries.js';
 import { PIECES_OUT } from './standing.js';
@@ -44,33 +44,45 @@ const EVENTS = `
   from shipment_events e join members actor on actor.id = e.actor_id
   where e.shipment_id = wanted.key order by e.id`;
 
-const readParts = rowsByKey(
+const PARTS = `select to_json(array(${PIECES})) as items, to_json(array(${RETURNS})) as returns,
+  to_json(array(${EVENTS})) as events`;
+
+const readParts = rowsByKey('uuid', PARTS);
+
+const lookUpShipment = sharedLookup(
   'uuid',
-  `select to_json(array(${PIECES})) as items, to_json(array(${RETURNS})) as returns,
-     to_json(array(${EVENTS})) as events`,
+  `select ${SHIPMENT_COLUMNS}, parts.* from ${SHIPMENTS_WITH_MEMBERS}, lateral (${PARTS}) parts
+   where s.id = wanted.key`,
 );
 
 /** Adds each shipment's `items`, `returns` and `events`. */
 export async function withParts({ db }, shipments) {
-  const parts = await readParts(
-    db,
-    shipments.map((shipment) => shipment.id),
-  );
+  const ids = shipments.map((shipment) => shipment.id);
+  const parts = await readParts(db, ids);
   return shipments.map((shipment, index) => ({ ...shipment, ...parts[index] }));
 }
 
 /** Someone else's shipment is missing, unless the viewer is ops. */
-export async function findShipment(context, viewer, shipmentId) {
-  const shipment = await context.db.one(`${SHIPMENTS} where s.id = $1`, [shipmentId]);
+function checkMaySee(viewer, shipment) {
   if (!shipment || (viewer.role !== 'ops' && shipment.memberId !== viewer.id)) {
     throw notFound('shipment');
   }
   return shipment;
 }
 
+const lookUpOwner = sharedLookup('uuid', 'select member_id from shipments where id = wanted.key');
+
+export async function findOwnerId({ db }, viewer, shipmentId) {
+  return checkMaySee(viewer, await lookUpOwner(db, shipmentId)).memberId;
+}
+
+/** The shipment with its parts. */
+export async function findShipment({ db }, viewer, shipmentId) {
+  return checkMaySee(viewer, await lookUpShipment(db, shipmentId));
+}
+
 /** Adds each piece's item. Who took each step is for staff only. */
-export async function presentShipments(context, viewer, rows) {
-  const shipments = await withParts(context, rows);
+async function present(context, viewer, shipments) {
   const catalog = await context.catalog.refresh();
   const forViewer = (event) => (viewer.role === 'ops' ? event : { ...event, actorName: undefined });
   return shipments.map((shipment) => ({
@@ -81,9 +93,13 @@ export async function presentShipments(context, viewer, rows) {
   }));
 }
 
+export async function presentShipments(context, viewer, rows) {
+  return present(context, viewer, await withParts(context, rows));
+}
+
 export async function readShipment(context, viewer, shipmentId) {
-  const row = await findShipment(context, viewer, shipmentId);
-  const [shipment] = await presentShipments(context, viewer, [row]);
+  const found = await findShipment(context, viewer, shipmentId);
+  const [shipment] = await present(context, viewer, [found]);
   return shipment;
 }
 

@@ -1,6 +1,6 @@
 import { invalid, Refusal } from '@clothing-rental/rules/refusal';
 import { shipGate, standingBlock } from '@clothing-rental/rules/shipGate';
-import { lockStock, moveStock } from '../inventory/stock.js';
+import { lockStock, moveLockedStock } from '../inventory/stock.js';
 import { readEntries, writeEntries } from '../closet/entries.js';
 import { recordStep } from './changes.js';
 import { changeStanding } from './standing.js';
@@ -70,7 +70,8 @@ export function ship(outside, memberId, seen) {
     // Her entries go first, so that she is not told of a sell-out that she caused.
     const staying = entries.filter((entry) => !entry.available);
     await writeEntries(context, memberId, staying);
-    await moveStock(context, pieces, -1, { reason: 'shipped', actorId: memberId, shipmentId });
+    const cause = { reason: 'shipped', actorId: memberId, shipmentId };
+    await moveLockedStock(context, pieces, -1, cause);
     return shipmentId;
   });
 }

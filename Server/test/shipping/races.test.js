@@ -135,6 +135,31 @@ describe('races', onPostgres, () => {
     assert.deepEqual(await stockOf(world.ops, pieces), Array(8).fill(5));
   });
 
+  test('twins of closet edits that also race each other get one reply each', async () => {
+    const her = await world.member();
+    const items = await world.items(6);
+    await Promise.all(
+      items.map(async ({ id }) => {
+        const edit = () => her.put(`/closet/${id}`, { size: 'M', position: 0 }, { key: id });
+        const [first, ...twins] = await times(4, edit);
+        for (const twin of twins) assert.deepEqual(twin, first);
+      }),
+    );
+    const { entries } = await her.get('/closet');
+    assert.deepEqual(idsOf(entries).sort(), idsOf(items).sort());
+  });
+
+  test('a closet edit racing Ship never brings a shipped piece back', async () => {
+    for (let round = 0; round < ROUNDS; round += 1) {
+      const her = await unlimitedMember();
+      const pieces = await world.fillCloset(her, await world.items(1));
+      const soldOut = await world.item({ sizes: [{ size: 'M', stock: 0 }] });
+      const edit = (index) => her.put(`/closet/${soldOut.id}`, { size: 'M' }, { key: `${index}` });
+      await Promise.all([ship(her, pieces), times(4, edit)]);
+      assert.deepEqual(idsOf((await her.get('/closet')).entries), [soldOut.id]);
+    }
+  });
+
   test('closet edits sent at once are all kept', async () => {
     const her = await world.member();
     const items = await world.items(12);

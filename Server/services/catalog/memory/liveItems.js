@@ -2,8 +2,12 @@ import { neverSendWords, PROFILE_SIZE_OF_CATEGORY } from '@clothing-rental/rules
 import { ratingTerm } from '@clothing-rental/rules/score';
 import { sizesMatching } from '@clothing-rental/rules/sizes';
 import { fold } from '@clothing-rental/rules/text';
+import { LRUCache } from 'lru-cache';
 import { TypedFastBitSet } from 'typedfastbitset';
 import { eachNewestFirst, unionOf } from './slotSets.js';
+
+// The same few labels are folded for every request and every change of stock.
+const folded = new LRUCache({ max: 10_000, memoMethod: (label) => fold(label) });
 
 const stockedSizes = (item) => item.sizes.filter(({ stock }) => stock > 0).map(({ size }) => size);
 
@@ -65,7 +69,7 @@ export class LiveItems {
   }
 
   withAny(facet, labels) {
-    const values = labels.map((label) => this.#facets[facet].get(fold(label)));
+    const values = labels.map((label) => this.#facets[facet].get(folded.memo(label)));
     return unionOf(values.filter(Boolean).map(({ slots }) => slots));
   }
 
@@ -109,7 +113,7 @@ export class LiveItems {
   }
 
   #facetSet(facet, label) {
-    const key = fold(label);
+    const key = folded.memo(label);
     const slots = this.#facets[facet].get(key)?.slots ?? new TypedFastBitSet();
     this.#facets[facet].set(key, { label, slots });
     return slots;

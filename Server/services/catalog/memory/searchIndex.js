@@ -22,12 +22,12 @@ export class SearchIndex {
     this.#live = live;
   }
 
-  add(item) {
-    this.#words.add(item.liveOrder, searchableText(item));
-  }
-
-  remove(item) {
-    this.#words.remove(item.liveOrder, searchableText(item));
+  /** Either may be null. Most changes are of stock or ratings, and leave the words as they are. */
+  replace(before, after) {
+    const [oldText, newText] = [before, after].map((item) => item && searchableText(item));
+    if (oldText === newText) return;
+    if (before) this.#words.remove(before.liveOrder, oldText);
+    if (after) this.#words.add(after.liveOrder, newText);
   }
 
   /** The slots of the items that match every word and filter. */

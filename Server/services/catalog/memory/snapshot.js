@@ -99,10 +99,12 @@ export class CatalogSnapshot {
     const before = this.#items.get(item.id);
     this.#items.set(item.id, item);
     this.inventory.put(item);
-    for (const index of [this.live, this.search]) {
-      if (before?.status === 'live') index.remove(before);
-      if (item.status === 'live') index.add(item);
-    }
+    const [liveBefore, liveNow] = [before, item].map((one) =>
+      one?.status === 'live' ? one : null,
+    );
+    if (liveBefore) this.live.remove(liveBefore);
+    if (liveNow) this.live.add(liveNow);
+    this.search.replace(liveBefore, liveNow);
   }
 }
 
