@@ -22,7 +22,7 @@ Settings are environment variables:
   DATABASE_URL   PostgreSQL. Without it, the data is in DATA_DIR
   DATA_DIR       ${DEFAULT_DATA_DIR} unless set
   DEMO=false     Leaves out the sample styles and accounts
-The others are in ${path.join(PROJECT_ROOT, 'docs/running.md')}`;
+The others are in ${path.join(PROJECT_ROOT, 'docs/operations.md')}`;
 }
 
 function version() {
