@@ -25,6 +25,7 @@ import { ShipmentsScreen } from '../Screens/Shipping/ShipmentsScreen';
 import { StylistChatScreen } from '../Screens/Stylist/StylistChatScreen';
 import { lazyModule } from './lazyModule';
 import { StackOf, TabsOf } from './navigators';
+import { NotFoundScreen } from './NotFoundScreen';
 
 const gestureScreens = lazyModule('gestureScreens', () => import('./gestureScreens'));
 const ClosetScreen = gestureScreens.component('ClosetScreen');
@@ -65,6 +66,7 @@ const SCREENS = {
   NameAndPhoto: gestureScreens.component('NameAndPhotoScreen'),
   Password: PasswordScreen,
   DeleteAccount: DeleteAccountScreen,
+  NotFound: NotFoundScreen,
 };
 
 export function MemberNavigator() {

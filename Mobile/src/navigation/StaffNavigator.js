@@ -19,6 +19,7 @@ import { ChatsScreen } from '../Screens/Stylist/ChatsScreen';
 import { ClientChatScreen } from '../Screens/Stylist/ClientChatScreen';
 import { ClientScreen } from '../Screens/Stylist/ClientScreen';
 import { StackOf, TabsOf } from './navigators';
+import { NotFoundScreen } from './NotFoundScreen';
 
 const COMMON_TABS = [
   { name: 'Feed', icon: 'image-multiple', component: StaffFeedScreen },
@@ -46,6 +47,7 @@ const COMMON_SCREENS = {
   AuthorLooks: AuthorLooksScreen,
   NameAndPhoto: NameAndPhotoScreen,
   Password: PasswordScreen,
+  NotFound: NotFoundScreen,
 };
 
 const SCREENS_OF_ROLE = {

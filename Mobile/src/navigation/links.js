@@ -15,6 +15,7 @@ const COMMON_SCREENS = {
   AuthorLooks: 'looks/by/:authorId',
   NameAndPhoto: 'name-and-photo',
   Password: 'password',
+  NotFound: '*',
 };
 
 const MEMBER_LINKS = linksFor(

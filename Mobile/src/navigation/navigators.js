@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../Context/AppearanceContext';
+import { stackLayout, tabLayout } from './ScreenLayer';
 import { TabIcon, TabLabel } from './TabParts';
 
 const Stack = createNativeStackNavigator();
@@ -21,7 +22,7 @@ export function StackOf({ screens }) {
     presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
   };
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenLayout={stackLayout} screenOptions={screenOptions}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
@@ -49,7 +50,7 @@ export function TabsOf({ tabs }) {
   });
 
   return (
-    <Tabs.Navigator screenOptions={screenOptions}>
+    <Tabs.Navigator screenLayout={tabLayout} screenOptions={screenOptions}>
       {tabs.map((tab) => (
         <Tabs.Screen
           key={tab.name}

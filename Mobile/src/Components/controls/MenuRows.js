@@ -43,7 +43,7 @@ export function SwitchRow({ value, onChange, ...content }) {
       onPress={() => onChange(!value)}
     >
       <RowContent {...content}>
-        <View aria-hidden style={styles.switch}>
+        <View aria-hidden inert style={styles.switch}>
           <Switch value={value} />
         </View>
       </RowContent>

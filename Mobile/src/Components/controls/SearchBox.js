@@ -1,4 +1,5 @@
 import { SEARCH_LIMIT } from '@clothing-rental/rules/schemas/catalog';
+import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
@@ -9,10 +10,16 @@ import { IconButton } from './IconButton';
 
 export function SearchBox({ label, value, onChange, onClear = () => onChange(''), onSubmit }) {
   const colors = useColors();
+  // The box shows the focus, in place of the field inside it.
+  const [hasFocus, setHasFocus] = useState(false);
   return (
     <Row
       gap={0}
-      style={[styles.box, { backgroundColor: colors.card, borderColor: colors.outline }]}
+      style={[
+        styles.box,
+        { backgroundColor: colors.card, borderColor: colors.outline, outlineColor: colors.accent },
+        hasFocus && styles.focused,
+      ]}
     >
       <Icon name="magnify" />
       <TextInput
@@ -22,6 +29,8 @@ export function SearchBox({ label, value, onChange, onClear = () => onChange('')
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
         maxLength={SEARCH_LIMIT}
         autoCapitalize="none"
         autoCorrect={false}
@@ -35,6 +44,7 @@ export function SearchBox({ label, value, onChange, onClear = () => onChange('')
 
 const styles = StyleSheet.create({
   box: { paddingLeft: 12, borderWidth: 1, borderRadius: RADIUS.control },
+  focused: { outlineWidth: 2, outlineStyle: 'solid', outlineOffset: -2 },
   input: {
     flex: 1,
     minWidth: 0,

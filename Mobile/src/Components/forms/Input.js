@@ -1,4 +1,5 @@
 import { characterCount } from '@clothing-rental/rules/text';
+import { useId } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,20 +10,23 @@ import { Text } from '../layout/Text';
 
 const NEAR_LIMIT = 0.75;
 
-/** A label above a control, and its error or hint below. */
-export function Labelled({ label, hint, error, grow, children }) {
+/**
+ * A label above a control, and its error or hint below.
+ * @param noteId the id of that error or hint, by which the control can point to it
+ */
+export function Labelled({ label, hint, error, noteId, grow, children }) {
   useAnnouncement(error);
   return (
     <Column gap={6} grow={grow}>
       {label && <Text variant="label">{label}</Text>}
       {children}
       {error && (
-        <Text variant="small" tone="danger" role="alert">
+        <Text id={noteId} variant="small" tone="danger" role="alert">
           {error}
         </Text>
       )}
       {!error && hint && (
-        <Text variant="caption" tone="secondary">
+        <Text id={noteId} variant="caption" tone="secondary">
           {hint}
         </Text>
       )}
@@ -47,8 +51,10 @@ export function Input({
   ...input
 }) {
   const colors = useColors();
+  const noteId = useId();
   const count = limit ? characterCount(input.value.trim()) : 0;
   const problem = count > limit ? `That’s ${count - limit} over the limit of ${limit}.` : error;
+  const note = count > limit * NEAR_LIMIT ? `${count} / ${limit}` : hint;
   const paint = {
     color: colors.text,
     backgroundColor: colors.card,
@@ -58,7 +64,8 @@ export function Input({
   return (
     <Labelled
       label={hidesLabel ? null : label}
-      hint={count > limit * NEAR_LIMIT ? `${count} / ${limit}` : hint}
+      hint={note}
+      noteId={noteId}
       error={problem}
       grow={grow}
     >
@@ -67,6 +74,7 @@ export function Input({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(problem)}
+          aria-describedby={problem || note ? noteId : undefined}
           placeholderTextColor={colors.secondary}
           style={[styles.input, input.multiline && styles.multiline, paint, style]}
           {...input}

@@ -34,7 +34,7 @@ export function Divider() {
 
 export function SectionHeading({ children }) {
   return (
-    <Text variant="section" tone="secondary" role="heading" style={styles.heading}>
+    <Text variant="section" tone="secondary" role="heading" aria-level={2} style={styles.heading}>
       {children}
     </Text>
   );

@@ -10,6 +10,7 @@ import { Loaded } from '../status/Loaded';
 import { RowPlaceholders } from '../status/Placeholders';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useEndRoom } from './EndRoom';
+import { keepRowsInOrder } from './rowOrder';
 
 const HALF_GAP = 6;
 
@@ -52,7 +53,12 @@ export function PagedList({
       data={rows}
       numColumns={columns}
       keyExtractor={idOf}
-      renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
+      renderItem={({ item, index }) => (
+        <View dataSet={{ row: index }} style={styles.cell}>
+          {renderRow(item)}
+        </View>
+      )}
+      onCommitLayoutEffect={() => listRef.current && keepRowsInOrder(listRef.current)}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         <View style={styles.cell}>

@@ -11,11 +11,13 @@ export function isWithheld({ error }) {
 /** Calls `children` with a query's data once there is any, and until then says why not. */
 export function Loaded({ query, placeholder = <RowPlaceholders padded />, children }) {
   const { data, error, failureReason, fetchStatus, refetch } = query;
-  if (isWithheld(query)) return <EmptyState icon="eye-off-outline" message={error.message} />;
+  if (isWithheld(query))
+    return <EmptyState isProblem icon="eye-off-outline" message={error.message} />;
   if (data !== undefined) return children(data);
   if (fetchStatus === 'paused') {
     return (
       <EmptyState
+        isProblem
         icon="wifi-off"
         message={OFFLINE_MESSAGE}
         action="Try again"
@@ -28,6 +30,7 @@ export function Loaded({ query, placeholder = <RowPlaceholders padded />, childr
   if (problem) {
     return (
       <EmptyState
+        isProblem
         icon="alert-circle-outline"
         message={problem.message}
         action="Try again"

@@ -51,7 +51,7 @@ export function MessageBar({ above, toast, error, onToastGone, onErrorDismissed 
   };
 
   return (
-    <View style={[styles.bar, { bottom: above + 8 }]}>
+    <View style={[styles.bar, styles.passThrough, { bottom: above + 8 }]}>
       {error && (
         <Message
           role="alert"
@@ -59,13 +59,17 @@ export function MessageBar({ above, toast, error, onToastGone, onErrorDismissed 
           action={{ label: 'Dismiss', onPress: onErrorDismissed }}
         />
       )}
-      {toast && <Message role="status" text={toast.text} action={toastAction} />}
+      {/* Screen readers only speak a status that was in the page before its text. */}
+      <View role="status" style={styles.passThrough}>
+        {toast && <Message text={toast.text} action={toastAction} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', left: GUTTER, right: GUTTER, gap: 8, pointerEvents: 'box-none' },
+  bar: { position: 'absolute', left: GUTTER, right: GUTTER, gap: 8 },
+  passThrough: { pointerEvents: 'box-none' },
   message: { minHeight: 48, borderRadius: RADIUS.control },
   text: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 10 },
   action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: GUTTER },
