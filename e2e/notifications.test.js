@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { upload } from '../testing/photos.js';
-import { PASSWORD } from '../testing/world.js';
+import { postLook } from './support/looks.js';
+import { pushTokenCount } from './support/records.js';
 import { eventually, setStage } from './support/stage.js';
 
 const stage = setStage();
 
 function expectTokens(member, count) {
-  const tokens = 'select count(push_token)::int from sessions where member_id = $1';
-  return eventually(() => stage.context.db.one(tokens, [member.id]), { count });
+  return eventually(() => pushTokenCount(stage, member), count);
 }
 
 async function deviceWithPushes(member) {
@@ -24,8 +23,7 @@ test('a fit request is pushed to her size, opens its Look, and is under “My si
   const device = await deviceWithPushes(await stage.member());
   const postAs = async (dress, caption) => {
     const author = await stage.member({ profile: { sizes: { dress } } });
-    await author.post('/looks', {
-      photoUrls: [await upload(author)],
+    await postLook(author, {
       caption,
       askFeedback: true,
     });
@@ -89,7 +87,7 @@ test('when another member signs in on her device, none of her pushes arrive', as
   await device.tap('Sign out');
   await device.control('button', 'Create account').waitFor();
   await device.setNetwork({ isDown: false });
-  await device.signIn(second, PASSWORD);
+  await device.signIn(second);
   await expectTokens(second, 1);
   await expectTokens(first, 0);
 

@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PASSWORD } from '../testing/world.js';
 import { closetOnScreen, closetOnServer, editEntry, inSizeM } from './support/closet.js';
-import { eventually, setStage } from './support/stage.js';
+import { eventually, OFFLINE, setStage } from './support/stage.js';
 
 const stage = setStage();
-
-const OFFLINE = "You're offline — try again when connected.";
 
 async function waitUntilCached(device, member, kinds) {
   const cachedKinds = async () => {
@@ -21,12 +18,12 @@ async function waitUntilCached(device, member, kinds) {
 }
 
 /** Offline, she adds a fourth piece, moves it up and removes the first. */
-async function editOffline() {
+async function editOffline(deviceOptions) {
   const [first, second, third, added] = await stage.items(4);
   const member = await stage.member();
   await stage.fillCloset(member, [first, second, third]);
   await member.put(`/favorites/${second.id}`);
-  const device = await stage.deviceOf(member);
+  const device = await stage.deviceOf(member, deviceOptions);
   await waitUntilCached(device, member, ['forYou', 'closet', 'favorites']);
 
   await device.setNetwork({ isDown: true });
@@ -42,7 +39,9 @@ async function editOffline() {
 }
 
 test('edits made offline survive a restart and are replayed in order', async () => {
-  const { member, device, expected, before, second, added } = await editOffline();
+  const { member, device, expected, before, second, added } = await editOffline({
+    serviceWorkers: 'allow',
+  });
   await device.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
   await device.page.context().setOffline(true);
   await device.restart();
@@ -83,6 +82,7 @@ test('an edit whose reply is lost is not applied twice', async () => {
 test('a refused edit is explained and does not block the rest', async () => {
   const { member, device, expected, added } = await editOffline();
   await stage.ops.patch(`/staff/items/${added.id}`, { status: 'retired' });
+  device.expectRefusal(409, `/closet/${added.id}`);
   await device.setNetwork({ isDown: false });
 
   await device.see(`We couldn’t save your change to ${added.name}.`);
@@ -99,7 +99,7 @@ test('a second account on the device sees and replays none of the first one’s 
   await device.control('button', 'Create account').waitFor();
   await device.setNetwork({ isDown: false });
 
-  await device.signIn(other, PASSWORD);
+  await device.signIn(other);
   await device.tab('Closet');
   await device.see('Your closet is empty.');
   assert.deepEqual(await closetOnServer(other), []);
@@ -107,7 +107,7 @@ test('a second account on the device sees and replays none of the first one’s 
 
   await device.tab('Account');
   await device.tap('Sign out');
-  await device.signIn(member, PASSWORD);
+  await device.signIn(member);
   await eventually(() => closetOnServer(member), expected);
 });
 

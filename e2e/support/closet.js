@@ -1,3 +1,5 @@
+import { eventually } from './stage.js';
+
 /** The closet as the screen shows it, top to bottom: each entry's name and size. */
 export async function closetOnScreen(device) {
   const rows = await device.control('button', /^Edit .*, size/).evaluateAll((buttons) =>
@@ -23,4 +25,13 @@ export function inSizeM(items) {
 export async function editEntry(device, item, action) {
   await device.tap(new RegExp(`^Edit ${item.name},`));
   await device.tap(action);
+}
+
+/** A new member on the 4-item plan, looking at these items in her closet. */
+export async function openCloset(stage, items) {
+  const member = await stage.member();
+  await stage.fillCloset(member, items);
+  const device = await stage.deviceOf(member, { path: '/closet' });
+  await eventually(() => closetOnScreen(device), inSizeM(items));
+  return { member, device };
 }

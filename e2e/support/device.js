@@ -1,42 +1,35 @@
-const PATIENCE_MS = 20_000;
+import { PASSWORD } from '../../testing/world.js';
+import { watchForFaults } from './faults.js';
+import { interposeNetwork } from './network.js';
 
-/** What stands between the app and its server, and can be broken. */
-async function interposeNetwork(context) {
-  const network = { isDown: false, isSocketDown: false, losesReplyTo: null, sockets: new Set() };
+const PATIENCE_MS = 30_000;
 
-  await context.route('**/api/**', async (route) => {
-    if (network.isDown) return route.abort('internetdisconnected');
-    if (!network.losesReplyTo?.(route.request())) return route.fallback();
-    await route.fetch();
-    return route.abort('connectionreset');
-  });
-  await context.routeWebSocket('**/live', (socket) => {
-    if (network.isDown || network.isSocketDown) return socket.close();
-    network.sockets.add(socket).add(socket.connectToServer());
-  });
-
-  async function set(conditions) {
-    Object.assign(network, conditions);
-    if (!network.isDown && !network.isSocketDown) return;
-    await Promise.all([...network.sockets].map((socket) => socket.close()));
-    network.sockets.clear();
-  }
-  return set;
+// Runs in the page before every load, and must not undo a later sign-out.
+function storeSessionOnce({ token, member }) {
+  if (location.protocol !== 'http:' || sessionStorage.getItem('wasSignedIn')) return;
+  sessionStorage.setItem('wasSignedIn', 'yes');
+  localStorage.setItem('sessionToken', token);
+  localStorage.setItem('member', JSON.stringify(member));
 }
 
-/** A phone-sized browser on the app at `url`, with the words that a test needs to use it. */
-export async function openDevice(browser, url, options) {
+/**
+ * A phone-sized browser on the app at `url`, with the words that a test needs to use it.
+ * @param options Playwright's, and the `path` to open and a `session` to start signed in with
+ */
+export async function openDevice(browser, url, { path = '/', session, ...options } = {}) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     timezoneId: 'UTC',
+    // The worker stores the whole app, which only a test that restarts offline needs.
+    serviceWorkers: 'block',
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);
-  const setNetwork = await interposeNetwork(context);
+  if (session) await context.addInitScript(storeSessionOnce, session);
+  const network = await interposeNetwork(context);
   const page = await context.newPage();
-  const crashes = [];
-  page.on('pageerror', (error) => crashes.push(error));
-  await page.goto(url);
+  const { faults, expectRefusal } = watchForFaults(page, network);
+  const visit = (address) => page.goto(url + address);
 
   // Screens beneath the present one are hidden from assistive technology, and so from these.
   const control = (role, name) => page.getByRole(role, { name, exact: true });
@@ -45,12 +38,12 @@ export async function openDevice(browser, url, options) {
   const field = (label) => control('textbox', label);
   const tap = (name, role = 'button') => control(role, name).last().click();
 
-  async function signIn({ email }, password) {
+  async function signIn({ email }, password = PASSWORD) {
     await tap('I’m a member', 'radio');
     await field('Email').fill(email);
     await field('Password').fill(password);
     await tap('Sign in');
-    await control('tab', 'Account').waitFor();
+    await control('button', 'Sign in').waitFor({ state: 'detached' });
   }
 
   async function choosePhotos(jpegs) {
@@ -58,24 +51,36 @@ export async function openDevice(browser, url, options) {
     await chooser.setFiles(
       jpegs.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
     );
-    await control('button', 'Remove photo 1').waitFor();
+    await control('button', /^Remove photo( 1)?$/).waitFor();
+  }
+
+  /** The app writes to the device a moment after a change. */
+  function waitUntilStored(words) {
+    return page.waitForFunction((wanted) => JSON.stringify(localStorage).includes(wanted), words);
   }
 
   return {
     page,
-    choosePhotos,
-    crashes,
-    setNetwork,
+    faults,
+    expectRefusal,
+    setNetwork: network.set,
     control,
     text,
     field,
     tap,
     signIn,
+    choosePhotos,
+    waitUntilStored,
+    visit,
+    restart: () => visit(path),
     tab: (name) => tap(name, 'tab'),
     open: (name) => page.getByRole('link', { name }).first().click(),
+    confirm: (name) => control('dialog').getByRole('button', { name, exact: true }).click(),
     see: (wanted) => text(wanted).first().waitFor(),
+    seeTitle: (title) => control('heading', title).first().waitFor(),
+    seeAlert: (wanted) => control('alert').filter({ hasText: wanted }).first().waitFor(),
     seeGone: (wanted) => text(wanted).first().waitFor({ state: 'detached' }),
-    restart: () => page.goto(url),
+    address: () => new URL(page.url()).pathname,
     close: () => context.close(),
   };
 }

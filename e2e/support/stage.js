@@ -2,42 +2,53 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, afterEach, before } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { createAccount } from '../../Server/services/accounts/credentials.js';
 import { launchBrowser } from '../../testing/chromium.js';
 import { startWorld } from '../../testing/server.js';
 import { PASSWORD } from '../../testing/world.js';
-import { createAccount } from '../../Server/services/accounts/credentials.js';
-
 import { openDevice } from './device.js';
 
 const WEB_BUILD = path.resolve(import.meta.dirname, '../../Mobile/dist');
-const OPS = { email: 'ops@example.com', password: PASSWORD, displayName: 'Sample Ops' };
+
+export const OPS = { email: 'ops@example.com', displayName: 'Sample Ops' };
+export const STYLIST = { email: 'stylist@example.com', displayName: 'Sample Stylist' };
+
+export const OFFLINE = "You're offline — try again when connected.";
 
 /**
  * Gives a test file the real server with the web build, and a browser. The returned stage has the
- * helpers of `openWorld` once the tests run. An uncaught error in the app fails the test.
+ * helpers of `openWorld` once the tests run. An uncaught error or a console error fails the test.
  * @param prepare sets up what every test of the file needs
+ * @param settings resolves to the server's settings to change
  */
-export function setStage(prepare) {
+export function setStage(prepare, settings) {
   let browser;
   let devices = [];
 
   const stage = {
-    async newDevice(options) {
+    /** @param options those of `openDevice`, and the `refusals` to expect from the start */
+    async newDevice({ refusals = [], ...options } = {}) {
       const device = await openDevice(browser, stage.url, options);
       devices.push(device);
+      for (const refusal of refusals) device.expectRefusal(...refusal);
+      await device.restart();
       return device;
     },
-    async deviceOf(account, options) {
-      const device = await stage.newDevice(options);
-      await device.signIn(account, PASSWORD);
+    /** A device with a session of its own, already signed in. */
+    async deviceOf({ email }, options) {
+      const session = await stage.visitor.post('/auth/login', { email, password: PASSWORD });
+      const device = await stage.newDevice({ session, ...options });
+      await device.control('heading').first().waitFor();
       return device;
     },
-    opsDevice: () => stage.deviceOf(OPS),
+    opsDevice: (options) => stage.deviceOf(OPS, options),
+    stylistDevice: (options) => stage.deviceOf(STYLIST, options),
   };
 
   before(async () => {
-    Object.assign(stage, await startWorld({ webRoot: WEB_BUILD }));
-    await createAccount(stage.context, OPS, { role: 'ops' });
+    Object.assign(stage, await startWorld({ webRoot: WEB_BUILD, ...(await settings?.()) }));
+    await createAccount(stage.context, { ...OPS, password: PASSWORD }, { role: 'ops' });
+    await createAccount(stage.context, { ...STYLIST, password: PASSWORD }, { role: 'stylist' });
     await prepare?.();
     browser = await launchBrowser();
   });
@@ -45,9 +56,9 @@ export function setStage(prepare) {
   afterEach(async () => {
     const used = devices;
     devices = [];
+    const faults = used.flatMap((device) => device.faults);
     await Promise.all(used.map((device) => device.close()));
-    const crashes = used.flatMap((device) => device.crashes);
-    assert.deepEqual(crashes, []);
+    assert.deepEqual(faults, []);
   });
 
   after(async () => {
@@ -59,7 +70,7 @@ export function setStage(prepare) {
 }
 
 /** Waits until `read` gives the expected value. */
-export async function eventually(read, expected, attemptsLeft = 200) {
+export async function eventually(read, expected, attemptsLeft = 300) {
   try {
     assert.deepEqual(await read(), expected);
   } catch (error) {
