@@ -128,10 +128,8 @@ test('Acceptance check 7: Posting a Look', async () => {
   await device.tap(item.name, 'checkbox');
   await device.tap('Post');
 
-  await eventually(
-    async () => (await looksOnScreen(device))[0],
-    'Look by Sample Author. Office party',
-  );
+  await device.see('Your Look is posted');
+  await eventually(async () => /Office party$/.test((await looksOnScreen(device))[0]), true);
   await device.see('2 photos');
   await device.tap(`Rent ${item.name}`);
   await device.tab('Closet');

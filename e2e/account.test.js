@@ -5,7 +5,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { samplePhoto } from '../testing/photos.js';
 import { PASSWORD } from '../testing/world.js';
-import { looksOnScreen, postLook } from './support/looks.js';
+import { bylineOf, looksOnScreen, postLook } from './support/looks.js';
 import { eventually, setStage } from './support/stage.js';
 
 const NEW_PASSWORD = 'another sample password';
@@ -42,21 +42,21 @@ test('her new name and photo show on her Looks, and the photo can be removed', a
   const device = await stage.deviceOf(member, { path: '/feed' });
   await device.see('Hello');
   await device.tab('Account');
-  await device.tap(/^Edit name and photo/);
+  await device.tap(/Edit name and photo/);
   await device.choosePhotos([await samplePhoto('teal')]);
   await device.field('Name').fill('Sample Renamed');
   await device.tap('Save');
 
   await device.tab('Feed');
-  await eventually(() => loadedPhotos(device.control('link', 'Looks by Sample Renamed')), 1);
+  await eventually(() => loadedPhotos(bylineOf(device, 'Sample Renamed')), 1);
 
   await device.tab('Account');
-  await device.tap(/^Edit name and photo/);
+  await device.tap(/Edit name and photo/);
   await device.tap('Remove photo');
   await device.tap('Save');
   await device.seeTitle('Account');
   assert.equal((await member.get('/members/me')).member.avatarUrl, null);
-  assert.equal(await loadedPhotos(device.control('button', /^Edit name and photo/)), 0);
+  assert.equal(await loadedPhotos(device.control('button', /Edit name and photo/)), 0);
 });
 
 test('a new password signs her other device out, and keeps this one signed in', async () => {

@@ -51,7 +51,7 @@ test('Back goes through the tabs in the order that she opened them', async () =>
 
 test('the browser’s Back asks before it drops her changes', async () => {
   const device = await stage.deviceOf(await stage.member(), { path: '/account' });
-  await device.tap(/^Edit name and photo/);
+  await device.tap(/Edit name and photo/);
   await device.field('Name').fill('Sample Unsaved');
   await device.page.goBack();
   await device.tap('Keep editing');

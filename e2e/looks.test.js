@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { samplePhoto } from '../testing/photos.js';
 import { closetOnServer } from './support/closet.js';
 import {
+  bylineOf,
   comment,
   looksBy,
   looksOnScreen,
@@ -62,7 +63,7 @@ test('Rent takes the reader’s size, and the piece and the author both lead to 
   await device.open('Look by Sample Wearer');
   await device.tap(`Rent ${item.name}`);
   await eventually(() => closetOnServer(reader), [`${item.name}, size S`]);
-  await device.open('Looks by Sample Wearer');
+  await bylineOf(device, 'Sample Wearer').click();
   await eventually(() => looksOnScreen(device), ['Look by Sample Wearer. Office party']);
 });
 

@@ -8,7 +8,7 @@ async function findProblems(grave) {
   const { violations } = await window.axe.run(scope ?? document, { resultTypes: ['violations'] });
   const found = violations
     .filter(({ impact }) => grave.includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.any[0]?.message}`));
 
   // axe accepts a Tab stop with no role, which a screen reader cannot describe.
   const roleless = [...document.querySelectorAll('div[tabindex="0"]:not([role], [inert] *)')];

@@ -96,7 +96,7 @@ test('a new member’s first screens, with nothing in them, pass axe', async () 
 
 test('what comes over a screen passes axe: a question, a failed message, being offline', async () => {
   const device = await stage.deviceOf(scene.member, { path: '/account' });
-  await device.tap(/^Edit name and photo/);
+  await device.tap(/Edit name and photo/);
   await device.field('Name').fill('Sample Unsaved');
   const problems = await auditSheet(device, 'Back');
   await device.tap('Back');

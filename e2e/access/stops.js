@@ -31,7 +31,7 @@ function member(scene) {
     ForYou: { shows: 'From your stylist' },
     Browse: { shows: /^\d+ pieces$/, sheets: ['Category: any'] },
     Closet: [
-      { shows: 'Unavailable', sheets: [/^Edit Sold-out Dress/], views: { Favorites: worn.name } },
+      { shows: 'Unavailable', sheets: [/Sold-out Dress, size M/], views: { Favorites: worn.name } },
       { as: ready, shows: '4 of 4 picked', sheets: ['Ship'] },
     ],
     Shipments: { shows: 'pieces to wear' },

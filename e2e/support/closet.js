@@ -1,16 +1,18 @@
 import { eventually } from './stage.js';
 
+const entriesOn = (device) => device.control('button').filter({ hasText: /Size \w+ · Edit/ });
+
 /** The closet as the screen shows it, top to bottom: each entry's name and size. */
 export async function closetOnScreen(device) {
-  const rows = await device.control('button', /^Edit .*, size/).evaluateAll((buttons) =>
-    buttons.map((button) => ({
-      top: button.getBoundingClientRect().top,
-      label: button.ariaLabel,
-    })),
+  const rows = await entriesOn(device).evaluateAll((buttons) =>
+    buttons.map((button) => ({ top: button.getBoundingClientRect().top, words: button.innerText })),
   );
   return rows
     .sort((first, second) => first.top - second.top)
-    .map(({ label }) => label.slice('Edit '.length));
+    .map(({ words }) => {
+      const [, name, size, mark] = /(.+)\nSize (\w+) · Edit(\nUnavailable)?/.exec(words);
+      return `${name}, size ${size}${mark ? ', unavailable' : ''}`;
+    });
 }
 
 export async function closetOnServer(member) {
@@ -23,7 +25,9 @@ export function inSizeM(items) {
 }
 
 export async function editEntry(device, item, action) {
-  await device.tap(new RegExp(`^Edit ${item.name},`));
+  await entriesOn(device)
+    .filter({ has: device.page.getByText(item.name, { exact: true }) })
+    .click();
   await device.tap(action);
 }
 

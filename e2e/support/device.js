@@ -73,7 +73,8 @@ export async function openDevice(browser, url, { path = '/', session, ...options
     waitUntilStored,
     visit,
     restart: () => visit(path),
-    tab: (name) => tap(name, 'tab'),
+    // A tab's name begins with its badge, if it has one.
+    tab: (name) => tap(new RegExp(`${name}$`), 'tab'),
     open: (name) => page.getByRole('link', { name }).first().click(),
     confirm: (name) => control('dialog').getByRole('button', { name, exact: true }).click(),
     see: (wanted) => text(wanted).first().waitFor(),

@@ -41,3 +41,5 @@ export async function comment(device, words) {
   await device.tap('Send');
   await eventually(() => device.field('Add a comment').inputValue(), '');
 }
+
+export const bylineOf = (device, name) => device.control('link').filter({ hasText: name }).first();

@@ -1,17 +1,20 @@
 import { Platform } from 'react-native';
 import ADDRESSES from './addresses.json';
 
-function links(config) {
-  // Addresses give the web build its back button and reloads.
-  return { enabled: Platform.OS === 'web', prefixes: [], config };
-}
-
+// Addresses give the web build its back button and reloads, and phones their links.
 function linksOf({ tabs, screens }) {
   const { everyone } = ADDRESSES;
-  return links({
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { ...everyone.tabs, ...tabs } }, ...everyone.screens, ...screens },
-  });
+  return {
+    prefixes: ['clothingrental://'],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: { screens: { ...everyone.tabs, ...tabs } },
+        ...everyone.screens,
+        ...screens,
+      },
+    },
+  };
 }
 
 export const LINKS_OF_ROLE = {
@@ -20,4 +23,8 @@ export const LINKS_OF_ROLE = {
   stylist: linksOf(ADDRESSES.stylist),
 };
 
-export const SIGNED_OUT_LINKS = links({ screens: { Welcome: '' } });
+export const SIGNED_OUT_LINKS = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: { screens: { Welcome: '' } },
+};

@@ -43,7 +43,8 @@ export function TabsOf({ tabs }) {
 
   const optionsOf = ({ name, title = name, icon, badge }) => ({
     title,
-    tabBarAccessibilityLabel: title,
+    // In a browser its own text names it, with the badge's count.
+    tabBarAccessibilityLabel: Platform.OS === 'web' && badge ? undefined : title,
     tabBarBadge: badge || undefined,
     tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
     tabBarLabel: ({ focused }) => <TabLabel title={title} isFocused={focused} />,

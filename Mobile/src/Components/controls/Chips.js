@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useColors } from '../../Context/AppearanceContext';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '../../theme/metrics';
+import { scrollStop } from '../focus/scrollStop';
 import { Row } from '../layout/Boxes';
 import { Icon } from '../layout/Icon';
 import { Text } from '../layout/Text';
@@ -65,10 +66,14 @@ export function ChipGroup({ label, options, value, onChange, labelOf = String })
   );
 }
 
-/** One line that scrolls sideways, out to the edges of the screen. */
-export function Strip({ gap = 8, children }) {
+/**
+ * One line that scrolls sideways, out to the edges of the screen.
+ * @param label needed if it holds no controls
+ */
+export function Strip({ label, gap = 8, children }) {
   return (
     <ScrollView
+      {...(label && scrollStop(label))}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

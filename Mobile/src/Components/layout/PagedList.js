@@ -6,11 +6,12 @@ import { ActivityIndicator } from 'react-native-paper';
 import { idOf } from '../../hooks/data/useServerData';
 import { GUTTER } from '../../theme/metrics';
 import { Button } from '../controls/Button';
+import { keepRowsInOrder } from '../focus/rowOrder';
+import { scrollStop } from '../focus/scrollStop';
 import { Loaded } from '../status/Loaded';
 import { RowPlaceholders } from '../status/Placeholders';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useEndRoom } from './EndRoom';
-import { keepRowsInOrder } from './rowOrder';
 
 const HALF_GAP = 6;
 
@@ -50,6 +51,7 @@ export function PagedList({
   return (
     <FlashList
       ref={listRef}
+      {...scrollStop('List')}
       data={rows}
       numColumns={columns}
       keyExtractor={idOf}

@@ -4,6 +4,7 @@ import { useColors } from '../../Context/AppearanceContext';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { RADIUS } from '../../theme/metrics';
 import { Touchable } from '../controls/Touchable';
+import { scrollStop } from '../focus/scrollStop';
 import { Photo } from './Photo';
 import { Text } from './Text';
 
@@ -13,37 +14,39 @@ export function PhotoPager({ urls, label, isPrivate }) {
   const colors = useColors();
   const scroller = useRef(null);
   const [index, setIndex] = useState(0);
+  const place = `${index + 1} / ${urls.length}`;
 
   if (urls.length === 0) return <Photo size="full" />;
   return (
     <View>
       <ScrollView
         ref={scroller}
+        {...scrollStop('Photos')}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
       >
-        {urls.map((url, place) => (
+        {urls.map((url, urlIndex) => (
           <Photo
             key={url}
             url={url}
             size="full"
             isPrivate={isPrivate}
-            label={`${label}, photo ${place + 1}`}
+            label={`${label}, photo ${urlIndex + 1}`}
             style={{ width }}
           />
         ))}
       </ScrollView>
       {urls.length > 1 && (
         <Touchable
-          label="Next photo"
+          label={`Photo ${place}. Next photo`}
           style={styles.counterTarget}
           onPress={() => scroller.current.scrollTo({ x: ((index + 1) % urls.length) * width })}
         >
           <View style={[styles.counter, { backgroundColor: colors.card }]}>
-            <Text variant="tag">{`${index + 1} / ${urls.length}`}</Text>
+            <Text variant="tag">{place}</Text>
           </View>
         </Touchable>
       )}
