@@ -14,7 +14,7 @@ export async function signUp(device) {
 
 export async function fillFitProfile(device) {
   for (const [label, size] of Object.entries({ Tops: 'M', Bottoms: '8', Dresses: '8' })) {
-    await device.tap(`${label} size: not chosen`);
+    await device.tap(new RegExp(`^${label} size`));
     await device.tap(size, 'radio');
   }
   await device.tap('Inches', 'radio');
