@@ -92,6 +92,6 @@ test('a session that has ended returns her to Welcome, and a 403 shows its reaso
   device.expectRefusal(401, '/');
   await stage.context.db.rows('delete from sessions where member_id = $1', [member.id]);
   await device.tab('Shipments');
-  await device.control('button', 'Create account').waitFor();
+  await device.control('button', 'Sign in').waitFor();
   assert.equal(await device.page.evaluate(() => localStorage.getItem('sessionToken')), null);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { postLook } from './support/looks.js';
+import { looksOnScreen, postLook } from './support/looks.js';
 import { pushTokenCount } from './support/records.js';
 import { eventually, setStage } from './support/stage.js';
 
@@ -38,7 +38,7 @@ test('a fit request is pushed to her size, opens its Look, and is under “My si
   await device.tab('Feed');
   await device.tap('My size', 'radio');
   await device.see('Too long?');
-  assert.equal(await device.control('link').count(), 1);
+  await eventually(() => looksOnScreen(device), ['Look by Sample Member. Too long?']);
 });
 
 test('without permission there is no banner, and Updates still fills and opens its subject', async () => {
@@ -85,7 +85,7 @@ test('when another member signs in on her device, none of her pushes arrive', as
   const device = await deviceWithPushes(first);
   await device.setNetwork({ isDown: true });
   await device.tap('Sign out');
-  await device.control('button', 'Create account').waitFor();
+  await device.control('button', 'Sign in').waitFor();
   await device.setNetwork({ isDown: false });
   await device.signIn(second);
   await expectTokens(second, 1);

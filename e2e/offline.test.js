@@ -96,7 +96,7 @@ test('a second account on the device sees and replays none of the first one’s 
   const other = await stage.member();
   await device.tab('Account');
   await device.tap('Sign out');
-  await device.control('button', 'Create account').waitFor();
+  await device.control('button', 'Sign in').waitFor();
   await device.setNetwork({ isDown: false });
 
   await device.signIn(other);

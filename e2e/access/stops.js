@@ -78,7 +78,7 @@ function member(scene) {
 const ops = (scene) => ({
   ...everyone(scene),
   Inbox: { shows: 'Start packing', views: { 'Reported Looks · 1': 'In dispute' } },
-  Stock: { shows: 'Small Dress' },
+  Stock: { shows: 'Sample Piece' },
   Members: { shows: 'Sample Other' },
   LookDetail: { ...everyone(scene).LookDetail, sheets: ['Remove Look'] },
   ShipmentDetail: {

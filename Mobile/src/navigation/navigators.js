@@ -11,6 +11,9 @@ const Tabs = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 56;
 
+// A browser's Back retraces her steps. Android's goes to the first tab, and then leaves the app.
+const BACK_IN_TABS = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
 /** @param screens a component for each route's name */
 export function StackOf({ screens }) {
   const screenOptions = {
@@ -51,7 +54,11 @@ export function TabsOf({ tabs }) {
   });
 
   return (
-    <Tabs.Navigator screenLayout={tabLayout} screenOptions={screenOptions}>
+    <Tabs.Navigator
+      backBehavior={BACK_IN_TABS}
+      screenLayout={tabLayout}
+      screenOptions={screenOptions}
+    >
       {tabs.map((tab) => (
         <Tabs.Screen
           key={tab.name}

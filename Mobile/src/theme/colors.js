@@ -2,7 +2,7 @@ export const LIGHT = {
   page: '#F5F4FA',
   card: '#FFFFFF',
   quiet: '#EDECF3',
-  panel: '#E6E6F0',
+  panel: '#ECECF6',
   outline: '#8D88AD',
   text: '#222222',
   secondary: '#6B6593',
