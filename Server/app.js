@@ -3,7 +3,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import { keepHeapLean } from './config/heap.js';
+import './config/leanHeap.js';
 import { compressedJson } from './middleware/compressedJson.js';
 import { replyWithError, unknownRoute } from './middleware/errors.js';
 import { logRequests } from './middleware/logRequests.js';
@@ -35,7 +35,6 @@ export function messageClassesOf(app) {
 
 export function createApp(context, extraRoutes) {
   const { corsOrigins, trustedProxies, webRoot } = context.settings;
-  keepHeapLean();
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);

@@ -4,18 +4,36 @@ import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { isoTime } from '../../database/queries.js';
 import { AUTHOR, checkMayRead, visibleTo } from './access.js';
 
-export const LOOKS_WITH_AUTHORS = 'looks l join members m on m.id = l.author_id';
+const LIMIT_STEP = 25;
 
-// Arrays and times come as JSON and text, which cost a page far less to read and write again.
-export const LOOK_COLUMNS = `l.id, l.seq, l.author_id, to_json(l.photo_urls) as photo_urls,
-  l.caption, to_json(l.tagged_item_ids) as tagged_item_ids, l.feedback_size,
-  l.feedback_size is not null as ask_feedback, l.like_count, l.comment_count, l.status,
-  ${isoTime('l.created_at')} as created_at, ${AUTHOR} as author`;
+const LOOK_FIELDS = `'id', l.id, 'seq', l.seq::text, 'authorId', l.author_id,
+  'photoUrls', l.photo_urls, 'caption', l.caption, 'taggedItemIds', l.tagged_item_ids,
+  'feedbackSize', l.feedback_size, 'askFeedback', l.feedback_size is not null,
+  'likeCount', l.like_count, 'commentCount', l.comment_count, 'status', l.status,
+  'createdAt', ${isoTime('l.created_at')}, 'author', ${AUTHOR}`;
 
-const VISIBLE_LOOKS = `
-  select ${LOOK_COLUMNS},
-    exists (select from look_likes where look_id = l.id and member_id = $1) as is_liked
-  from ${LOOKS_WITH_AUTHORS} where ${visibleTo('$1')}`;
+/**
+ * Looks, read as one JSON value, which costs the server far less than a row for each.
+ * @param extraFields more names and values for `json_build_object`
+ * @param clauses SQL from `where` on, over the Look `l` and its author `m`
+ */
+export async function selectLooks({ db }, extraFields, clauses, values) {
+  const { looks } = await db.one(
+    `select to_json(array(
+       select json_build_object(${LOOK_FIELDS}, ${extraFields})
+       from looks l join members m on m.id = l.author_id ${clauses}
+     )) as looks`,
+    values,
+  );
+  return looks;
+}
+
+const IS_LIKED = `'isLiked', exists (select from look_likes where look_id = l.id and member_id = $1)`;
+
+/** @param values the first is the viewer's id */
+function selectVisible(context, clauses, values) {
+  return selectLooks(context, IS_LIKED, `where ${visibleTo('$1')} and ${clauses}`, values);
+}
 
 export async function withTaggedItems(context, looks) {
   const catalog = await context.catalog.refresh();
@@ -28,9 +46,9 @@ export async function withTaggedItems(context, looks) {
  * @param filters.mySize keeps to fit requests in her dress size
  * @param filters.inOrder keeps to these `seq`s, in this order; without it the newest come first
  */
-export function findLooks({ db }, viewer, filters, limit) {
+export async function findLooks(context, viewer, filters, limit) {
   const { before, mySize, itemId, authorId, inOrder, except } = filters;
-  const values = [viewer.id, limit];
+  const values = [viewer.id];
   const bind = (value) => `$${values.push(value)}`;
   const conditions = [
     `l.seq < ${bind(before ?? BEFORE_ALL)}`,
@@ -41,10 +59,11 @@ export function findLooks({ db }, viewer, filters, limit) {
     except && `l.seq <> all(${bind(except)})`,
   ];
   const order = inOrder ? `array_position(${bind(inOrder)}, l.seq)` : 'l.seq desc';
-  return db.rows(
-    `${VISIBLE_LOOKS} and ${conditions.filter(Boolean).join(' and ')} order by ${order} limit $2`,
-    values,
-  );
+  // With the limit as a parameter PostgreSQL plans every call anew, which takes longer than the
+  // query. Rounding it keeps the number of statements small.
+  const rounded = Math.ceil(limit / LIMIT_STEP) * LIMIT_STEP;
+  const clauses = `${conditions.filter(Boolean).join(' and ')} order by ${order} limit ${rounded}`;
+  return (await selectVisible(context, clauses, values)).slice(0, limit);
 }
 
 export async function listNewest(context, viewer, { cursor, limit, ...filters }) {
@@ -56,7 +75,7 @@ export async function listNewest(context, viewer, { cursor, limit, ...filters })
 
 export async function readLook(context, viewer, lookId) {
   await checkMayRead(context, viewer);
-  const rows = await context.db.rows(`${VISIBLE_LOOKS} and l.id = $2`, [viewer.id, lookId]);
+  const rows = await selectVisible(context, 'l.id = $2', [viewer.id, lookId]);
   const [look] = await withTaggedItems(context, rows);
   if (!look) throw notFound('Look');
   return look;

@@ -5,7 +5,7 @@ import { transaction } from '../../database/transaction.js';
 import { notify } from '../notifications/notify.js';
 import { withdrawNotices } from '../notifications/updates.js';
 import { checkMayRead, notBlocked } from './access.js';
-import { LOOK_COLUMNS, LOOKS_WITH_AUTHORS, withTaggedItems } from './looks.js';
+import { selectLooks, withTaggedItems } from './looks.js';
 
 const REPORT_COUNT = '(select count(*)::int from look_reports where look_id = l.id)';
 
@@ -37,9 +37,10 @@ export function reportLook(outside, member, lookId) {
 
 /** The Looks that reports have hidden, oldest first. */
 export async function listReported(context, { cursor = 0, limit }) {
-  const rows = await context.db.rows(
-    `select ${LOOK_COLUMNS}, ${REPORT_COUNT} as report_count from ${LOOKS_WITH_AUTHORS}
-     where l.status = 'reported' and l.seq > $1 order by l.seq limit $2`,
+  const rows = await selectLooks(
+    context,
+    `'reportCount', ${REPORT_COUNT}`,
+    `where l.status = 'reported' and l.seq > $1 order by l.seq limit $2`,
     [cursor, limit + 1],
   );
   const page = pageOf(rows, limit);
