@@ -1,6 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as SecureStore from 'expo-secure-store';
+import { Icon } from '../src/Components/layout/Icon';
+import { Photo } from '../src/Components/layout/Photo';
+import { AppearanceProvider } from '../src/Context/AppearanceContext';
 import { launchAs, press, pressText, type, world } from './support/app';
 import { picker, resizer } from './support/camera';
 import { network } from './support/network';
@@ -79,6 +83,19 @@ test('her new avatar is uploaded, and fetched back with her token', async () => 
 
   const { avatarUrl } = (await member.get('/members/me')).member;
   await expectPrivatePhoto(member, avatarUrl);
+});
+
+test('a large photo that fails leaves the grid’s in its place, until the network returns', async () => {
+  render(<Photo url="/api/media/1" size="full" />, { wrapper: AppearanceProvider });
+  const widths = () => shownSources().map(({ uri }) => uri.split('?w=')[1]);
+  await waitFor(() => expect(widths()).toEqual(['480', '960']));
+
+  act(() => screen.UNSAFE_getAllByType(Image)[1].props.onError());
+  expect(widths()).toEqual(['480']);
+  expect(screen.UNSAFE_getByType(Icon).props.name).toBe('hanger');
+
+  act(() => [false, true].forEach((isOnline) => onlineManager.setOnline(isOnline)));
+  expect(widths()).toEqual(['480', '960']);
 });
 
 test('signing out clears the photos that the phone has kept', async () => {

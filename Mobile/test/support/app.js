@@ -59,8 +59,8 @@ export async function launchAs(account) {
 }
 
 /** Starts the app as one who signed in earlier. */
-export async function resumeAs({ token, id, role, displayName, email }) {
+export async function resumeAs({ token, ...member }) {
   await SecureStore.setItemAsync('sessionToken', token);
-  await AsyncStorage.setItem('member', JSON.stringify({ id, role, displayName, email }));
+  await AsyncStorage.setItem('member', JSON.stringify(member));
   launch();
 }
