@@ -31,47 +31,60 @@ export function holdOn(standing) {
 }
 
 /** The fewest and most pieces in her next box. */
-export function boxSize({ subscription, itemsOut }) {
-  const { slots, cadence } = subscription;
+export function boxSize(standing) {
+  const { slots, cadence } = standing.subscription;
   if (cadence === 'monthly') return { min: slots, max: slots };
-  // With every slot taken she plans for the box that follows a full return.
-  return { min: 1, max: itemsOut < slots ? slots - itemsOut : slots };
+  // Until she has chosen what goes back, she plans for the box that follows a full return.
+  if (holdOn(standing) === 'items_out') return { min: 1, max: slots };
+  return {
+    min: 1,
+    max: slots - (standing.returnPending ? standing.piecesNotSentBack : standing.itemsOut),
+  };
 }
 
 function billingMessage({ subscription, piecesNotSentBack }) {
   if (subscription.status === 'past_due') {
     return 'Your last payment didn’t go through. Pay now to ship again.';
   }
-  const [state, remedy] =
-    subscription.status === 'paused' ? ['is paused', 'Resume'] : ['has ended', 'Restart'];
+  const state = subscription.status === 'paused' ? 'is paused' : 'has ended';
   const owed =
     piecesNotSentBack > 0 ? ` Please send back ${counted(piecesNotSentBack, 'piece')}.` : '';
-  return `Your membership ${state}.${owed} ${remedy} it to ship again.`;
+  return `Your membership ${state}.${owed} Resume it to ship again.`;
 }
 
-function monthlyLimitMessage({ pendingStatus }, day) {
-  if (!pendingStatus) return `You’ve had this month’s box. Your next one can ship on ${day}.`;
-  const stops = pendingStatus === 'paused' ? 'pauses' : 'ends';
-  return `You’ve had this month’s box, and your membership ${stops} on ${day}. Keep it to ship again that day.`;
+const STOPS = { paused: 'pauses', canceled: 'ends' };
+
+function whatIsOut(hold, itemsOut) {
+  if (hold === 'monthly_limit') return 'You’ve had this month’s box.';
+  if (hold === 'return_pending') return 'Your return is on its way.';
+  return `You have ${counted(itemsOut, 'piece')} out.`;
 }
 
 // Names every condition that is left, so that meeting the first is not taken for a promise.
-function holdMessage(hold, { subscription, itemsOut, piecesNotSentBack }, timeZone) {
-  const day = formatDay(subscription.currentPeriodEnd, timeZone);
-  if (hold === 'monthly_limit') return monthlyLimitMessage(subscription, day);
+function wayForward(hold, { subscription, piecesNotSentBack }, day) {
+  const isUsed = isMonthlyShipmentUsed(subscription);
+  const stops = STOPS[subscription.pendingStatus];
+  if (isUsed && stops)
+    return `Your membership ${stops} on ${day}, so no box follows unless you keep it.`;
+  if (hold === 'monthly_limit') return `Your next one can ship on ${day}.`;
 
   const isMonthly = subscription.cadence === 'monthly';
-  const from = isMonthlyShipmentUsed(subscription) ? ` from ${day},` : '';
-  const nextBox = (condition) => `Your next box can ship${from} once ${condition}.`;
+  const nextBox = (condition) =>
+    `Your next box can ship${isUsed ? ` from ${day},` : ''} once ${condition}.`;
+  const ending = stops ? ` Your membership ${stops} on ${day}.` : '';
   if (hold === 'return_pending') {
     const rest =
       isMonthly && piecesNotSentBack > 0
-        ? ` and your other ${counted(piecesNotSentBack, 'piece')}`
+        ? ` and the ${counted(piecesNotSentBack, 'piece')} still with you`
         : '';
-    return `Your return is on its way. ${nextBox(`we receive it${rest}`)}`;
+    return nextBox(`we receive it${rest}`) + ending;
   }
-  const wayForward = isMonthly ? nextBox('everything is back') : 'Send at least one back to swap.';
-  return `You have ${counted(itemsOut, 'piece')} out. ${wayForward}`;
+  return (isMonthly ? nextBox('everything is back') : 'Send at least one back to swap.') + ending;
+}
+
+function holdMessage(hold, standing, timeZone) {
+  const day = formatDay(standing.subscription.currentPeriodEnd, timeZone);
+  return `${whatIsOut(hold, standing.itemsOut)} ${wayForward(hold, standing, day)}`;
 }
 
 function closed(reason, message) {
@@ -95,7 +108,10 @@ export function shipGate(standing, entries, timeZone) {
   const count = entries.filter((entry) => entry.available).length;
   const { min, max } = boxSize(standing);
   if (count < min) {
-    const missing = counted(min - count, count === 0 ? 'piece' : 'more piece');
+    const missing =
+      min < max
+        ? `${min} to ${max} pieces`
+        : counted(min - count, count === 0 ? 'piece' : 'more piece');
     return closed('too_few', `Add ${missing} to ship your box.`);
   }
   if (count > max) {

@@ -107,6 +107,13 @@ function afterFailedRenewal(pastDueSince, now) {
   return { status: 'past_due', pastDueSince, nextRetryAt };
 }
 
+/** The days between her last try and the next, and whether that is the last. */
+export function nextRetryOf({ pastDueSince, nextRetryAt }) {
+  const day = Math.round((new Date(nextRetryAt) - new Date(pastDueSince)) / DAY_MS);
+  const index = RETRY_DAYS.indexOf(day);
+  return { inDays: day - (RETRY_DAYS[index - 1] ?? 0), isLast: index === RETRY_DAYS.length - 1 };
+}
+
 function endPeriod(account, piecesNotSentBack) {
   const { pendingStatus, pendingPlanId, anchorAt } = account.subscription;
   if (pendingStatus === 'canceled' || (pendingStatus === 'paused' && piecesNotSentBack === 0)) {

@@ -22,6 +22,10 @@ export const closetItemsSchema = z.object({
   itemIds: distinctList('itemIds', z.string('An id must be text.'), 500),
 });
 
+export const fillSchema = z.object({
+  exceptItemIds: distinctList('exceptItemIds', id, 500).default([]),
+});
+
 export const shipSchema = z.object({ items: pieceList({ size }) });
 
 export const newReturnSchema = z.object({

@@ -61,7 +61,7 @@ test('the date of her next box is in her own zone, and is not promised if she is
   const used = { ...FOUR, swapsUsedThisPeriod: 1 };
   assert.match(gate(used, 4).message, /can ship on May 1\./);
   assert.match(gate(used, 4, {}, 'America/Los_Angeles').message, /can ship on April 30\./);
-  assert.match(gate({ ...used, pendingStatus: 'canceled' }, 4).message, /ends on May 1\./);
+  assert.match(gate({ ...used, pendingStatus: 'canceled' }, 4).message, /ends on May 1, so no box follows/);
   assert.match(gate({ ...used, pendingStatus: 'paused' }, 4).message, /pauses on May 1\./);
 });
 
@@ -81,7 +81,7 @@ test('a hold names every condition that is left before her next box', () => {
   const oneReturning = { itemsOut: 7, piecesNotSentBack: 6, returnPending: true };
   assert.match(
     gate(used, 0, oneReturning).message,
-    /from May 1, once we receive it and your other 6 pieces\./,
+    /from May 1, once we receive it and the 6 pieces still with you\./,
   );
   assert.match(gate(UNLIMITED, 0, oneReturning).message, /can ship once we receive it\.$/);
   assert.match(gate(used, 0, { itemsOut: 7 }).message, /from May 1, once everything is back\./);

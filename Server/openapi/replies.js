@@ -19,6 +19,8 @@ const counts = z.record(text, count);
 const words = z.array(text);
 const seenLook = plus(records.look, { isLiked: flag });
 
+const heldPiece = z.object({ itemId: id, size, state: text, shipmentId: id });
+
 const NOTHING = json();
 const SIGNED_IN = json({ token: text, member: records.member });
 const SIGNED_OUT = json({ token: z.null(), member: records.member });
@@ -148,6 +150,7 @@ const REVIEWS = {
   }),
   'DELETE /items/:itemId/reviews/mine': NOTHING,
   'GET /members/me/unreviewed-items': ITEMS,
+  'GET /members/me/pieces': page('pieces', heldPiece),
 };
 
 const chat = z.object({
@@ -164,6 +167,7 @@ const STYLISTS = {
   'GET /picks': ITEMS,
   'GET /stylist/chats': page('chats', chat, { unanswered: count }),
   'GET /stylist/members/:memberId': json({
+    pieces: z.array(heldPiece.extend({ item })),
     member: records.client,
     entries: closet.entries,
     picks: z.array(item),
@@ -213,6 +217,7 @@ const account = z.object({
   status: records.subscriptionStatus.nullable(),
   planName: text.nullable(),
   itemsOut: count,
+  piecesNotSentBack: count,
 });
 
 const OPS = {

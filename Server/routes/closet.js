@@ -1,15 +1,14 @@
-import { closetEntrySchema, closetItemsSchema } from '@clothing-rental/rules/schemas/shipping';
+import {
+  closetEntrySchema,
+  closetItemsSchema,
+  fillSchema,
+} from '@clothing-rental/rules/schemas/shipping';
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
 import { idOf } from '../middleware/input.js';
-import {
-  draftEdit,
-  editCloset,
-  fillBox,
-  presentCloset,
-  readCloset,
-} from '../services/closet/closet.js';
+import { draftEdit, editCloset, presentCloset, readCloset } from '../services/closet/closet.js';
+import { fillBox } from '../services/closet/fill.js';
 
 export function closetRoutes(api, context) {
   api.use('/closet', membersOnly);
@@ -84,9 +83,9 @@ export function closetRoutes(api, context) {
 
   api.post(
     '/closet/fill',
-    described('Fill her box with her best-ranked pieces'),
+    described('Fill her box with her best-ranked pieces', { body: fillSchema }),
     async (request, response) => {
-      const addedItemIds = await fillBox(context, request.member);
+      const addedItemIds = await fillBox(context, request.member, request.input.exceptItemIds);
       response.json({ ...(await readCloset(context, request.member.id)), addedItemIds });
     },
   );

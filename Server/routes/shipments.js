@@ -12,6 +12,7 @@ import { bringUpToDate } from '../services/billing/renewals.js';
 import { moveShipment } from '../services/shipping/delivery.js';
 import { beginPurchase, readPurchase } from '../services/shipping/purchases.js';
 import { listShipments, readShipment } from '../services/shipping/records.js';
+import { listHeldPieces } from '../services/shipping/rentedItems.js';
 import { startReturn, withdrawReturn } from '../services/shipping/returns.js';
 import { ship } from '../services/shipping/ship.js';
 
@@ -53,6 +54,15 @@ export function shipmentRoutes(api, context) {
   api.get('/shipments/:shipmentId', described('Read a shipment'), async (request, response) => {
     response.json(await shown(request, shipmentIdOf(request)));
   });
+
+  api.get(
+    '/members/me/pieces',
+    membersOnly,
+    described('List the pieces that she has out or owns'),
+    async ({ member }, response) => {
+      response.json({ pieces: await listHeldPieces(context, member.id), nextCursor: null });
+    },
+  );
 
   api.post('/shipments/:shipmentId/cancel', described('Cancel a shipment'), moveTo('canceled'));
   api.post(

@@ -14,13 +14,18 @@ import {
 import { pagedQuery } from '../hooks/data/useServerData';
 import { catalogApi } from '../services/api/catalog';
 import { closetApi } from '../services/api/closet';
+import { shipmentsApi } from '../services/api/shipments';
 import { EditQueue } from '../services/editQueue';
+import { showLatestStock } from '../services/latestStock';
 import { acceptIntoCache, entriesWith, favoriteIdsWith } from '../services/pendingEdits';
+import { turnDown } from '../services/turnedDown';
 import { useMessages } from './MessagesContext';
 import { useMember } from './SessionContext';
 
 const ClosetContext = createContext(null);
 const StoreContext = createContext(null);
+
+const NONE = [];
 
 function useEditQueue() {
   const member = useMember();
@@ -72,6 +77,7 @@ function useEdit(queue) {
         showError(refusal);
         return false;
       }
+      if (['remove', 'toFavorites'].includes(change.type)) turnDown(client, change.itemIds);
       queue.add(change).catch(() => showError({ message: 'This device is out of storage.' }));
       return true;
     },
@@ -100,22 +106,35 @@ export function ClosetProvider({ children }) {
   const edit = useEdit(queue);
   const query = useQuery({ queryKey: ['closet'], queryFn: closetApi.read });
   const savedIds = useQuery({ queryKey: ['favoriteIds'], queryFn: catalogApi.favoriteIds }).data;
+  const pieces =
+    useQuery({ queryKey: ['heldPieces'], queryFn: shipmentsApi.heldPieces }).data ?? NONE;
   // Kept loaded so that Favorites opens offline even if she has not looked at it lately.
   useInfiniteQuery({ ...pagedQuery(['favorites'], catalogApi.favorites), notifyOnChangeProps: [] });
   const { data, error, fetchStatus, refetch } = query;
+
+  const client = useQueryClient();
+  useEffect(() => {
+    // What comes back from the device's storage may be older than the lists.
+    if (query.isFetchedAfterMount && data)
+      showLatestStock(
+        client,
+        data.entries.map((entry) => entry.item),
+      );
+  }, [client, data, query.isFetchedAfterMount]);
 
   const entries = useMemo(() => entriesWith(data?.entries ?? [], edits), [data, edits]);
   const closet = useMemo(
     () => ({
       query: { data, error, fetchStatus, refetch },
       entries,
+      pieces,
       standing: data?.standing,
       gate: data && shipGate(data.standing, entries),
       favoriteIds: new Set(favoriteIdsWith(savedIds ?? [], edits)),
       edits,
       edit,
     }),
-    [data, error, fetchStatus, refetch, entries, savedIds, edits, edit],
+    [data, error, fetchStatus, refetch, entries, pieces, savedIds, edits, edit],
   );
 
   const [store] = useState(() => createStore(closet));

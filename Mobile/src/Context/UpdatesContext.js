@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
 import { usePushPermission } from '../hooks/usePushPermission';
 import { updatesApi } from '../services/api/updates';
+import { rankAgainLater } from '../services/latestStock';
 import { PushService } from '../services/push/PushService';
 import { fetchAfresh } from '../services/refreshing';
 import { useLiveTopic } from './LiveContext';
@@ -19,8 +20,15 @@ const SUBJECTS = [
   'charges',
   'item',
   'picks',
+  'heldPieces',
   'unreviewedItems',
 ];
+
+const KINDS_THAT_MOVE_STOCK = ['box_ready', 'closet_back_in_stock', 'preview_live'];
+
+function refreshSubjects(client) {
+  for (const key of SUBJECTS) client.invalidateQueries({ queryKey: [key] });
+}
 
 const UpdatesContext = createContext(null);
 
@@ -35,7 +43,8 @@ function useArrivals(latest) {
       if (seenIds.has(notification.id)) return;
       seenIds.add(notification.id);
       if (!notification.readAt) PushService.emit(notification);
-      for (const key of SUBJECTS) client.invalidateQueries({ queryKey: [key] });
+      refreshSubjects(client);
+      if (KINDS_THAT_MOVE_STOCK.includes(notification.kind)) rankAgainLater(client);
     },
     [client, seenIds],
   );
@@ -62,6 +71,8 @@ export function UpdatesProvider({ children }) {
     onMessage({ type, subject, notification }) {
       if (type === 'push') arrive(notification);
       if (type === 'changed' && subject === 'member') refreshMember();
+      // These come in place of a notice that she has turned off.
+      if (type === 'changed' && ['shipments', 'stylist'].includes(subject)) refreshSubjects(client);
       if (type === 'changed' && subject === 'updates') {
         fetchAfresh(client, LATEST);
         client.invalidateQueries({ queryKey: ['updates'] });
@@ -75,10 +86,7 @@ export function UpdatesProvider({ children }) {
 
   const updates = useMemo(() => {
     const { unread = 0, notifications = [] } = latest ?? {};
-    const unreadMessages = notifications.filter(
-      ({ kind, readAt }) => kind === 'stylist_message' && !readAt,
-    );
-    return { unread, unreadMessages, push };
+    return { unread, latestUnread: notifications.filter(({ readAt }) => !readAt), push };
   }, [latest, push]);
   return <UpdatesContext value={updates}>{children}</UpdatesContext>;
 }

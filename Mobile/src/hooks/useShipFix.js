@@ -1,10 +1,12 @@
 import { boxSize } from '@clothing-rental/rules/shipGate';
 import { counted } from '@clothing-rental/rules/text';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCloset } from '../Context/ClosetContext';
 import { useMessages } from '../Context/MessagesContext';
 import { useMember } from '../Context/SessionContext';
 import { closetApi } from '../services/api/closet';
+import { turnedDownIds } from '../services/turnedDown';
 import { useClosetActions } from './useClosetActions';
 import { useOnline } from './useOnline';
 import { useChange } from './data/useServerData';
@@ -18,7 +20,8 @@ export function useShipFix() {
   const { keepTopEntries } = useClosetActions();
   const { confirm, showError } = useMessages();
 
-  const fill = useChange(closetApi.fill, {
+  const client = useQueryClient();
+  const fill = useChange(() => closetApi.fill(turnedDownIds(client)), {
     refreshes: ['closet'],
     onError: showError,
     onSuccess({ addedItemIds: { length } }) {
@@ -36,7 +39,10 @@ export function useShipFix() {
     },
     return_pending: () => open('See my return', 'Tabs', { screen: 'Shipments' }),
     items_out: () => open('See my pieces', 'Tabs', { screen: 'Shipments' }),
-    monthly_limit: () => open('See Unlimited', 'Plans'),
+    monthly_limit: () =>
+      standing.subscription.pendingStatus
+        ? open('Keep my plan', 'Membership')
+        : open('See Unlimited', 'Plans'),
     too_many: () => ({ label: `Keep top ${boxSize(standing).max}`, onPress: keepTopEntries }),
     too_few() {
       if (!member.sizes) return open('Add my sizes', 'FitProfile');

@@ -10,6 +10,7 @@ const KEPT_OFFLINE = {
   lookDraft: 1,
   chatDraft: 50,
   picks: 1,
+  heldPieces: 1,
   closet: 1,
   favorites: 1,
   favoriteIds: 1,

@@ -1,7 +1,9 @@
 import { stylistsOnly } from '../../middleware/access.js';
 import { described } from '../../middleware/described.js';
 import { idOf, pageQuery } from '../../middleware/input.js';
+import { withItems } from '../../services/catalog/memory/snapshot.js';
 import { readCloset } from '../../services/closet/closet.js';
+import { listHeldPieces } from '../../services/shipping/rentedItems.js';
 import { findClient, listChats } from '../../services/stylist/clients.js';
 import { addPick, listPicks, removePick } from '../../services/stylist/picks.js';
 
@@ -25,7 +27,8 @@ export function stylistRoutes(api, context) {
     async (request, response) => {
       const member = await findClient(context, memberIdOf(request));
       const { entries } = await readCloset(context, member.id);
-      response.json({ member, entries, picks: await listPicks(context, member) });
+      const pieces = await withItems(context, await listHeldPieces(context, member.id));
+      response.json({ member, entries, pieces, picks: await listPicks(context, member) });
     },
   );
 

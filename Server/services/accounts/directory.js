@@ -2,11 +2,13 @@ import { notFound } from '@clothing-rental/rules/refusal';
 import { fold } from '@clothing-rental/rules/text';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { containing } from '../../database/queries.js';
-import { OVERDUE, PIECES_OUT } from '../shipping/standing.js';
+import { OVERDUE, PIECES_NOT_SENT_BACK, PIECES_OUT } from '../shipping/standing.js';
 
 const SUMMARY = `
   select m.id, m.seq, m.display_name, m.email, s.status, p.name as plan_name,
-    (select count(*)::int from ${PIECES_OUT} and box.member_id = m.id) as items_out
+    (select count(*)::int from ${PIECES_OUT} and box.member_id = m.id) as items_out,
+    (select count(*)::int from ${PIECES_NOT_SENT_BACK} and box.member_id = m.id)
+      as pieces_not_sent_back
   from members m
   left join subscriptions s on s.member_id = m.id
   left join plans p on p.id = s.plan_id

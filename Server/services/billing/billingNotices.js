@@ -1,3 +1,4 @@
+import { nextRetryOf } from '@clothing-rental/rules/billing/decisions';
 import { formatMoney } from '@clothing-rental/rules/money';
 import { counted } from '@clothing-rental/rules/text';
 import { notify } from '../notifications/notify.js';
@@ -10,10 +11,12 @@ const WORDING = {
         ? `You still had pieces with you, so your pause didn’t start. We charged ${formatMoney(charge.amount)}.`
         : `We charged ${formatMoney(charge.amount)} for the month ahead.`,
   }),
-  past_due: (_standing, charge) => ({
-    title: 'Your payment didn’t go through',
-    body: `We couldn’t charge ${formatMoney(charge.amount)} and will try again. Pay now to keep shipping.`,
-  }),
+  past_due(_standing, charge, changes) {
+    const { inDays, isLast } = nextRetryOf(changes);
+    const retry = `We couldn’t charge ${formatMoney(charge.amount)} and will try again within ${counted(inDays, 'day')}.`;
+    const stakes = isLast ? 'If that fails, your membership ends.' : 'Pay now to keep shipping.';
+    return { title: 'Your payment didn’t go through', body: `${retry} ${stakes}` };
+  },
   paused: () => ({
     title: 'Your membership is paused',
     body: 'Nothing is charged until you resume.',
@@ -37,7 +40,11 @@ export async function announceScheduledChanges(context, decided) {
   const audiences = new Map();
   for (const { memberId, standing, changes, charge } of decided) {
     const { status } = changes;
-    const notice = { kind: 'billing', ...WORDING[status](standing, charge), data: { status } };
+    const notice = {
+      kind: 'billing',
+      ...WORDING[status](standing, charge, changes),
+      data: { status },
+    };
     const words = JSON.stringify(notice);
     if (!audiences.has(words)) audiences.set(words, { notice, memberIds: [] });
     audiences.get(words).memberIds.push(memberId);

@@ -1,13 +1,11 @@
 import { applyClosetEdit, CLOSET_LIMIT } from '@clothing-rental/rules/closet';
-import { invalid, Refusal } from '@clothing-rental/rules/refusal';
-import { boxSize, shipGate } from '@clothing-rental/rules/shipGate';
-import { preferredSize } from '@clothing-rental/rules/sizes';
+import { invalid } from '@clothing-rental/rules/refusal';
+import { shipGate } from '@clothing-rental/rules/shipGate';
 import { transaction } from '../../database/transaction.js';
 import { lockMember } from '../accounts/members.js';
 import { addFavorites } from '../catalog/favorites.js';
-import { bestInHerSize, catalogAndTaste } from '../catalog/recommendations.js';
 import { withItems } from '../catalog/memory/snapshot.js';
-import { PIECES_OUT, readStanding } from '../shipping/standing.js';
+import { readStanding } from '../shipping/standing.js';
 import { readEntries, readVersionedEntries, writeEntries } from './entries.js';
 
 /**
@@ -67,32 +65,4 @@ export async function restoreToCloset(context, memberId, pieces) {
   await writeEntries(context, memberId, restored.slice(0, CLOSET_LIMIT));
   const overflow = restored.slice(CLOSET_LIMIT).map((entry) => entry.itemId);
   await addFavorites(context, memberId, overflow);
-}
-
-/** Adds her best-ranked pieces in her size until the box is full. Returns their ids. */
-export async function fillBox(outside, member) {
-  const ranking = await catalogAndTaste(outside, member);
-  return transaction(outside, async (context) => {
-    await lockMember(context, member.id);
-    const standing = await readStanding(context, member.id);
-    if (!standing.subscription) throw new Refusal('no_plan', 'Choose a plan to fill your box.');
-    if (!member.sizes) throw new Refusal('no_profile', 'Add your sizes so we can fill your box.');
-
-    const entries = await readEntries(context, member.id);
-    const openSlots = boxSize(standing).max - entries.filter((entry) => entry.available).length;
-    const limit = Math.min(openSlots, CLOSET_LIMIT - entries.length);
-    if (limit <= 0) return [];
-
-    const out = await context.db.rows(
-      `select piece.item_id from ${PIECES_OUT} and box.member_id = $1`,
-      [member.id],
-    );
-    const exceptIds = [...entries, ...out].map(({ itemId }) => itemId);
-    const added = bestInHerSize(ranking, member, { limit, exceptIds }).map((item) => ({
-      itemId: item.id,
-      size: preferredSize(item, member),
-    }));
-    await writeEntries(context, member.id, [...entries, ...added]);
-    return added.map(({ itemId }) => itemId);
-  });
 }

@@ -9,6 +9,25 @@ import { selectLooks, withTaggedItems } from './looks.js';
 
 const REPORT_COUNT = '(select count(*)::int from look_reports where look_id = l.id)';
 
+const NOTICE_OF_STATUS = {
+  reported: {
+    title: 'One of your Looks is hidden for now',
+    body: 'Members reported it. We’ll look at it and let you know.',
+  },
+  visible: {
+    title: 'Your Look is back in the feed',
+    body: 'We looked at it and found nothing wrong.',
+  },
+  removed: {
+    title: 'We removed one of your Looks',
+    body: 'We looked at it and found that it isn’t right for the members’ feed.',
+  },
+};
+
+function tellAuthor(context, authorId, status) {
+  return notify(context, [authorId], { kind: 'service', ...NOTICE_OF_STATUS[status] });
+}
+
 /** Each member's report counts once. One that arrives just after the Look was hidden is kept. */
 export function reportLook(outside, member, lookId) {
   return transaction(outside, async (context) => {
@@ -28,10 +47,12 @@ export function reportLook(outside, member, lookId) {
        on conflict do nothing`,
       [lookId, member.id, context.now()],
     );
-    await context.db.rows(
-      `update looks l set status = 'reported' where id = $1 and ${REPORT_COUNT} >= $2`,
+    const hidden = await context.db.one(
+      `update looks l set status = 'reported'
+       where id = $1 and status = 'visible' and ${REPORT_COUNT} >= $2 returning id`,
       [lookId, REPORTS_TO_HIDE],
     );
+    if (hidden) await tellAuthor(context, look.authorId, 'reported');
   });
 }
 
@@ -53,11 +74,6 @@ export async function listReported(context, { cursor = 0, limit }) {
 async function clearAway(context, lookId, authorId) {
   await context.db.rows('delete from media where look_id = $1', [lookId]);
   await withdrawNotices(context, authorId, 'look_comment', { lookId });
-  await notify(context, [authorId], {
-    kind: 'service',
-    title: 'We removed one of your Looks',
-    body: 'We looked at it and found that it isn’t right for the members’ feed.',
-  });
 }
 
 /** @param status 'visible' restores the Look and restarts its count; 'removed' is for good */
@@ -75,5 +91,6 @@ export function moderateLook(outside, lookId, status) {
     await context.db.rows('update looks set status = $2 where id = $1', [lookId, status]);
     await context.db.rows('delete from look_reports where look_id = $1', [lookId]);
     if (status === 'removed') await clearAway(context, lookId, look.authorId);
+    await tellAuthor(context, look.authorId, status);
   });
 }

@@ -70,7 +70,7 @@ export async function announceArrivals(context, itemIds) {
     await notify(context, memberIds, {
       kind: 'preview_live',
       title: 'A style you wanted has arrived',
-      body: `${name} by ${brand} is ready to rent.`,
+      body: `${name} by ${brand} has joined the collection.`,
       data: { itemId: id },
     });
   }

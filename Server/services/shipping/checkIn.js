@@ -21,7 +21,7 @@ function checkComplete(theReturn, checked) {
 function receivedNotice(missingCount) {
   const body =
     missingCount > 0
-      ? `We couldn’t find ${counted(missingCount, 'piece')} in the bag. Please look at home.`
+      ? `We couldn’t find ${counted(missingCount, 'piece')} in the bag. Your box shows which.`
       : 'Thank you. Cleaning and minor wear are on us.';
   return { title: 'We received your return', body };
 }

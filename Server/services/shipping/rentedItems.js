@@ -17,3 +17,13 @@ export async function listHerItems(context, memberId, condition, { cursor, limit
   );
   return itemPage(context, rows, limit);
 }
+
+/** The pieces that she has out or has bought, the latest first. */
+export function listHeldPieces({ db }, memberId) {
+  return db.rows(
+    `select piece.item_id, piece.size, piece.state, piece.shipment_id
+     from ${HER_PIECES} and piece.state in ('out', 'kept', 'purchased')
+     order by box.seq desc, piece.position`,
+    [memberId],
+  );
+}

@@ -19,14 +19,14 @@ export async function afterReturnStep(context, shipment, actor, step, returnId) 
   return returns.find((candidate) => candidate.id === returnId);
 }
 
-/** Runs `work(context, shipment, theReturn, standing)` with the return's member locked. */
+/** Runs `work(context, shipment, theReturn)` with the return's member locked. */
 export async function changeReturn(outside, actor, returnId, work) {
   const found = await outside.db.one('select shipment_id from returns where id = $1', [returnId]);
   if (!found) throw notFound('return');
-  return changeShipment(outside, actor, found.shipmentId, (context, shipment, standing) => {
+  return changeShipment(outside, actor, found.shipmentId, (context, shipment) => {
     const theReturn = shipment.returns.find((candidate) => candidate.id === returnId);
     if (!theReturn) throw notFound('return');
-    return work(context, shipment, theReturn, standing);
+    return work(context, shipment, theReturn);
   });
 }
 
@@ -66,11 +66,9 @@ export function startReturn(outside, member, shipmentId, chosenIds) {
 
 /** Returns the shipment's id. */
 export function withdrawReturn(outside, member, returnId) {
-  return changeReturn(outside, member, returnId, async (context, shipment, theReturn, standing) => {
+  return changeReturn(outside, member, returnId, async (context, shipment, theReturn) => {
     if (theReturn.status !== 'started') throw outOfOrder('We have already received this return.');
-    if (standing.subscription.status === 'paused') {
-      throw new Refusal('billing', 'Your membership is paused. Resume it to keep these pieces.');
-    }
+
     await context.db.rows('delete from returns where id = $1', [returnId]);
     await afterReturnStep(context, shipment, member, 'return_withdrawn');
     return shipment.id;

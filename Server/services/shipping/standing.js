@@ -9,16 +9,18 @@ import { notify } from '../notifications/notify.js';
 export const PIECES_OUT = `shipment_items piece join shipments box on box.id = piece.shipment_id
   where piece.state in ('out', 'kept')`;
 
-/** Those of them that are not on their way back. */
-export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and not exists (
+const IS_SENT_BACK = `exists (
   select from returns r join return_items sent on sent.return_id = r.id
   where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id
 )`;
 
+/** Those of them that are not on their way back. */
+export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and not ${IS_SENT_BACK}`;
+
 /** True of a subscription `s` whose member has pieces that she is no longer paying for. */
 export const OVERDUE = `s.status in ('past_due', 'paused', 'canceled') and exists (
   select from ${PIECES_OUT} and box.member_id = s.member_id
-    and (s.status <> 'paused' or piece.state = 'kept')
+    and (s.status <> 'paused' or piece.state = 'kept' or not ${IS_SENT_BACK})
 )`;
 
 const IS_HERS = 'box.member_id = s.member_id';

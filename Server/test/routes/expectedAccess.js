@@ -114,6 +114,7 @@ export const EXPECTED_ACCESS = {
   'GET /items/:itemId/reviews/mine': MEMBERS,
   'DELETE /items/:itemId/reviews/mine': membersOnly(MISSING),
   'GET /members/me/unreviewed-items': MEMBERS,
+  'GET /members/me/pieces': MEMBERS,
 
   'GET /chat/:threadId/messages': HERS_AND_STYLISTS,
   'POST /chat/:threadId/messages': HERS_AND_STYLISTS,

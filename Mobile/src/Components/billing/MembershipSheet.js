@@ -1,17 +1,21 @@
 import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
 import { formatMoney } from '@clothing-rental/rules/money';
+import { piecesToReturn } from '@clothing-rental/rules/shipGate';
 import { counted, formatDay } from '@clothing-rental/rules/text';
 import { useState } from 'react';
+import { useCloset } from '../../Context/ClosetContext';
 import { useMessages } from '../../Context/MessagesContext';
 import { useBillingChange } from '../../hooks/data/useBilling';
 import { BillingService } from '../../services/billing/BillingService';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { Note } from '../status/Notes';
+import { replacementWarning, returnFirstWarning } from './billingWording';
 import { TestCard } from './TestCard';
 
 function payment(title, send) {
-  return ({ price, planName }) => ({
+  return ({ price, planName }, standing) => ({
     title,
+    warning: standing && returnFirstWarning(piecesToReturn(standing)),
     message: `You’ll pay ${formatMoney(price)} now for the ${planName} plan, and a new month starts today.`,
     action: `Pay ${formatMoney(price)}`,
     isPayment: true,
@@ -53,8 +57,10 @@ const CHANGES = {
 /** @param name 'pay', 'resume', 'pause' or 'cancel' */
 export function MembershipSheet({ name, subscription, onClose }) {
   const { confirm } = useMessages();
+  const { standing } = useCloset();
+  const [replaced] = useState(() => replacementWarning(subscription));
   const [{ send, done, warning, isPayment, ...wording }] = useState(() =>
-    CHANGES[name](subscription),
+    CHANGES[name](subscription, standing),
   );
   const change = useBillingChange(send, {
     onSuccess() {
@@ -65,6 +71,9 @@ export function MembershipSheet({ name, subscription, onClose }) {
 
   return (
     <ConfirmSheet {...wording} change={change} onClose={onClose}>
+      {replaced && name === 'pause' && (
+        <Note tone="warning" icon="calendar-clock-outline" text={replaced} />
+      )}
       {warning && <Note tone="warning" icon="keyboard-return" text={warning} />}
       {isPayment && <TestCard />}
     </ConfirmSheet>

@@ -13,10 +13,8 @@ export function PlanSummary({ subscription, plans, children }) {
       </Row>
       <Column gap={8}>
         <Fact label="Price" value={`${formatMoney(subscription.price)} a month`} />
-        <Fact
-          label="Pieces out"
-          value={`${subscription.itemsOut} of ${subscription.slots} slots`}
-        />
+        <Fact label="Slots" value={subscription.slots} />
+        <Fact label="Pieces out" value={subscription.itemsOut} />
         <Fact {...nextBillingFact(subscription, plans)} />
       </Column>
       {children}

@@ -1,6 +1,9 @@
+import { quoteFor } from '@clothing-rental/rules/billing/quote';
+import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
 import { formatMoney } from '@clothing-rental/rules/money';
-import { counted, formatDay } from '@clothing-rental/rules/text';
+import { formatDay } from '@clothing-rental/rules/text';
 import { useState } from 'react';
+import { useCloset } from '../../Context/ClosetContext';
 import { useBillingChange } from '../../hooks/data/useBilling';
 import { useRecord } from '../../hooks/data/useServerData';
 import { BillingService } from '../../services/billing/BillingService';
@@ -10,15 +13,15 @@ import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { Loaded } from '../status/Loaded';
 import { Note } from '../status/Notes';
 import { RowPlaceholders } from '../status/Placeholders';
+import { replacementWarning, returnFirstWarning } from './billingWording';
 import { ChargeLines } from './Charges';
 import { TestCard } from './TestCard';
 
 const STARTS = { now: 'Upgrade now', renewal: 'Start at renewal' };
 
 function nextBoxText({ nextShipAt, boxThisPeriod, returnFirst }) {
-  if (!nextShipAt) return 'After you resume';
   if (!boxThisPeriod) return formatDay(nextShipAt);
-  return returnFirst > 0 ? 'After your return arrives' : 'Now';
+  return returnFirst > 0 ? 'Once pieces are back' : 'Now';
 }
 
 function actionText(quote) {
@@ -27,11 +30,11 @@ function actionText(quote) {
   return quote.kind === 'at_renewal' ? `Switch on ${formatDay(quote.effectiveAt)}` : 'Switch plan';
 }
 
-function Quote({ quote }) {
+function Quote({ quote, replaced }) {
   const { kind, renewsAt, returnFirst } = quote;
-  const renewal = renewsAt ? `From ${formatDay(renewsAt)}` : 'When you resume';
   return (
     <>
+      {replaced && <Note tone="warning" icon="calendar-clock-outline" text={replaced} />}
       {kind === 'upgrade' && !quote.boxThisPeriod && (
         <Note
           tone="warning"
@@ -41,15 +44,13 @@ function Quote({ quote }) {
       <ChargeLines lines={quote.lines} total={quote.amount} totalLabel="Total now" />
       <Column gap={8}>
         <Fact label="Starts" value={kind === 'at_renewal' ? formatDay(quote.effectiveAt) : 'Now'} />
-        <Fact label={renewal} value={`${formatMoney(quote.renewalAmount)} a month`} />
+        <Fact
+          label={`From ${formatDay(renewsAt)}`}
+          value={`${formatMoney(quote.renewalAmount)} a month`}
+        />
         <Fact label="Next box can ship" value={nextBoxText(quote)} />
       </Column>
-      {returnFirst > 0 && (
-        <Note
-          icon="keyboard-return"
-          text={`Send back ${counted(returnFirst, 'piece')} before your next box on this plan.`}
-        />
-      )}
+      {returnFirst > 0 && <Note icon="keyboard-return" text={returnFirstWarning(returnFirst)} />}
       {quote.amount > 0 && <TestCard />}
     </>
   );
@@ -61,10 +62,22 @@ function accept({ kind, planId, amount }, when) {
 }
 
 /** Shows all that choosing `plan` means before she confirms. Closing it charges nothing. */
-export function QuoteSheet({ plan, onClose, onDone }) {
+export function QuoteSheet({ plan, membership, onClose, onDone }) {
+  const [{ subscription, plans }] = useState(membership);
+  const { standing } = useCloset();
   const [when, setWhen] = useState('now');
+  const isRestart = subscription && !hasPaidPeriod(subscription);
+  // A membership that has stopped starts afresh on the plan that she picks, like a new one.
+  const fetchQuote = async () =>
+    isRestart
+      ? quoteFor(
+          { subscription: null, plans, now: new Date() },
+          { ...subscription, ...standing },
+          plan.id,
+        )
+      : BillingService.getQuote(plan.id, when);
   // The quote holds still while she reads it, and while a payment's outcome is unknown.
-  const query = useRecord(['quote', plan.id, when], () => BillingService.getQuote(plan.id, when), {
+  const query = useRecord(['quote', plan.id, when], fetchQuote, {
     gcTime: 0,
     staleTime: Infinity,
   });
@@ -85,7 +98,7 @@ export function QuoteSheet({ plan, onClose, onDone }) {
     >
       {offersRenewal && <Segments label="When" options={STARTS} value={when} onChange={setWhen} />}
       <Loaded query={query} placeholder={<RowPlaceholders count={2} />}>
-        {() => <Quote quote={quote} />}
+        {() => <Quote quote={quote} replaced={subscription && replacementWarning(subscription)} />}
       </Loaded>
     </ConfirmSheet>
   );

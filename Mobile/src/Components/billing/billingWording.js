@@ -1,5 +1,5 @@
 import { formatMoney } from '@clothing-rental/rules/money';
-import { formatDay } from '@clothing-rental/rules/text';
+import { counted, formatDay } from '@clothing-rental/rules/text';
 
 export const SIMULATED = 'Payments are simulated. No real money moves.';
 
@@ -46,4 +46,15 @@ export function pendingChangeText(subscription, plans) {
   return (
     plan && `You move to the ${plan.name} plan on ${day}, at ${formatMoney(plan.price)} a month.`
   );
+}
+
+/** What a new choice would take the place of, as only the latest one counts. */
+export function replacementWarning({ pendingStatus, pendingPlanId }) {
+  if (pendingStatus === 'canceled') return 'This takes back your cancellation.';
+  if (pendingStatus === 'paused') return 'This takes back your pause.';
+  return pendingPlanId && 'This takes back the change of plan that you had scheduled.';
+}
+
+export function returnFirstWarning(count) {
+  return count > 0 && `Your next box ships once you have sent back ${counted(count, 'piece')}.`;
 }

@@ -12,7 +12,7 @@ import { Button } from '../controls/Button';
 import { MenuCard, MenuRow } from '../controls/MenuRows';
 import { Card, Column, Row, SectionHeading } from '../layout/Boxes';
 import { Text } from '../layout/Text';
-import { nextStepOf, STEPS } from '../shipments/shipmentWording';
+import { headlineOf, nextStepOf } from '../shipments/shipmentWording';
 import { PicksRow } from '../stylist/PicksRow';
 
 const FILLING = [null, 'too_few', 'too_many'];
@@ -34,24 +34,33 @@ function BoxCard({ title, message, action, children }) {
   );
 }
 
+function PiecesOut({ shipments }) {
+  const navigation = useNavigation();
+  const { gate, standing } = useCloset();
+  const [latest] = shipments;
+  const isOnlyNews = shipments.length === 1 || !latest.deliveredAt;
+  const action = isOnlyNews
+    ? {
+        label: 'View box',
+        onPress: () => navigation.navigate('ShipmentDetail', { shipmentId: latest.id }),
+      }
+    : { label: 'View boxes', onPress: () => navigation.navigate('Shipments') };
+  const title = isOnlyNews
+    ? headlineOf(latest)
+    : `${counted(standing.itemsOut, 'piece')} in ${shipments.length} boxes`;
+  const message = isOnlyNews ? nextStepOf(latest) : gate.message;
+  return <BoxCard title={title} message={message} action={{ kind: 'secondary', ...action }} />;
+}
+
 /** Where her box stands, and the one thing to do next. */
 function BoxStatus() {
   const navigation = useNavigation();
   const { gate } = useCloset();
   const fix = useShipFix();
-  const [shipment] = useShipmentList(true).rows;
+  const shipments = useShipmentList(true).rows;
   if (!gate) return null;
-
-  if (shipment && ['items_out', 'return_pending'].includes(gate.reason)) {
-    const open = () => navigation.navigate('ShipmentDetail', { shipmentId: shipment.id });
-    const action = { label: 'View box', kind: 'secondary', onPress: open };
-    return (
-      <BoxCard
-        title={STEPS[shipment.status].title}
-        message={nextStepOf(shipment)}
-        action={action}
-      />
-    );
+  if (shipments.length > 0 && ['items_out', 'return_pending'].includes(gate.reason)) {
+    return <PiecesOut shipments={shipments} />;
   }
 
   const review = {

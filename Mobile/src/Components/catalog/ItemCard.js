@@ -38,10 +38,15 @@ function Mark({ item, member, showsReason }) {
   const isInCloset = useClosetPart(({ entries }) =>
     entries.some(({ itemId }) => itemId === item.id),
   );
+  const heldState = useClosetPart(
+    ({ pieces }) => pieces.find(({ itemId }) => itemId === item.id)?.state,
+  );
   if (neverSendMatches(item, member.neverSend).length > 0) {
     return <Pill tone="warning" label="Never send" />;
   }
   if (isInCloset) return <Pill tone="success" label="In your closet" />;
+  if (heldState)
+    return <Pill tone="success" label={heldState === 'purchased' ? 'Yours' : 'Renting now'} />;
   return showsReason && item.reasons[0] ? <Pill label={item.reasons[0]} /> : null;
 }
 

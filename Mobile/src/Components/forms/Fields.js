@@ -6,6 +6,9 @@ import { Input, Labelled } from './Input';
 
 /* Controls bound to a field of a form from `useSchemaForm`. */
 
+// A tap on the next control blurs the field, and an error shown at once would move that control.
+const TAP_MS = 250;
+
 export function TextField({ form, name, ...input }) {
   const {
     field: { ref, value, onChange, onBlur },
@@ -16,7 +19,7 @@ export function TextField({ form, name, ...input }) {
       ref={ref}
       value={value}
       onChangeText={onChange}
-      onBlur={onBlur}
+      onBlur={() => setTimeout(onBlur, TAP_MS)}
       error={fieldState.error?.message}
       {...input}
     />

@@ -4,7 +4,9 @@ import {
   returnWithStatus,
 } from '@clothing-rental/rules/shipmentSteps';
 import { counted } from '@clothing-rental/rules/text';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useCloset } from '../../Context/ClosetContext';
 import { useMessages } from '../../Context/MessagesContext';
 import { useShipmentChange } from '../../hooks/data/useShipments';
 import { shipmentsApi } from '../../services/api/shipments';
@@ -12,6 +14,7 @@ import { ItemLineWithCheck } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';
 import { toggled } from '../controls/Chips';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
+import { Note } from '../status/Notes';
 import { CoveredNote } from './ShipmentParts';
 
 function useStep(send, confirmation, onClose) {
@@ -57,6 +60,7 @@ function ReturnSheet({ shipment, onClose }) {
   const [atHome] = useState(() => piecesAtHome(shipment));
   const [chosenIds, setChosenIds] = useState(atHome.map((piece) => piece.itemId));
   const send = () => shipmentsApi.startReturn(shipment.id, chosenIds);
+  const isMonthly = useCloset().standing?.subscription?.cadence === 'monthly';
 
   return (
     <ConfirmSheet
@@ -75,6 +79,9 @@ function ReturnSheet({ shipment, onClose }) {
           onToggle={() => setChosenIds(toggled(chosenIds, itemId))}
         />
       ))}
+      {isMonthly && chosenIds.length < atHome.length && (
+        <Note tone="warning" text="Your next box ships once every piece is back or bought." />
+      )}
       <CoveredNote />
     </ConfirmSheet>
   );
@@ -115,4 +122,18 @@ export function MemberAction({ shipment }) {
       {opened && <opened.Sheet shipment={shipment} onClose={() => setOpened(null)} />}
     </>
   );
+}
+
+/** Puts a lost box's pieces back in her closet. */
+export function ChooseAgain({ shipment }) {
+  const navigation = useNavigation();
+  const { edit } = useCloset();
+  const pieces = shipment.items.filter(({ item }) => item.status === 'live');
+  if (pieces.length === 0) return null;
+
+  function putBack() {
+    for (const { item, size } of pieces) edit({ type: 'put', item, size });
+    navigation.popTo('Tabs', { screen: 'Closet', params: { view: 'closet' } });
+  }
+  return <Button label="Put these back in my closet" onPress={putBack} />;
 }

@@ -60,6 +60,16 @@ const NEXT_STEPS = {
   lost: 'You pay nothing, and it didn’t count as your shipment.',
 };
 
+/** Where her box stands. What she still has at home matters more than a return that is done. */
+export function headlineOf(shipment) {
+  const isPartlyBack =
+    shipment.isCurrent && ['return_received', 'cleaned'].includes(shipment.status);
+  const atHome = piecesAtHome(shipment).length;
+  return isPartlyBack && atHome > 0
+    ? `${counted(atHome, 'piece')} at home`
+    : STEPS[shipment.status].title;
+}
+
 /** What happens next, or what she can do, in a sentence. */
 export function nextStepOf(shipment) {
   if (shipment.status in NEXT_STEPS) return NEXT_STEPS[shipment.status];
@@ -70,7 +80,7 @@ export function nextStepOf(shipment) {
   const atHome = piecesAtHome(shipment);
   const missing = atHome.filter((piece) => piece.state === 'kept');
   if (missing.length > 0) {
-    return `We didn’t find ${counted(missing.length, 'piece')} in your return. Please look at home, and start another.`;
+    return `We didn’t find ${counted(missing.length, 'piece')} in your return. Please look at home, and start a new return for what you find.`;
   }
   if (atHome.length > 0)
     return `You have ${counted(atHome.length, 'piece')} to wear, send back or buy.`;

@@ -8,7 +8,7 @@ import { SectionHeading } from '../layout/Boxes';
 import { Toolbar } from '../layout/Page';
 import { PagedList } from '../layout/PagedList';
 import { ShipmentCard } from '../shipments/ShipmentCard';
-import { boxName } from '../shipments/shipmentWording';
+import { boxName, STEPS } from '../shipments/shipmentWording';
 import { EmptyState } from '../status/EmptyState';
 import { CountTiles, QUEUE_LABELS } from './CountTiles';
 import { NextAction, piecesIn, queuesOf } from './NextAction';
@@ -34,13 +34,16 @@ export function BoxQueues() {
   function renderRow(shipment) {
     const queues = queuesOf(shipment);
     const next = queues.includes(params.queue) ? params.queue : queues[0];
-    const facts = [boxName(shipment), formatAge(shipment.createdAt), shipment.trackingCode];
+    const { step, createdAt } = shipment.events.at(-1);
+    const lastStep = `${STEPS[step].title}: ${formatAge(createdAt)}`;
+    const facts = [boxName(shipment), shipment.trackingCode];
     return (
       <ShipmentCard
         shipment={shipment}
         pieces={piecesIn(shipment, next)}
         title={shipment.memberName}
         subtitle={facts.filter(Boolean).join(' · ')}
+        summary={lastStep}
         photoWidth={40}
         onOpen={() => navigation.navigate('ShipmentDetail', { shipmentId: shipment.id })}
       >

@@ -5,7 +5,7 @@ import { staffApi } from '../../services/api/staff';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/Boxes';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
-import { Pill } from '../status/Notes';
+import { Note, Pill } from '../status/Notes';
 
 const TONES = { incoming: 'warning', live: 'success', retired: 'info' };
 
@@ -55,7 +55,14 @@ export function ItemStatusMoves({ item }) {
           change={change}
           input={target}
           onClose={close}
-        />
+        >
+          {target === 'live' && item.sizes.every(({ stock }) => stock === 0) && (
+            <Note
+              tone="warning"
+              text="It has no stock yet, so members will find every size sold out."
+            />
+          )}
+        </ConfirmSheet>
       )}
     </Row>
   );

@@ -5,7 +5,15 @@ import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
 
-export function MemberLine({ member: { displayName, email, status, planName, itemsOut } }) {
+function rentalText({ planName, itemsOut, piecesNotSentBack }) {
+  if (!planName) return 'No plan';
+  const returning = itemsOut - piecesNotSentBack;
+  const out = `${planName} · ${counted(itemsOut, 'piece')} out`;
+  return returning > 0 ? `${out}, ${returning} returning` : out;
+}
+
+export function MemberLine({ member }) {
+  const { displayName, email, status } = member;
   return (
     <Row top>
       <Avatar person={{ displayName }} />
@@ -15,9 +23,7 @@ export function MemberLine({ member: { displayName, email, status, planName, ite
           {email}
         </Text>
         <Row wrap spread gap={4}>
-          <Text variant="small">
-            {planName ? `${planName} · ${counted(itemsOut, 'piece')} out` : 'No plan'}
-          </Text>
+          <Text variant="small">{rentalText(member)}</Text>
           {status && <Pill {...STATUS_PILLS[status]} />}
         </Row>
       </Column>

@@ -24,6 +24,10 @@ export const itemFormSchema = itemFields
     retailPrice: typedPrice(shape.retailPrice),
     purchasePrice: typedPrice(shape.purchasePrice),
     photos: z.array(z.any()),
+  })
+  .refine(({ purchasePrice, retailPrice }) => purchasePrice <= retailPrice, {
+    path: ['purchasePrice'],
+    message: 'The member price can’t be above retail.',
   });
 
 export function itemFormValues(item) {

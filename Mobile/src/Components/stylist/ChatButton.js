@@ -8,7 +8,7 @@ import { IconButton } from '../controls/IconButton';
 export function ChatButton() {
   const navigation = useNavigation();
   const { accent, scrim } = useColors();
-  const unread = useUpdates().unreadMessages.length;
+  const unread = useUpdates().latestUnread.filter(({ kind }) => kind === 'stylist_message').length;
   return (
     <IconButton
       icon="chat-processing-outline"

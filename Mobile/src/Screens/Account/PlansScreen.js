@@ -14,8 +14,12 @@ import { SkipToHome } from '../../navigation/SkipToHome';
 
 function offerOf(plan, subscription) {
   if (!subscription) return { action: `Choose ${plan.name}` };
-  if (plan.id === subscription.planId) return { mark: 'Your plan' };
-  const isUpgrade = hasPaidPeriod(subscription) && plan.price > subscription.price;
+  const isHers = plan.id === subscription.planId;
+  if (!hasPaidPeriod(subscription)) {
+    return { mark: isHers && 'Your last plan', action: `Resume on ${plan.name}` };
+  }
+  if (isHers) return { mark: 'Your plan' };
+  const isUpgrade = plan.price > subscription.price;
   const action = `${isUpgrade ? 'Upgrade' : 'Switch'} to ${plan.name}`;
   if (plan.id !== subscription.pendingPlanId) return { action };
   return { mark: `From ${formatDay(subscription.currentPeriodEnd)}`, action: isUpgrade && action };
@@ -26,10 +30,10 @@ export function PlansScreen({ navigation }) {
   const { confirm } = useMessages();
   const [chosen, setChosen] = useState(null);
 
-  function finish({ kind }) {
+  function finish({ kind, amount }) {
     setChosen(null);
     confirm(kind === 'at_renewal' ? 'Change scheduled' : `You’re on the ${chosen.name} plan`);
-    if (kind === 'subscribe') navigation.popTo('Tabs');
+    if (amount > 0) navigation.popTo('Tabs', { screen: 'ForYou' });
   }
 
   return (
@@ -55,7 +59,14 @@ export function PlansScreen({ navigation }) {
           </Scroll>
         )}
       </Loaded>
-      {chosen && <QuoteSheet plan={chosen} onClose={() => setChosen(null)} onDone={finish} />}
+      {chosen && (
+        <QuoteSheet
+          plan={chosen}
+          membership={membership.data}
+          onClose={() => setChosen(null)}
+          onDone={finish}
+        />
+      )}
     </Page>
   );
 }

@@ -12,8 +12,7 @@ import { EmptyState } from '../../Components/status/EmptyState';
 import { useSearch } from '../../hooks/data/useSearch';
 
 export function BrowseScreen() {
-  const { text, setText, filters, setFilters, isBlank, search, results, settle, replace } =
-    useSearch();
+  const { text, type, filters, filter, isBlank, search, results, settle, replace } = useSearch();
   const clearAll = () => replace({ query: '', filters: {} });
   const total = results.firstPage?.total;
 
@@ -41,11 +40,11 @@ export function BrowseScreen() {
         <SearchBox
           label="Search pieces, brands, colors"
           value={text}
-          onChange={setText}
+          onChange={type}
           onClear={() => replace({ query: '', filters })}
           onSubmit={settle}
         />
-        <SearchFilters filters={filters} onChange={setFilters} />
+        <SearchFilters filters={filters} onChange={filter} />
       </Toolbar>
       <ItemGrid
         list={results}

@@ -1,4 +1,4 @@
-import { neverSendMatches } from '@clothing-rental/rules/catalog';
+import { isInStock, neverSendMatches } from '@clothing-rental/rules/catalog';
 import { useEffect, useMemo } from 'react';
 import { ForYouHeader } from '../../Components/catalog/ForYouHeader';
 import { ItemGrid } from '../../Components/catalog/ItemGrid';
@@ -8,14 +8,8 @@ import { useMember } from '../../Context/SessionContext';
 import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 
-const LONG_ABSENCE_MS = 15 * 60 * 1000;
-
-// The order holds still while she looks at pieces, until she asks again or has been away.
-const HOLDS_STILL = {
-  staleTime: Infinity,
-  refetchOnWindowFocus: ({ state }) =>
-    Date.now() - state.dataUpdatedAt > LONG_ABSENCE_MS ? 'always' : true,
-};
+// The order holds still while she looks at pieces, until she asks again or it has grown old.
+const HOLDS_STILL = { staleTime: 15 * 60 * 1000 };
 
 export function ForYouScreen({ navigation }) {
   const { neverSend, sizes, styleTags } = useMember();
@@ -30,7 +24,8 @@ export function ForYouScreen({ navigation }) {
   );
 
   const rows = useMemo(
-    () => list.rows.filter((item) => neverSendMatches(item, neverSend).length === 0),
+    () =>
+      list.rows.filter((item) => isInStock(item) && neverSendMatches(item, neverSend).length === 0),
     [list.rows, neverSend],
   );
 

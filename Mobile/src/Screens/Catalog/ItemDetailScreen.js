@@ -3,6 +3,7 @@ import { preferredSize } from '@clothing-rental/rules/sizes';
 import { useState } from 'react';
 import { ClosetButton } from '../../Components/catalog/ClosetButton';
 import { Heart } from '../../Components/catalog/Heart';
+import { HerPiece } from '../../Components/catalog/HerPiece';
 import { ItemDetails, ItemTitle, Prices } from '../../Components/catalog/ItemFacts';
 import { NeverSend } from '../../Components/catalog/NeverSend';
 import { SizeChart } from '../../Components/catalog/SizeChart';
@@ -56,6 +57,7 @@ function ItemDetail({ itemId }) {
             <PhotoPager urls={item.photoUrls} label={item.name} />
             <Padded>
               <ItemTitle item={item} />
+              <HerPiece item={item} />
               {item.status === 'live' && (
                 <Section
                   title="Size"
@@ -79,7 +81,9 @@ function ItemDetail({ itemId }) {
 
               {item.status !== 'incoming' && <ItemReviews itemId={item.id} />}
               <TaggedLooks itemId={item.id} />
-              {item.terms && hasFitProfile(member) && <WhyThisPiece item={item} />}
+              {item.status === 'live' && item.terms && hasFitProfile(member) && (
+                <WhyThisPiece item={item} />
+              )}
               <ItemDetails item={item} />
               <NeverSend item={item} />
             </Padded>

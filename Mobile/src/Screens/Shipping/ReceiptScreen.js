@@ -33,7 +33,7 @@ export function ReceiptScreen({ navigation, route }) {
             <Card>
               <ChargeLines lines={purchase.lines} total={purchase.price} totalLabel="Paid" />
               <Fact label="Date" value={formatDate(purchase.createdAt)} />
-              <Fact label="Reference" value={purchase.externalRef} />
+              <Fact label="Reference" value={purchase.externalRef.slice(0, 8).toUpperCase()} />
             </Card>
             <Text variant="caption" tone="secondary" center>
               {SIMULATED}

@@ -6,11 +6,12 @@ import { Card, Section } from '../../Components/layout/Boxes';
 import { Text } from '../../Components/layout/Text';
 import { PushInvitation } from '../../Components/notifications/PushInvitation';
 import { ReviewButton } from '../../Components/reviews/ReviewInvitation';
-import { MemberAction } from '../../Components/shipments/MemberActions';
+import { ChooseAgain, MemberAction } from '../../Components/shipments/MemberActions';
 import { ShipmentHeading } from '../../Components/shipments/ShipmentCard';
 import { ShipmentPage } from '../../Components/shipments/ShipmentPage';
 import { CoveredNote, PieceLine, TrackingCode } from '../../Components/shipments/ShipmentParts';
-import { nextStepOf, STEPS } from '../../Components/shipments/shipmentWording';
+import { headlineOf, nextStepOf } from '../../Components/shipments/shipmentWording';
+import { useReadOnSight } from '../../hooks/useReadOnSight';
 
 function PieceButton({ shipment, piece, navigation }) {
   const { itemId, item, purchaseId } = piece;
@@ -45,15 +46,19 @@ function Piece({ shipment, piece, navigation }) {
 }
 
 export function ShipmentDetailScreen({ navigation, route }) {
+  const { shipmentId } = route.params;
+  useReadOnSight(({ data }) => data.shipmentId === shipmentId);
+
   return (
-    <ShipmentPage shipmentId={route.params.shipmentId}>
+    <ShipmentPage shipmentId={shipmentId}>
       {(shipment) => (
         <>
           <Card>
-            <ShipmentHeading shipment={shipment} title={STEPS[shipment.status].title} />
+            <ShipmentHeading shipment={shipment} title={headlineOf(shipment)} />
             <Text>{nextStepOf(shipment)}</Text>
             <TrackingCode code={shipment.trackingCode} />
             <MemberAction shipment={shipment} />
+            {shipment.status === 'lost' && <ChooseAgain shipment={shipment} />}
           </Card>
           {shipment.isCurrent && <PushInvitation reason="Want to hear when this box moves?" />}
           <Section title="Pieces">

@@ -1,3 +1,4 @@
+import { isOut } from '@clothing-rental/rules/shipmentSteps';
 import { useState } from 'react';
 import { ViewSwitch } from '../../Components/controls/ViewSwitch';
 import { MemberTab } from '../../Components/layout/MemberTab';
@@ -8,6 +9,7 @@ import { ShipmentCard } from '../../Components/shipments/ShipmentCard';
 import { nextStepOf } from '../../Components/shipments/shipmentWording';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { useShipmentList } from '../../hooks/data/useShipments';
+import { formatDate } from '../../services/timeFormats';
 
 const VIEWS = { current: 'Current', past: 'Past' };
 
@@ -15,6 +17,11 @@ const EMPTY_MESSAGES = {
   current: 'Nothing is out right now. Fill your closet and ship a box.',
   past: 'Boxes that you have finished with will be kept here.',
 };
+
+function subtitleOf({ createdAt, trackingCode }) {
+  const ordered = `Ordered ${formatDate(createdAt)}`;
+  return trackingCode ? `${ordered}\nTracking ${trackingCode}` : ordered;
+}
 
 export function ShipmentsScreen({ navigation }) {
   const [view, setView] = useState('current');
@@ -24,7 +31,9 @@ export function ShipmentsScreen({ navigation }) {
     <ShipmentCard
       key={shipment.id}
       shipment={shipment}
-      photoWidth={72}
+      pieces={shipment.isCurrent ? shipment.items.filter(isOut) : shipment.items}
+      photoWidth={60}
+      subtitle={subtitleOf(shipment)}
       summary={nextStepOf(shipment)}
       onOpen={() => navigation.navigate('ShipmentDetail', { shipmentId: shipment.id })}
     >

@@ -26,6 +26,12 @@ export function StockScreen({ navigation }) {
   const counts = list.firstPage?.counts;
   const addItem = () => navigation.navigate('ItemForm');
 
+  // A style that seems to be missing may only have another status.
+  const elsewhere = params.q && ITEM_STATUSES.find((name) => counts?.[name] > 0);
+  const whenEmpty = elsewhere
+    ? { action: `See ${counts[elsewhere]} ${elsewhere}`, onPress: () => setStatus(elsewhere) }
+    : { action: 'Add a style', onPress: addItem };
+
   const renderRow = (item) => (
     <Card>
       <ItemLine
@@ -63,14 +69,7 @@ export function StockScreen({ navigation }) {
         list={list}
         topKey={`${status} ${params.q}`}
         renderRow={renderRow}
-        empty={
-          <EmptyState
-            icon="hanger"
-            message={`No ${status} style is here.`}
-            action="Add a style"
-            onPress={addItem}
-          />
-        }
+        empty={<EmptyState icon="hanger" message={`No ${status} style is here.`} {...whenEmpty} />}
       />
     </Page>
   );

@@ -100,18 +100,37 @@ function HerCloset({ client, entries }) {
   );
 }
 
+function HerPieces({ client, pieces }) {
+  if (pieces.length === 0) return null;
+  return (
+    <Section title="Renting and owned">
+      <Card>
+        {pieces.map(({ item, size, state, shipmentId }) => (
+          <ClientItem
+            key={`${shipmentId} ${item.id}`}
+            item={item}
+            client={client}
+            detail={`Size ${size} · ${state === 'purchased' ? 'Owned' : 'Renting now'}`}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
 export function ClientScreen({ route }) {
   const query = useClient(route.params.memberId);
   return (
     <Page title={query.data?.member.displayName ?? 'Member'}>
       <Loaded query={query}>
-        {({ member, entries, picks }) => (
+        {({ member, entries, pieces, picks }) => (
           <Scroll query={query}>
             <Section title="Fit profile">
               <ClientProfile client={member} />
             </Section>
             <Picks client={member} picks={picks} />
             <HerCloset client={member} entries={entries} />
+            <HerPieces client={member} pieces={pieces} />
           </Scroll>
         )}
       </Loaded>

@@ -1,8 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { catalogApi } from '../../services/api/catalog';
+import { LISTS_OF_ITEMS, showLatestStock } from '../../services/latestStock';
 import { useRecord } from './useServerData';
-
-const LISTS_OF_ITEMS = ['forYou', 'search', 'favorites'];
 
 function findInLists(client, itemId) {
   const inCloset = client.getQueryData(['closet'])?.entries.map((entry) => entry.item) ?? [];
@@ -16,7 +15,14 @@ function findInLists(client, itemId) {
 /** An item opens at once, and offline, from the list that she saw it in. */
 export function useItem(itemId) {
   const client = useQueryClient();
-  return useRecord(['item', itemId], () => catalogApi.item(itemId), {
+
+  async function fetchItem() {
+    const item = await catalogApi.item(itemId);
+    showLatestStock(client, [item]);
+    return item;
+  }
+
+  return useRecord(['item', itemId], fetchItem, {
     initialData: () => findInLists(client, itemId),
     initialDataUpdatedAt: 0,
   });

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { catalogApi } from '../../services/api/catalog';
 import { useOnline } from '../useOnline';
@@ -13,6 +13,7 @@ const FRESH_FOR_MS = 60_000;
 export function useSearch() {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState({});
+  const wasDeleting = useRef(false);
   const query = text.trim();
   const pausedQuery = usePausedText(text);
 
@@ -35,11 +36,25 @@ export function useSearch() {
   /** She has settled on the search: she submitted it, opened a result, or is replacing it. */
   const settle = remember.flush;
 
+  function type(next) {
+    const isGoingOn = next.trim().startsWith(query);
+    const hasSeenResults = query === pausedQuery && !wasDeleting.current;
+    if (!isGoingOn && hasSeenResults) settle();
+    wasDeleting.current = !isGoingOn && query.startsWith(next.trim());
+    setText(next);
+  }
+
+  function filter(next) {
+    const isNarrowing = Object.entries(filters).every(([name, value]) => next[name] === value);
+    if (!isNarrowing) settle();
+    setFilters(next);
+  }
+
   function replace(next) {
     settle();
     setText(next.query);
     setFilters(next.filters);
   }
 
-  return { text, setText, filters, setFilters, isBlank, search, results, settle, replace };
+  return { text, type, filters, filter, isBlank, search, results, settle, replace };
 }

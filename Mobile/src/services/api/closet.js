@@ -10,6 +10,6 @@ const REQUEST_OF_EDIT = {
 
 export const closetApi = {
   read: () => http.get('/closet'),
-  fill: () => http.post('/closet/fill'),
+  fill: (exceptItemIds) => http.post('/closet/fill', { exceptItemIds }),
   sendEdit: (edit) => sendWithKey(edit.key, ...REQUEST_OF_EDIT[edit.type](edit)),
 };

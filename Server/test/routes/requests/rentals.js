@@ -41,7 +41,11 @@ export const RENTAL_REQUESTS = {
   'DELETE /closet/:itemId': async (scene) => ({ ...aboutItem(scene), by: await scene.newCloset() }),
   'POST /closet/order': aboutEntries,
   'POST /closet/to-favorites': aboutEntries,
-  'POST /closet/fill': async ({ newOwner }) => ({ by: await newOwner() }),
+  'POST /closet/fill': async ({ newOwner }) => ({
+    by: await newOwner(),
+    body: { exceptItemIds: [] },
+  }),
+  'GET /members/me/pieces': ({ her }) => ({ by: her }),
 
   'POST /shipments': async ({ newCloset, piece }) => ({
     by: await newCloset(),
