@@ -31,15 +31,12 @@ export function holdOn(standing) {
 }
 
 /** The fewest and most pieces in her next box. */
-export function boxSize(standing) {
-  const { slots, cadence } = standing.subscription;
+export function boxSize({ subscription, itemsOut, returnPending, piecesNotSentBack }) {
+  const { slots, cadence } = subscription;
   if (cadence === 'monthly') return { min: slots, max: slots };
-  // Until she has chosen what goes back, she plans for the box that follows a full return.
-  if (holdOn(standing) === 'items_out') return { min: 1, max: slots };
-  return {
-    min: 1,
-    max: slots - (standing.returnPending ? standing.piecesNotSentBack : standing.itemsOut),
-  };
+  const staying = returnPending ? piecesNotSentBack : itemsOut;
+  // With every slot taken she plans for the box that follows a full return.
+  return { min: 1, max: staying < slots ? slots - staying : slots };
 }
 
 function billingMessage({ subscription, piecesNotSentBack }) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { shipGate } from '../shipGate.js';
+import { boxSize, shipGate } from '../shipGate.js';
 import { canMove } from '../shipmentSteps.js';
 
 const FOUR = { slots: 4, cadence: 'monthly' };
@@ -61,7 +61,10 @@ test('the date of her next box is in her own zone, and is not promised if she is
   const used = { ...FOUR, swapsUsedThisPeriod: 1 };
   assert.match(gate(used, 4).message, /can ship on May 1\./);
   assert.match(gate(used, 4, {}, 'America/Los_Angeles').message, /can ship on April 30\./);
-  assert.match(gate({ ...used, pendingStatus: 'canceled' }, 4).message, /ends on May 1, so no box follows/);
+  assert.match(
+    gate({ ...used, pendingStatus: 'canceled' }, 4).message,
+    /ends on May 1, so no box follows/,
+  );
   assert.match(gate({ ...used, pendingStatus: 'paused' }, 4).message, /pauses on May 1\./);
 });
 
@@ -88,5 +91,19 @@ test('a hold names every condition that is left before her next box', () => {
   assert.match(
     gate({ ...used, status: 'canceled' }, 0, oneReturning).message,
     /send back 6 pieces/,
+  );
+});
+
+test('on Unlimited she plans for the slots that her return will free', () => {
+  const returning = { subscription: UNLIMITED, itemsOut: 7, returnPending: true };
+  assert.deepEqual(boxSize({ ...returning, piecesNotSentBack: 5 }), { min: 1, max: 2 });
+  assert.equal(gate(UNLIMITED, 0).message, 'Add 1 to 7 pieces to ship your box.');
+});
+
+test('with pieces out, a pause or cancellation ahead is named in place of a promise', () => {
+  const pausing = { ...FOUR, swapsUsedThisPeriod: 1, pendingStatus: 'paused' };
+  assert.equal(
+    gate(pausing, 4, { itemsOut: 4 }).message,
+    'You have 4 pieces out. Your membership pauses on May 1, so no box follows unless you keep it.',
   );
 });

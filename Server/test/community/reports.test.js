@@ -118,12 +118,17 @@ test('restoring brings it back with its reactions, and restarts the count', asyn
 
 test('removal is for good, deletes the photos, and tells the author once', async () => {
   const look = await popularLook();
+  const toldBefore = await updatesOf(author, 'service');
   await hide(look);
   await Promise.all([moderate(look, 'removed'), moderate(look, 'removed')]);
 
   for (const her of [reader, author, ops]) await assertShown(her, look, false);
   assert.equal((await ops.get('/staff/looks')).total, 0);
-  assert.equal((await updatesOf(author, 'service')).length, 1);
+  const told = await updatesOf(author, 'service');
+  assert.deepEqual(
+    told.slice(0, told.length - toldBefore.length).map(({ title }) => title),
+    ['We removed one of your Looks', 'One of your Looks is hidden for now'],
+  );
   const quotes = await updatesOf(author, 'look_comment');
   assert.ok(quotes.every(({ data }) => data.lookId !== look.id));
   await assert.rejects(moderate(look, 'visible'), { code: 'removed' });

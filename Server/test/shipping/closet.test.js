@@ -216,6 +216,22 @@ describe('suggestions', () => {
     assert.deepEqual((await her.post('/closet/fill')).addedItemIds, idsOf(newest).reverse());
   });
 
+  test('Fill my box prefers new pieces to worn ones, and skips owned and turned-down ones', async () => {
+    const her = await world.member({ plan: 'unlimited' });
+    const [fresh, turnedDown] = await world.items(2);
+    const box = await world.box(her, { count: 2 });
+    const [bought, worn] = idsOf(box.items);
+    await her.post('/purchases', { shipmentId: box.id, itemId: bought });
+    await world.sendBack(her, box);
+
+    const { addedItemIds } = await her.post('/closet/fill', { exceptItemIds: [turnedDown.id] });
+    assert.deepEqual(addedItemIds, [fresh.id, worn]);
+    const { pieces } = await her.get('/members/me/pieces');
+    assert.deepEqual(pieces, [
+      { itemId: bought, size: 'M', state: 'purchased', shipmentId: box.id },
+    ]);
+  });
+
   test('Fill my box needs a plan and sizes', async () => {
     const [noPlan, noSizes] = [
       await world.member({ plan: null }),

@@ -97,7 +97,7 @@ describe('returns', () => {
     assert.equal((await takeBack(await startReturn(her, box))).shipment.status, 'return_received');
   });
 
-  test('past_due never blocks a return; a pause that a return allowed holds her to it', async () => {
+  test('past_due never blocks a return; taking one back while paused makes her overdue', async () => {
     const [late, pausing] = [await memberWithBox(), await memberWithBox()];
     await late.her.put('/payment-method', { testCard: 'declines' });
     const started = await startReturn(pausing.her, pausing.box);
@@ -106,7 +106,13 @@ describe('returns', () => {
 
     assert.equal(await shipReasonOf(late.her), 'billing');
     assert.equal((await startReturn(late.her, late.box)).status, 'started');
-    await assert.rejects(pausing.her.delete(`/returns/${started.id}`), conflict('billing'));
+    const isOverdue = async () =>
+      (await ops.get('/staff/members?overdue=true')).members.some(
+        ({ id }) => id === pausing.her.id,
+      );
+    assert.equal(await isOverdue(), false);
+    await pausing.her.delete(`/returns/${started.id}`);
+    assert.equal(await isOverdue(), true);
   });
 });
 

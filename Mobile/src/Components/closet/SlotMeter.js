@@ -7,8 +7,11 @@ import { Text } from '../layout/Text';
 
 export function SlotMeter() {
   const colors = useColors();
-  const { entries, standing } = useCloset();
+  const { entries, standing, gate } = useCloset();
   if (!standing.subscription) return null;
+  // On Unlimited, the size of her next box depends on what she has yet to send back.
+  if (standing.subscription.cadence !== 'monthly' && gate.reason === 'items_out') return null;
+
   const slots = boxSize(standing).max;
   const filled = entries.filter((entry) => entry.available).length;
   const filledColor = filled > slots ? colors.warning : colors.accent;
