@@ -76,8 +76,10 @@ test('Acceptance check 4: Upgrade', async () => {
   await device.tap('Upgrade to 7-item');
   await device.tap('Pay $20');
   await device.see('You’re on the 7-item plan');
-  await device.tap('Back');
+  await device.see('0 of 7 picked');
 
+  await device.tab('Account');
+  await device.tap(/ plan · /);
   await device.see('0 of 7 slots');
   await device.tap('Charges');
   await device.see('Credit for 4-item plan, 15 of 30 days');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { closetOnServer } from './support/closet.js';
+import { closetOnServer, editEntry } from './support/closet.js';
 import { eventually, setStage } from './support/stage.js';
 
 const stage = setStage();
@@ -67,14 +67,13 @@ test('Fill my box does not put back a piece that she has just removed', async ()
   await device.tab('Closet');
   await device.tap('Fill my box');
   await device.see('4 of 4 picked');
-  const [removed] = await closetOnServer(member);
+  const [{ item: removed }] = (await member.get('/closet')).entries;
 
-  await device.tap(`Edit ${removed}`);
-  await device.tap('Remove');
+  await editEntry(device, removed, 'Remove');
   await device.see('3 of 4 picked');
   await device.tap('Fill my box');
   await device.see('4 of 4 picked');
-  assert.ok(!(await closetOnServer(member)).includes(removed));
+  assert.ok(!(await closetOnServer(member)).includes(`${removed.name}, size M`));
 });
 
 test('opening a box reads its updates, and a lost one can be chosen again', async () => {

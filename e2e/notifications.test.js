@@ -45,13 +45,15 @@ test('without permission there is no banner, and Updates still fills and opens i
   const member = await stage.member();
   const device = await stage.deviceOf(member);
   const box = await stage.box(member);
-  await device.tap('Updates, 3 unread');
+  await stage.ops.post('/staff/announcements', { kind: 'service', title: 'Hours', body: 'Open.' });
+  await device.tap('Updates, 4 unread');
   assert.equal(await device.control('button', 'Dismiss notification').count(), 0);
 
   await device.tap(/Your box is on its way/);
   await device.control('heading', `Box #${box.seq}`).waitFor();
+  await eventually(async () => (await member.get('/notifications')).unread, 1);
   await device.tap('Back');
-  await eventually(() => device.text(/^New · /).count(), 2);
+  await eventually(() => device.text(/^New · /).count(), 1);
   await device.tap('Mark all read');
   await eventually(async () => (await member.get('/notifications')).unread, 0);
 });

@@ -66,7 +66,7 @@ test('a downgrade shows its date and what to send back, and can be undone', asyn
   const device = await openMembership(member);
   await device.tap('Change plan');
   await device.tap('Switch to 4-item');
-  await device.see('Send back 7 pieces');
+  await device.see('once you have sent back 7 pieces');
   await device.tap('Switch on May 1');
   await device.see('You move to the 4-item plan on May 1');
   assert.equal((await subscriptionOf(member)).pendingPlanId, 'four');
@@ -121,4 +121,34 @@ test('ops sees an overdue member’s plan and charges', async () => {
 
   await ops.see('4 of 4 slots');
   await ops.see('4-item plan, one month');
+});
+
+test('a change of plan says that it takes back her cancellation', async () => {
+  const member = await memberSince('2027-04-01T00:00:00Z', { plan: 'seven' });
+  await member.delete('/subscription');
+  const device = await openMembership(member);
+  await device.tap('Change plan');
+  await device.tap('Switch to 4-item');
+  await device.see('This takes back your cancellation.');
+});
+
+test('a former member resumes on another plan in one step, knowing what holds her box', async () => {
+  const member = await memberSince('2027-04-01T00:00:00Z');
+  await stage.box(member);
+  await member.delete('/subscription');
+  await stage.clock('2027-05-10T00:00:00Z');
+  const device = await openMembership(member);
+  const warning = 'Your next box ships once you have sent back 4 pieces.';
+  await device.tap('Resume membership');
+  await device.see(warning);
+  await device.tap('Close');
+
+  await device.tap('Change plan');
+  await device.tap('Resume on 7-item');
+  await device.see(warning);
+  await device.tap('Pay $119');
+  await device.see('You’re on the 7-item plan');
+  const { planId, status } = await subscriptionOf(member);
+  assert.deepEqual([planId, status], ['seven', 'active']);
+  assert.deepEqual(await ledgerOf(member), ['subscription 11900 paid', 'subscription 7900 paid']);
 });

@@ -71,5 +71,7 @@ async function deliverNextBatch(context) {
 
 export async function deliverBroadcasts(context) {
   let isWorkLeft = true;
-  while (isWorkLeft) isWorkLeft = await transaction(context, deliverNextBatch);
+  while (isWorkLeft && !context.signal?.aborted) {
+    isWorkLeft = await transaction(context, deliverNextBatch);
+  }
 }

@@ -71,7 +71,15 @@ describe('a failed renewal', () => {
 
     await world.clock(at('2027-07-01'));
     assert.deepEqual(await laterCharges(her), Array(4).fill(FAILED_RENEWAL));
-    assert.equal((await billingNotices(her)).length, 4);
+    const [, ...warnings] = await billingNotices(her);
+    assert.deepEqual(
+      warnings.map(({ body }) => body.split('try again ')[1]),
+      [
+        'within 4 days. If that fails, your membership ends.',
+        'within 2 days. Pay now to keep shipping.',
+        'within 1 day. Pay now to keep shipping.',
+      ],
+    );
   });
 
   test('that a retry pays starts a new period that day', async () => {

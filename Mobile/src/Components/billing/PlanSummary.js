@@ -4,6 +4,11 @@ import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
 import { nextBillingFact, STATUS_PILLS } from './billingWording';
 
+// A downgrade can leave her with more out than her plan holds.
+function slotsText({ itemsOut, slots }) {
+  return itemsOut > slots ? `${itemsOut}, on ${slots} slots` : `${itemsOut} of ${slots} slots`;
+}
+
 export function PlanSummary({ subscription, plans, children }) {
   return (
     <Card>
@@ -13,8 +18,7 @@ export function PlanSummary({ subscription, plans, children }) {
       </Row>
       <Column gap={8}>
         <Fact label="Price" value={`${formatMoney(subscription.price)} a month`} />
-        <Fact label="Slots" value={subscription.slots} />
-        <Fact label="Pieces out" value={subscription.itemsOut} />
+        <Fact label="Pieces out" value={slotsText(subscription)} />
         <Fact {...nextBillingFact(subscription, plans)} />
       </Column>
       {children}
