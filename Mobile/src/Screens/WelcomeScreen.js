@@ -1,11 +1,12 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import APP_ICON from '../../assets/icon.png';
 import { CredentialsForm } from '../Components/account/CredentialsForm';
 import { ResetSteps } from '../Components/account/ResetSteps';
 import { Segments } from '../Components/controls/Segments';
 import { Column } from '../Components/layout/Boxes';
-import { IconCircle } from '../Components/layout/Icon';
 import { Text } from '../Components/layout/Text';
 import { Note } from '../Components/status/Notes';
 import { useColors } from '../Context/AppearanceContext';
@@ -38,7 +39,7 @@ export function WelcomeScreen() {
         ]}
       >
         <Column style={styles.mark}>
-          <IconCircle name="hanger" size={84} tone="onAccent" fill="accent" />
+          <Image source={APP_ICON} accessibilityLabel="" style={styles.icon} />
           <Text variant="wordmark" tone="accent" role="heading" center style={styles.wordmark}>
             CLOTHING RENTAL
           </Text>
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: 28, paddingHorizontal: GUTTER },
   mark: { alignItems: 'center', paddingHorizontal: 12 },
+  icon: { width: 88, height: 88, borderRadius: RADIUS.sheet },
   wordmark: { fontSize: 24, lineHeight: 32 },
   panel: { padding: 20, borderRadius: RADIUS.sheet },
 });
