@@ -5,6 +5,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { samplePhoto } from '../testing/photos.js';
 import { PASSWORD } from '../testing/world.js';
+import { audit } from './access/audit.js';
 import { bylineOf, looksOnScreen, postLook } from './support/looks.js';
 import { eventually, setStage } from './support/stage.js';
 
@@ -98,6 +99,7 @@ test('she resets a forgotten password with the code in her mail', async () => {
   device.expectRefusal(422, '/auth/reset-password');
   await device.tap('Save and sign in');
   await device.seeAlert('That code is wrong or has expired.');
+  assert.deepEqual(await audit(device, 'The code'), []);
   await device.field('Code').fill(code);
   await device.tap('Save and sign in');
 

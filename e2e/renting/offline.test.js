@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { closetOnScreen, closetOnServer, editEntry, inSizeM } from './support/closet.js';
-import { eventually, OFFLINE, setStage } from './support/stage.js';
+import { closetOnScreen, closetOnServer, editEntry, inSizeM } from '../support/closet.js';
+import { eventually, OFFLINE, setStage } from '../support/stage.js';
 
 const stage = setStage();
 

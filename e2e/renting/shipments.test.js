@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { samplePhoto } from '../testing/photos.js';
-import { pieceStates } from './support/records.js';
-import { eventually, setStage } from './support/stage.js';
+import { samplePhoto } from '../../testing/photos.js';
+import { pieceStates } from '../support/records.js';
+import { eventually, setStage } from '../support/stage.js';
 
 const stage = setStage();
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { upload } from '../testing/photos.js';
-import { previewRatingsOf } from './support/records.js';
-import { eventually, setStage } from './support/stage.js';
+import { upload } from '../../testing/photos.js';
+import { previewRatingsOf } from '../support/records.js';
+import { eventually, setStage } from '../support/stage.js';
 
 const photoOf = new Map();
 

@@ -6,8 +6,8 @@ import {
   editEntry,
   inSizeM,
   openCloset,
-} from './support/closet.js';
-import { eventually, setStage } from './support/stage.js';
+} from '../support/closet.js';
+import { eventually, setStage } from '../support/stage.js';
 
 const stage = setStage();
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { samplePhoto } from '../testing/photos.js';
-import { closetOnServer } from './support/closet.js';
+import { samplePhoto } from '../../testing/photos.js';
+import { closetOnServer } from '../support/closet.js';
 import {
   bylineOf,
   comment,
@@ -11,8 +11,8 @@ import {
   postLook,
   startLook,
   twoDevicesOnOneLook,
-} from './support/looks.js';
-import { eventually, OFFLINE, setStage } from './support/stage.js';
+} from '../support/looks.js';
+import { eventually, OFFLINE, setStage } from '../support/stage.js';
 
 const stage = setStage();
 
@@ -34,7 +34,7 @@ test('a large photo is shrunk, and a post whose reply is lost is posted once', a
   await device.seeAlert(OFFLINE);
   await device.setNetwork({ losesReplyTo: null });
   await device.tap('Try again');
-  await device.see('Your Look is posted');
+  await device.seeTitle('Feed');
 
   const looks = await looksBy(author);
   assert.equal(looks.length, 1);

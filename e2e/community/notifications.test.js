@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { looksOnScreen, postLook } from './support/looks.js';
-import { pushTokenCount } from './support/records.js';
-import { eventually, setStage } from './support/stage.js';
+import { audit } from '../access/audit.js';
+import { looksOnScreen, postLook } from '../support/looks.js';
+import { pushTokenCount } from '../support/records.js';
+import { eventually, setStage } from '../support/stage.js';
 
 const stage = setStage();
 
@@ -80,6 +81,7 @@ test('a push still arrives while the socket is cut', async () => {
   await device.setNetwork({ isSocketDown: true });
   await stage.box(member, { status: 'packing' });
   await device.see('We’re packing your box');
+  assert.deepEqual(await audit(device, 'The banner'), []);
 });
 
 test('when another member signs in on her device, none of her pushes arrive', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { samplePhoto } from '../testing/photos.js';
-import { setStage } from './support/stage.js';
+import { samplePhoto } from '../../testing/photos.js';
+import { setStage } from '../support/stage.js';
 
 const stage = setStage();
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FIT_PROFILE } from '../testing/world.js';
-import { closetOnServer, inSizeM } from './support/closet.js';
-import { eventually, OFFLINE, setStage } from './support/stage.js';
+import { FIT_PROFILE } from '../../testing/world.js';
+import { closetOnServer, inSizeM } from '../support/closet.js';
+import { eventually, OFFLINE, setStage } from '../support/stage.js';
 
 const stage = setStage();
 

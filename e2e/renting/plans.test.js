@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ledgerOf } from './support/records.js';
-import { eventually, OFFLINE, setStage } from './support/stage.js';
+import { ledgerOf } from '../support/records.js';
+import { eventually, OFFLINE, setStage } from '../support/stage.js';
 
 const stage = setStage();
 
