@@ -36,7 +36,6 @@ export function PagedList({
   footer,
   empty,
   placeholder = <RowPlaceholders />,
-  columns = 1,
   topKey,
   ref,
 }) {
@@ -53,7 +52,6 @@ export function PagedList({
       ref={listRef}
       {...scrollStop('List')}
       data={rows}
-      numColumns={columns}
       keyExtractor={idOf}
       renderItem={({ item, index }) => (
         <View dataSet={{ row: index }} style={styles.cell}>
@@ -90,6 +88,6 @@ const styles = StyleSheet.create({
   content: { padding: GUTTER - HALF_GAP },
   header: { padding: HALF_GAP, gap: 16 },
   footer: { padding: HALF_GAP, paddingTop: GUTTER },
-  cell: { flexGrow: 1, padding: HALF_GAP },
+  cell: { padding: HALF_GAP },
   end: { padding: GUTTER },
 });
