@@ -1,7 +1,8 @@
 import { isDue, whenDue } from '@clothing-rental/rules/billing/decisions';
 import { sharedLookup } from '../../database/lookups.js';
+import { transaction } from '../../database/transaction.js';
 import { DatabaseUnavailable } from '../../database/unavailable.js';
-import { changeStandings } from '../shipping/standing.js';
+import { lockStandings } from '../shipping/standing.js';
 import { announceScheduledChanges } from './billingNotices.js';
 import { abandonedBy, finishCharges } from './collect.js';
 import { openCharges, pendingCharges } from './ledger.js';
@@ -28,7 +29,9 @@ async function dueAmong(context, memberIds) {
 
 /** Makes the changes that cost nothing, and returns the ids of the charges to finish. */
 function beginWhatIsDue(outside, memberIds) {
-  return changeStandings(outside, memberIds, async (context, standings) => {
+  return transaction(outside, async (context) => {
+    // Those changes only ever stop a membership, so no box becomes ready here.
+    const standings = await lockStandings(context, memberIds);
     const plans = await listPlans(context);
     const now = context.now();
     const pending = await pendingCharges(context, memberIds);

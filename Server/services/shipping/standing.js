@@ -14,8 +14,13 @@ const IS_SENT_BACK = `exists (
   where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id
 )`;
 
+const IS_NOT_SENT_BACK = `not exists (
+  select from returns r join return_items sent on sent.return_id = r.id
+  where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id
+)`;
+
 /** Those of them that are not on their way back. */
-export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and not ${IS_SENT_BACK}`;
+export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and ${IS_NOT_SENT_BACK}`;
 
 /** True of a subscription `s` whose member has pieces that she is no longer paying for. */
 export const OVERDUE = `s.status in ('past_due', 'paused', 'canceled') and exists (
@@ -25,23 +30,25 @@ export const OVERDUE = `s.status in ('past_due', 'paused', 'canceled') and exist
 
 const IS_HERS = 'box.member_id = s.member_id';
 
-const lastEvent = (condition) => `coalesce((
-  select max(e.id) from shipment_events e join shipments box on box.id = e.shipment_id
-  where ${IS_HERS} and ${condition}
-), 0)`;
+const lastEvent = (condition) => `coalesce(max(e.id) filter (where ${condition}), 0)`;
 
 const STANDING = `
-  select s.*, p.name as plan_name, p.slots, p.cadence, p.price,
-    (select count(*)::int from ${PIECES_OUT} and ${IS_HERS}) as items_out,
-    (select count(*)::int from ${PIECES_NOT_SENT_BACK} and ${IS_HERS}) as pieces_not_sent_back,
+  select s.*, p.name as plan_name, p.slots, p.cadence, p.price, pieces.*,
     exists (
       select from returns r join shipments box on box.id = r.shipment_id
       where ${IS_HERS} and r.status = 'started'
     ) as return_pending,
-    ${lastEvent(`e.step = 'return_received'`)}
-      > ${lastEvent(`e.step = 'queued' and box.status not in ('canceled', 'lost')`)}
-      as returned_since_last_shipment
-  from subscriptions s join plans p on p.id = s.plan_id
+    (
+      select ${lastEvent(`e.step = 'return_received'`)}
+        > ${lastEvent(`e.step = 'queued' and box.status not in ('canceled', 'lost')`)}
+      from shipment_events e join shipments box on box.id = e.shipment_id where ${IS_HERS}
+    ) as returned_since_last_shipment
+  from subscriptions s join plans p on p.id = s.plan_id,
+    lateral (
+      select count(*)::int as items_out,
+        count(*) filter (where ${IS_NOT_SENT_BACK})::int as pieces_not_sent_back
+      from ${PIECES_OUT} and ${IS_HERS}
+    ) pieces
   where s.member_id = wanted.key`;
 
 const lookUpStanding = sharedLookup('uuid', STANDING);
@@ -100,13 +107,18 @@ export function changeStanding(outside, memberId, work) {
   });
 }
 
-/** The same for many members: runs `work(context, standings)`, with theirs in the order given. */
+/** Locks many members, and reads their standings in the order given. */
+export async function lockStandings(context, memberIds) {
+  await context.db.rows('select from members where id = any($1) order by id for no key update', [
+    memberIds,
+  ]);
+  return readStandings(context, memberIds);
+}
+
+/** As `changeStanding`, for many members: runs `work(context, standings)`. */
 export function changeStandings(outside, memberIds, work) {
   return transaction(outside, async (context) => {
-    await context.db.rows('select from members where id = any($1) order by id for no key update', [
-      memberIds,
-    ]);
-    const before = await readStandings(context, memberIds);
+    const before = await lockStandings(context, memberIds);
     const result = await work(context, before);
     await announceIfReady(context, before);
     return result;

@@ -3,6 +3,7 @@ import { compareSizes } from '@clothing-rental/rules/sizes';
 import { InventoryIndex } from './inventoryIndex.js';
 import { LiveItems } from './liveItems.js';
 import { SearchIndex } from './searchIndex.js';
+import { shareParts } from './sharedParts.js';
 
 // One huge reply would double the process's memory, and hold up its other work while being read.
 const ITEMS_PER_QUERY = 500;
@@ -96,6 +97,7 @@ export class CatalogSnapshot {
 
   #replace(item) {
     item.sizes.sort((first, second) => compareSizes(first.size, second.size));
+    shareParts(item);
     const before = this.#items.get(item.id);
     this.#items.set(item.id, item);
     this.inventory.put(item);

@@ -24,21 +24,24 @@ function withNeighborsSwapped(word) {
   );
 }
 
-/** Which slots hold each word, found forgivingly. */
+function formsIn(text) {
+  return new Set(wordsOf(text).flatMap(withSingular));
+}
+
+/** Which slots hold each word, found forgivingly. Lists take a fraction of the memory of sets. */
 export class WordIndex {
   #slotsByWord = new SearchableMap();
 
   add(slot, text) {
-    for (const word of wordsOf(text).flatMap(withSingular)) {
-      this.#slotsByWord.fetch(word, () => new Set()).add(slot);
-    }
+    for (const word of formsIn(text)) this.#slotsByWord.fetch(word, () => []).push(slot);
   }
 
+  /** @param text as it was added */
   remove(slot, text) {
-    for (const word of wordsOf(text).flatMap(withSingular)) {
+    for (const word of formsIn(text)) {
       const slots = this.#slotsByWord.get(word);
-      slots?.delete(slot);
-      if (slots?.size === 0) this.#slotsByWord.delete(word);
+      slots.splice(slots.indexOf(slot), 1);
+      if (slots.length === 0) this.#slotsByWord.delete(word);
     }
   }
 
