@@ -56,3 +56,23 @@ export function canStartReturn(shipment) {
 export function canBuy(shipment, piece) {
   return piece.state === 'out' && piecesAtHome(shipment).includes(piece);
 }
+
+/** The queues that a shipment is in, the most pressing first. */
+export function queuesOf(shipment) {
+  return [
+    ['queued', 'packing', 'shipped'].includes(shipment.status) && shipment.status,
+    returnWithStatus(shipment, 'started') && 'returning',
+    returnWithStatus(shipment, 'received') && 'cleaning',
+    shipment.items.some((piece) => piece.state === 'kept') && 'kept',
+  ].filter(Boolean);
+}
+
+/** The pieces that the work in `queue` is about. */
+export function piecesIn(shipment, queue) {
+  if (queue === 'kept') return shipment.items.filter((piece) => piece.state === 'kept');
+  const theReturn = returnWithStatus(
+    shipment,
+    { returning: 'started', cleaning: 'received' }[queue],
+  );
+  return shipment.items.filter(({ itemId }) => theReturn?.itemIds.includes(itemId) ?? true);
+}

@@ -18,6 +18,7 @@ import { shipmentsApi } from '../services/api/shipments';
 import { EditQueue } from '../services/editQueue';
 import { showLatestStock } from '../services/latestStock';
 import { acceptIntoCache, entriesWith, favoriteIdsWith } from '../services/pendingEdits';
+import { createStore } from '../services/store';
 import { turnDown } from '../services/turnedDown';
 import { useMessages } from './MessagesContext';
 import { useMember } from './SessionContext';
@@ -83,21 +84,6 @@ function useEdit(queue) {
     },
     [client, queue, showError],
   );
-}
-
-function createStore(closet) {
-  const listeners = new Set();
-  return {
-    read: () => closet,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    publish(next) {
-      closet = next;
-      listeners.forEach((listener) => listener());
-    },
-  };
 }
 
 /** Her closet and hearts as she last left them: the server's word with unsent edits on top. */

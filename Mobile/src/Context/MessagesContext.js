@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
-import { MessageBar } from '../Components/status/MessageBar';
 import { OFFLINE_MESSAGE } from '../services/api/client';
 
 const MessagesContext = createContext(null);
+const ShownContext = createContext(null);
 
 /** A confirmation fades by itself. An error stays until dismissed, and later ones wait behind it. */
 export function MessagesProvider({ children }) {
@@ -30,18 +30,19 @@ export function MessagesProvider({ children }) {
     [],
   );
 
+  const shown = {
+    above: barsHeight,
+    toast,
+    error: errors[0],
+    onToastGone: () => setToast(null),
+    onErrorDismissed: () => setErrors((waiting) => waiting.slice(1)),
+  };
   return (
     <MessagesContext value={messages}>
-      {children}
-      <MessageBar
-        above={barsHeight}
-        toast={toast}
-        error={errors[0]}
-        onToastGone={() => setToast(null)}
-        onErrorDismissed={() => setErrors((shown) => shown.slice(1))}
-      />
+      <ShownContext value={shown}>{children}</ShownContext>
     </MessagesContext>
   );
 }
 
 export const useMessages = () => use(MessagesContext);
+export const useShownMessages = () => use(ShownContext);

@@ -11,7 +11,7 @@ import { Text } from '../Components/layout/Text';
 import { Note } from '../Components/status/Notes';
 import { useColors } from '../Context/AppearanceContext';
 import { useSession } from '../Context/SessionContext';
-import { useFieldInView } from '../hooks/useFieldInView';
+import { useFieldInView } from '../hooks/forms/useFieldInView';
 import { GUTTER, RADIUS } from '../theme/metrics';
 
 const MODES = { signUp: 'I’m new', signIn: 'I’m a member' };

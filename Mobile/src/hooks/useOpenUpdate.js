@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { updatesApi } from '../services/api/updates';
-import { useChange } from './data/useServerData';
+import { useMarkRead } from './data/useMarkRead';
 
 const tab = (screen, params) => ['Tabs', { screen, params }, { pop: true }];
 const closet = () => tab('Closet', { view: 'closet' });
@@ -19,10 +19,6 @@ const SUBJECT_OF_KIND = {
   preview_live: item,
   billing: () => ['Membership'],
 };
-
-export function useMarkRead(mark, handlers) {
-  return useChange(mark, { refreshes: ['updates', 'latestUpdates'], ...handlers });
-}
 
 /** Marks an update read and opens its subject. One with no subject is read in the list. */
 export function useOpenUpdate() {

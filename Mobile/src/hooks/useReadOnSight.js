@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useUpdates } from '../Context/UpdatesContext';
 import { updatesApi } from '../services/api/updates';
-import { useMarkRead } from './useOpenUpdate';
+import { useMarkRead } from './data/useMarkRead';
 
 /** Seeing an update's subject is reading it. `isAboutThis` picks the updates of this screen. */
 export function useReadOnSight(isAboutThis) {

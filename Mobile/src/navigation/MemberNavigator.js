@@ -25,7 +25,7 @@ import { ShipmentsScreen } from '../Screens/Shipping/ShipmentsScreen';
 import { StylistChatScreen } from '../Screens/Stylist/StylistChatScreen';
 import { lazyModule } from './lazyModule';
 import { StackOf, TabsOf } from './navigators';
-import { NotFoundScreen } from './NotFoundScreen';
+import { NotFoundScreen } from '../Screens/NotFoundScreen';
 
 const gestureScreens = lazyModule('gestureScreens', () => import('./gestureScreens'));
 const ClosetScreen = gestureScreens.component('ClosetScreen');

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
+import { MessageBar } from '../Components/status/MessageBar';
 import { useAppearance } from '../Context/AppearanceContext';
 import { LiveProvider } from '../Context/LiveContext';
 import { MessagesProvider } from '../Context/MessagesContext';
@@ -69,6 +70,7 @@ export function RootNavigator() {
               {isStaff ? <StaffNavigator /> : <MemberNavigator />}
             </Navigation>
           </LiveProvider>
+          <MessageBar />
         </MessagesProvider>
       </AfterRestore>
     </PersistQueryClientProvider>

@@ -19,7 +19,7 @@ import { ChatsScreen } from '../Screens/Stylist/ChatsScreen';
 import { ClientChatScreen } from '../Screens/Stylist/ClientChatScreen';
 import { ClientScreen } from '../Screens/Stylist/ClientScreen';
 import { StackOf, TabsOf } from './navigators';
-import { NotFoundScreen } from './NotFoundScreen';
+import { NotFoundScreen } from '../Screens/NotFoundScreen';
 
 const COMMON_TABS = [
   { name: 'Feed', icon: 'image-multiple', component: StaffFeedScreen },

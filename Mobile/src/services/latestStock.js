@@ -1,4 +1,4 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { editInPlace, inPages } from './editInPlace';
 
 /** The kinds of query that hold pages of `items`. */
 export const LISTS_OF_ITEMS = ['forYou', 'search', 'favorites'];
@@ -7,20 +7,11 @@ export const LISTS_OF_ITEMS = ['forYou', 'search', 'favorites'];
 export function showLatestStock(client, items) {
   const latest = new Map(items.map((item) => [item.id, item]));
   function updated(item) {
-    const { status, sizes } = latest.get(item.id) ?? item;
-    return latest.has(item.id) ? { ...item, status, sizes } : item;
+    if (!latest.has(item.id)) return item;
+    const { status, sizes } = latest.get(item.id);
+    return { ...item, status, sizes };
   }
-
-  const lists = LISTS_OF_ITEMS.flatMap((key) =>
-    client.getQueryCache().findAll({ queryKey: [key] }),
-  );
-  for (const list of lists.filter(({ state }) => state.data)) {
-    const { data } = list.state;
-    const pages = data.pages.map((page) => ({ ...page, items: page.items.map(updated) }));
-    const shared = replaceEqualDeep(data, { ...data, pages });
-    // Not setQueryData, which would count the whole list as freshly fetched.
-    if (shared !== data) list.setState({ data: shared });
-  }
+  for (const key of LISTS_OF_ITEMS) editInPlace(client, [key], inPages('items', updated));
 }
 
 /** Has For You ranked anew when she next comes to it, and not under her finger. */

@@ -9,6 +9,7 @@ const MUTATION_KEPT_MS = 500;
 const KEPT_OFFLINE = {
   lookDraft: 1,
   chatDraft: 50,
+  commentDraft: 20,
   picks: 1,
   heldPieces: 1,
   closet: 1,

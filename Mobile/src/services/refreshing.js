@@ -15,3 +15,10 @@ export async function fetchAfresh(client, queryKey) {
   if (client.isFetching({ queryKey })) await joinOrFetch();
   await joinOrFetch();
 }
+
+/** Applies a live event to the data that is loaded. */
+export function applyLive(client, queryKey, change) {
+  client.setQueryData(queryKey, (data) => data && change(data));
+  // A reply that is on its way may be from before this event.
+  if (client.isFetching({ queryKey })) fetchAfresh(client, queryKey);
+}

@@ -14,9 +14,6 @@ export function paperTheme(colors, isDark) {
       onSurface: colors.text,
       error: colors.badge,
       onError: colors.onBadge,
-      inverseSurface: colors.inverse,
-      inverseOnSurface: colors.onInverse,
-      inversePrimary: colors.inverseAccent,
     },
   };
 }

@@ -1,6 +1,6 @@
 import { addressSchema } from '@clothing-rental/rules/schemas/account';
 import { useSession } from '../../Context/SessionContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { TextField } from '../forms/Fields';
 import { Column, Row } from '../layout/Boxes';
 

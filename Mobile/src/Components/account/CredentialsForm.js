@@ -1,6 +1,6 @@
 import { signInSchema, signUpSchema } from '@clothing-rental/rules/schemas/account';
 import { useSession } from '../../Context/SessionContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { Button } from '../controls/Button';
 import { SubmitButton, TextField } from '../forms/Fields';
 import { EmailField, PasswordField } from './CredentialFields';

@@ -5,7 +5,7 @@ import {
 } from '@clothing-rental/rules/schemas/account';
 import { useState } from 'react';
 import { useSession } from '../../Context/SessionContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { accountApi } from '../../services/api/account';
 import { Button } from '../controls/Button';
 import { SubmitButton, TextField } from '../forms/Fields';

@@ -1,18 +1,20 @@
 import { COMMENT_LIMIT, QUICK_ANSWERS } from '@clothing-rental/rules/feed';
-import { useState } from 'react';
 import { useChange } from '../../hooks/data/useServerData';
+import { useDraft } from '../../hooks/forms/useDraft';
 import { feedApi } from '../../services/api/feed';
 import { Button } from '../controls/Button';
 import { Strip } from '../controls/Chips';
 import { Composer } from '../forms/Composer';
 import { ErrorNote } from '../status/Notes';
 
+const BLANK = { text: '' };
+
 export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
-  const [text, setText] = useState('');
+  const [{ text }, changeDraft] = useDraft(['commentDraft', lookId], BLANK);
   const post = useChange((comment) => feedApi.postComment(lookId, comment), {
     onSuccess(comment, sent) {
       // She may have gone on typing while it was sent.
-      if (!sent.quickAnswer) setText((typed) => typed.replace(sent.text, ''));
+      if (!sent.quickAnswer) changeDraft((typed) => ({ text: typed.text.replace(sent.text, '') }));
       onPosted(comment);
     },
   });
@@ -38,7 +40,7 @@ export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
         label="Add a comment"
         limit={COMMENT_LIMIT}
         value={text}
-        onChangeText={setText}
+        onChangeText={(typed) => changeDraft({ text: typed })}
         onSend={() => send({ text })}
       />
     </>

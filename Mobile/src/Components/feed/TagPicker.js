@@ -1,3 +1,5 @@
+import { LOOK_TAG_LIMIT } from '@clothing-rental/rules/feed';
+import { useMessages } from '../../Context/MessagesContext';
 import { usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
 import { ItemLineWithCheck } from '../catalog/ItemLine';
@@ -20,6 +22,14 @@ function Absence({ rented }) {
 
 export function TagPicker({ value, onChange }) {
   const rented = usePages(['rentedItems'], feedApi.rentedItems, 'items');
+  const { showError } = useMessages();
+
+  function toggle(item) {
+    const next = toggled(value, item.id);
+    if (next.length <= LOOK_TAG_LIMIT) onChange(next);
+    else showError({ message: `A Look can tag up to ${LOOK_TAG_LIMIT} pieces.` });
+  }
+
   return (
     <Section title="Tag what you’re wearing">
       <Card>
@@ -29,7 +39,7 @@ export function TagPicker({ value, onChange }) {
             key={item.id}
             item={item}
             isChecked={value.includes(item.id)}
-            onToggle={() => onChange(toggled(value, item.id))}
+            onToggle={() => toggle(item)}
           />
         ))}
         {rented.hasNextPage && (

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme/metrics';
 import { Strip } from '../controls/Chips';
@@ -8,6 +9,12 @@ import { PhotoSources } from './PhotoSources';
 
 /** @param photos each has a `uri` on this device, a `url` on the server, or both */
 export function PhotoChooser({ photos, limit, onChange }) {
+  // She can remove a photo while those that she has just picked are being resized.
+  const latest = useRef(photos);
+  useEffect(() => {
+    latest.current = photos;
+  }, [photos]);
+
   return (
     <Labelled label={`Photos (${photos.length} of ${limit})`}>
       {photos.length > 0 && (
@@ -28,7 +35,7 @@ export function PhotoChooser({ photos, limit, onChange }) {
       )}
       <PhotoSources
         room={limit - photos.length}
-        onPicked={(picked) => onChange([...photos, ...picked])}
+        onPicked={(picked) => onChange([...latest.current, ...picked])}
       />
     </Labelled>
   );

@@ -8,7 +8,7 @@ import { useMessages } from '../../Context/MessagesContext';
 import { GUTTER } from '../../theme/metrics';
 import { scrollStop } from '../focus/scrollStop';
 import { OfflineNote } from '../status/OfflineNote';
-import { useFieldInView } from '../../hooks/useFieldInView';
+import { useFieldInView } from '../../hooks/forms/useFieldInView';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useEndRoom } from './EndRoom';
 import { TopBar } from './TopBar';

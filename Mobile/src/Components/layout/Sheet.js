@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
-import { useFieldInView } from '../../hooks/useFieldInView';
+import { useFieldInView } from '../../hooks/forms/useFieldInView';
 import { COLUMN_WIDTH, GUTTER, RADIUS } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
 import { scrollStop } from '../focus/scrollStop';

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useRatePreview } from '../../hooks/data/useCatalog';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useChange, usePages } from '../../hooks/data/useServerData';
+import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { GUTTER } from '../../theme/metrics';
 import { Button } from '../controls/Button';
@@ -13,13 +14,6 @@ import { Loaded } from '../status/Loaded';
 import { ErrorNote } from '../status/Notes';
 import { Stars, WouldRent } from './RatingControls';
 import { PreviewFace, SwipeCard } from './SwipeCard';
-
-export function useRatePreview(item, handlers) {
-  return useChange((rating) => catalogApi.ratePreview(item.id, rating), {
-    refreshes: ['previews', 'ratedPreviews'],
-    ...handlers,
-  });
-}
 
 function TopOfStack({ item, next, onSkip }) {
   const [rating, setRating] = useState({ stars: 0, wouldRent: false });

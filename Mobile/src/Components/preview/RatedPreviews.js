@@ -1,11 +1,11 @@
 import { useMessages } from '../../Context/MessagesContext';
+import { useRatePreview } from '../../hooks/data/useCatalog';
 import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import { Card, Row } from '../layout/Boxes';
 import { PagedList } from '../layout/PagedList';
 import { EmptyState } from '../status/EmptyState';
 import { ItemLine } from '../catalog/ItemLine';
-import { useRatePreview } from './PreviewStack';
 import { Stars, WouldRent } from './RatingControls';
 
 function RatedCard({ saved }) {

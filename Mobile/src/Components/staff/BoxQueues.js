@@ -1,3 +1,4 @@
+import { piecesIn, queuesOf } from '@clothing-rental/rules/shipmentSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { KEPT_CURRENT, useStaffSearch, useWorkCounts } from '../../hooks/data/useStaffData';
@@ -11,7 +12,7 @@ import { ShipmentCard } from '../shipments/ShipmentCard';
 import { boxName, STEPS } from '../shipments/shipmentWording';
 import { EmptyState } from '../status/EmptyState';
 import { CountTiles, QUEUE_LABELS } from './CountTiles';
-import { NextAction, piecesIn, queuesOf } from './NextAction';
+import { NextAction } from './NextAction';
 
 export function BoxQueues() {
   const navigation = useNavigation();

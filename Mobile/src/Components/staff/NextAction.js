@@ -8,26 +8,6 @@ import { Button } from '../controls/Button';
 import { boxName } from '../shipments/shipmentWording';
 import { TrackingSheet } from './TrackingSheet';
 
-/** The queues that a shipment is in, the most pressing first. */
-export function queuesOf(shipment) {
-  return [
-    ['queued', 'packing', 'shipped'].includes(shipment.status) && shipment.status,
-    returnWithStatus(shipment, 'started') && 'returning',
-    returnWithStatus(shipment, 'received') && 'cleaning',
-    shipment.items.some((piece) => piece.state === 'kept') && 'kept',
-  ].filter(Boolean);
-}
-
-/** The pieces that the work in `queue` is about. */
-export function piecesIn(shipment, queue) {
-  if (queue === 'kept') return shipment.items.filter((piece) => piece.state === 'kept');
-  const theReturn = returnWithStatus(
-    shipment,
-    { returning: 'started', cleaning: 'received' }[queue],
-  );
-  return shipment.items.filter(({ itemId }) => theReturn?.itemIds.includes(itemId) ?? true);
-}
-
 /** The button that moves a shipment out of `queue`. */
 export function NextAction({ shipment, queue }) {
   const navigation = useNavigation();

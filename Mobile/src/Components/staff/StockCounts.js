@@ -3,7 +3,7 @@ import { size as sizeField } from '@clothing-rental/rules/schemas/fields';
 import { SIZES } from '@clothing-rental/rules/sizes';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useChange } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
 import { Button } from '../controls/Button';

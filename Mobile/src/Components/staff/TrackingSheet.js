@@ -1,5 +1,5 @@
 import { trackingSchema } from '@clothing-rental/rules/schemas/shipping';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useShipmentChange } from '../../hooks/data/useShipments';
 import { staffApi } from '../../services/api/staff';
 import { SubmitButton, TextField } from '../forms/Fields';

@@ -1,6 +1,7 @@
 import { parseDollars } from '@clothing-rental/rules/money';
 import { itemFields } from '@clothing-rental/rules/schemas/catalog';
 import { z } from 'zod';
+import { photosSchema, savedPhotos } from '../../hooks/forms/usePhotosField';
 
 const { shape } = itemFields;
 
@@ -23,7 +24,7 @@ export const itemFormSchema = itemFields
     colors: typedList(shape.colors),
     retailPrice: typedPrice(shape.retailPrice),
     purchasePrice: typedPrice(shape.purchasePrice),
-    photos: z.array(z.any()),
+    photos: photosSchema,
   })
   .refine(({ purchasePrice, retailPrice }) => purchasePrice <= retailPrice, {
     path: ['purchasePrice'],
@@ -41,6 +42,6 @@ export function itemFormValues(item) {
     styleTags: item?.styleTags ?? [],
     retailPrice: dollars(item?.retailPrice),
     purchasePrice: dollars(item?.purchasePrice),
-    photos: item?.photoUrls.map((url) => ({ url })) ?? [],
+    photos: savedPhotos(item?.photoUrls),
   };
 }

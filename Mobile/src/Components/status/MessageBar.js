@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../Context/AppearanceContext';
+import { useShownMessages } from '../../Context/MessagesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, RADIUS } from '../../theme/metrics';
 import { Touchable } from '../controls/Touchable';
@@ -33,7 +34,8 @@ function Message({ text, action, role }) {
   );
 }
 
-export function MessageBar({ above, toast, error, onToastGone, onErrorDismissed }) {
+export function MessageBar() {
+  const { above, toast, error, onToastGone, onErrorDismissed } = useShownMessages();
   const expire = useEffectEvent(onToastGone);
 
   useEffect(() => {

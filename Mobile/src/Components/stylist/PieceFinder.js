@@ -1,6 +1,5 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { usePages } from '../../hooks/data/useServerData';
+import { useSearchPages } from '../../hooks/data/useServerData';
 import { usePausedText } from '../../hooks/usePausedText';
 import { catalogApi } from '../../services/api/catalog';
 import { Button } from '../controls/Button';
@@ -16,9 +15,7 @@ import { ClientItem } from './ClientItem';
 export function PieceFinder({ title, client, buttonFor, error, onClose }) {
   const [text, setText] = useState('');
   const search = { query: usePausedText(text), filters: {} };
-  const results = usePages(['search', search], catalogApi.search(search), 'items', {
-    placeholderData: keepPreviousData,
-  });
+  const results = useSearchPages(['search', search], catalogApi.search(search), 'items');
 
   function renderResults() {
     if (results.rows.length === 0) return <Text tone="secondary">Nothing matches that.</Text>;

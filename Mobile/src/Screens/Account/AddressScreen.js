@@ -4,14 +4,11 @@ import { UnsavedGuard } from '../../Components/forms/UnsavedGuard';
 import { Card } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
-import { useMessages } from '../../Context/MessagesContext';
+import { useFinish } from '../../hooks/forms/useFinish';
 
-export function AddressScreen({ navigation }) {
-  const { confirm } = useMessages();
-  const form = useAddressForm(() => {
-    confirm('Address saved');
-    if (navigation.isFocused()) navigation.goBack();
-  });
+export function AddressScreen() {
+  const finish = useFinish();
+  const form = useAddressForm(() => finish('Address saved'));
 
   return (
     <Page title="Shipping address" footer={<SubmitButton form={form} isLong label="Save" />}>

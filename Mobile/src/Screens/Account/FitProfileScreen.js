@@ -13,8 +13,8 @@ import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { useMessages } from '../../Context/MessagesContext';
 import { useSession } from '../../Context/SessionContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { SkipToHome } from '../../navigation/SkipToHome';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { SkipToHome } from '../../Components/account/SkipToHome';
 
 function valuesOf(member) {
   return {

@@ -1,7 +1,5 @@
 import { displayNameSchema } from '@clothing-rental/rules/schemas/account';
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 import { Avatar } from '../../Components/account/Avatar';
 import { Button } from '../../Components/controls/Button';
 import { SubmitButton, TextField } from '../../Components/forms/Fields';
@@ -9,29 +7,28 @@ import { PhotoSources } from '../../Components/forms/PhotoSources';
 import { UnsavedGuard } from '../../Components/forms/UnsavedGuard';
 import { Card, Column } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
-import { useMessages } from '../../Context/MessagesContext';
 import { useSession } from '../../Context/SessionContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { mediaApi } from '../../services/api/media';
+import { useFinish } from '../../hooks/forms/useFinish';
+import { photosSchema, usePhotosField } from '../../hooks/forms/usePhotosField';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 
-const formSchema = displayNameSchema.extend({ photos: z.array(z.any()) });
+const formSchema = displayNameSchema.extend({ photos: photosSchema });
 
-export function NameAndPhotoScreen({ navigation }) {
+export function NameAndPhotoScreen() {
   const { member, updateMember } = useSession();
-  const { confirm } = useMessages();
+  const finish = useFinish();
   const saved = {
     displayName: member.displayName,
     photos: member.avatarUrl ? [{ url: member.avatarUrl }] : [],
   };
   const form = useSchemaForm(formSchema, saved, save);
-  const photos = useController({ control: form.control, name: 'photos' }).field;
+  const photos = usePhotosField(form);
   const [photo] = photos.value;
 
-  async function save({ displayName, photos: chosen }) {
-    const [avatarUrl = null] = await mediaApi.uploadAll(chosen, photos.onChange);
+  async function save({ displayName }) {
+    const [avatarUrl = null] = await photos.upload();
     await updateMember({ displayName, avatarUrl });
-    confirm('Profile saved');
-    if (navigation.isFocused()) navigation.goBack();
+    finish('Profile saved');
   }
 
   return (

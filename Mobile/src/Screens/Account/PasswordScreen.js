@@ -4,18 +4,17 @@ import { SubmitButton } from '../../Components/forms/Fields';
 import { Card } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
-import { useMessages } from '../../Context/MessagesContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useFinish } from '../../hooks/forms/useFinish';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { accountApi } from '../../services/api/account';
 
 const BLANK = { currentPassword: '', newPassword: '' };
 
-export function PasswordScreen({ navigation }) {
-  const { confirm } = useMessages();
+export function PasswordScreen() {
+  const finish = useFinish();
   const form = useSchemaForm(passwordChangeSchema, BLANK, async (passwords) => {
     await accountApi.changePassword(passwords);
-    confirm('Password changed');
-    if (navigation.isFocused()) navigation.goBack();
+    finish('Password changed');
   });
 
   return (

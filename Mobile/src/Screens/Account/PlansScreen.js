@@ -10,7 +10,7 @@ import { Text } from '../../Components/layout/Text';
 import { Loaded } from '../../Components/status/Loaded';
 import { useMessages } from '../../Context/MessagesContext';
 import { useMembership } from '../../hooks/data/useBilling';
-import { SkipToHome } from '../../navigation/SkipToHome';
+import { SkipToHome } from '../../Components/account/SkipToHome';
 
 function offerOf(plan, subscription) {
   if (!subscription) return { action: `Choose ${plan.name}` };
@@ -33,7 +33,7 @@ export function PlansScreen({ navigation }) {
   function finish({ kind, amount }) {
     setChosen(null);
     confirm(kind === 'at_renewal' ? 'Change scheduled' : `You’re on the ${chosen.name} plan`);
-    if (amount > 0) navigation.popTo('Tabs', { screen: 'ForYou' });
+    if (amount > 0 && navigation.isFocused()) navigation.popTo('Tabs', { screen: 'ForYou' });
   }
 
   return (

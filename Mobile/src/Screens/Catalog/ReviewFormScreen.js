@@ -15,17 +15,17 @@ import { Page, Scroll } from '../../Components/layout/Page';
 import { Stars } from '../../Components/preview/RatingControls';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
-import { useMessages } from '../../Context/MessagesContext';
 import { useItem } from '../../hooks/data/useCatalog';
-import { useHerReview } from '../../hooks/data/useReviews';
+import { useReviewToEdit } from '../../hooks/data/useReviews';
 import { useChange } from '../../hooks/data/useServerData';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { mediaApi } from '../../services/api/media';
+import { useFinish } from '../../hooks/forms/useFinish';
+import { photosSchema, savedPhotos, usePhotosField } from '../../hooks/forms/usePhotosField';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { reviewsApi } from '../../services/api/reviews';
 
 const formSchema = reviewSchema.omit({ photoUrls: true }).extend({
   fit: z.enum(Object.keys(FITS), 'Choose how it fit.'),
-  photos: z.array(z.any()),
+  photos: photosSchema,
 });
 
 function valuesOf({ review, sizeRented }) {
@@ -34,7 +34,7 @@ function valuesOf({ review, sizeRented }) {
     sizeWorn: review?.sizeWorn ?? sizeRented,
     text: review?.text ?? '',
     stars: review?.stars ?? null,
-    photos: review?.photoUrls.map((url) => ({ url })) ?? [],
+    photos: savedPhotos(review?.photoUrls),
   };
 }
 
@@ -68,19 +68,14 @@ function DeleteReview({ itemId, onDeleted }) {
   );
 }
 
-function ReviewForm({ item, hers, navigation }) {
-  const { confirm } = useMessages();
+function ReviewForm({ item, hers }) {
+  const finish = useFinish();
   const [isDeleted, setIsDeleted] = useState(false);
   const form = useSchemaForm(formSchema, valuesOf(hers), save);
-  const photos = useController({ control: form.control, name: 'photos' }).field;
+  const photos = usePhotosField(form);
 
-  function finish(confirmation) {
-    confirm(confirmation);
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
-  async function save({ photos: chosen, ...review }) {
-    const photoUrls = await mediaApi.uploadAll(chosen, photos.onChange);
+  async function save({ photos: _photos, ...review }) {
+    const photoUrls = await photos.upload();
     await reviewsApi.save(item.id, { ...review, photoUrls });
     finish('Thank you for your review');
   }
@@ -134,16 +129,14 @@ function ReviewForm({ item, hers, navigation }) {
 export function ReviewFormScreen({ navigation, route }) {
   const { itemId } = route.params;
   const item = useItem(itemId);
-  const hers = useHerReview(itemId);
-  // A copy from before her last save would put her old words in the form.
-  const isCurrent = hers.isFetchedAfterMount && hers.data;
+  const hers = useReviewToEdit(itemId);
 
-  if (item.data && isCurrent && hers.data.sizeRented) {
-    return <ReviewForm item={item.data} hers={hers.data} navigation={navigation} />;
+  if (item.data && hers.data?.sizeRented) {
+    return <ReviewForm item={item.data} hers={hers.data} />;
   }
   return (
     <Page title="Review">
-      <Loaded query={item.data ? { ...hers, data: isCurrent || undefined } : item}>
+      <Loaded query={item.data ? hers : item}>
         {() => (
           <EmptyState
             icon="tape-measure"

@@ -100,7 +100,7 @@ function LookDetail({ lookId, onGone }) {
   );
 }
 
-// A banner can put another Look on this screen, and her unsent comment must not carry over.
+// A banner can put another Look on this screen, and nothing of the last must carry over.
 export function LookDetailScreen({ navigation, route }) {
   const { lookId } = route.params;
   const leave = () => navigation.isFocused() && navigation.goBack();

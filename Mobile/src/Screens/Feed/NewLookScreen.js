@@ -10,12 +10,12 @@ import { PushInvitation } from '../../Components/notifications/PushInvitation';
 import { ErrorNote } from '../../Components/status/Notes';
 import { useMessages } from '../../Context/MessagesContext';
 import { useMember } from '../../Context/SessionContext';
-import { useLookDraft } from '../../hooks/useLookDraft';
+import { useLookDraft } from '../../hooks/forms/useLookDraft';
 
 export function NewLookScreen({ navigation }) {
   const dressSize = useMember().sizes?.dress;
   const { confirm, showError } = useMessages();
-  const { draft, change, post } = useLookDraft({
+  const { draft, change, post, isPosting } = useLookDraft({
     onPosted() {
       confirm('Your Look is posted');
       if (navigation.isFocused())
@@ -34,7 +34,7 @@ export function NewLookScreen({ navigation }) {
       <Button
         label={post.error ? 'Try again' : 'Post'}
         disabled={!isComplete}
-        isBusy={post.isPending}
+        isBusy={isPosting}
         onPress={post.mutate}
       />
     </>
@@ -42,7 +42,7 @@ export function NewLookScreen({ navigation }) {
 
   return (
     <Page title="New Look" footer={footer}>
-      <Scroll isLocked={post.isPending}>
+      <Scroll isLocked={isPosting}>
         <PhotoChooser
           photos={draft.photos}
           limit={LOOK_PHOTO_LIMIT}
@@ -52,7 +52,7 @@ export function NewLookScreen({ navigation }) {
           label="Caption"
           placeholder="Where are you wearing it? How does it fit?"
           multiline
-          readOnly={post.isPending}
+          readOnly={isPosting}
           limit={CAPTION_LIMIT}
           value={draft.caption}
           onChangeText={(caption) => change({ caption })}

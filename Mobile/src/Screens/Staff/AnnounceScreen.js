@@ -3,21 +3,20 @@ import { ChoiceField, SubmitButton, TextField } from '../../Components/forms/Fie
 import { UnsavedGuard } from '../../Components/forms/UnsavedGuard';
 import { Card } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
-import { useMessages } from '../../Context/MessagesContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useFinish } from '../../hooks/forms/useFinish';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { staffApi } from '../../services/api/staff';
 
 const KINDS = { promo: 'Promotion', service: 'Service update' };
 
-export function AnnounceScreen({ navigation }) {
-  const { confirm } = useMessages();
+export function AnnounceScreen() {
+  const finish = useFinish();
   const form = useSchemaForm(
     announcementSchema,
     { kind: 'promo', title: '', body: '' },
     async (update) => {
       await staffApi.announce(update);
-      confirm('Your update is on its way');
-      if (navigation.isFocused()) navigation.goBack();
+      finish('Your update is on its way');
     },
   );
 

@@ -9,12 +9,12 @@ import { PieceCheck, UNHARMED } from '../../Components/staff/PieceCheck';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
 import { ErrorNote } from '../../Components/status/Notes';
-import { useMessages } from '../../Context/MessagesContext';
 import { useShipment, useShipmentChange } from '../../hooks/data/useShipments';
+import { useFinish } from '../../hooks/forms/useFinish';
 import { staffApi } from '../../services/api/staff';
 
 export function CheckInScreen({ navigation, route }) {
-  const { confirm } = useMessages();
+  const finish = useFinish();
   const query = useShipment(route.params.shipmentId);
   const shipment = query.data;
   const [checks, setChecks] = useState({});
@@ -23,12 +23,7 @@ export function CheckInScreen({ navigation, route }) {
 
   const receive = useShipmentChange(
     () => staffApi.receiveReturn(returnWithStatus(shipment, 'started').id, pieces.map(checkOf)),
-    {
-      onSuccess() {
-        confirm(`${boxName(shipment)} is checked in`);
-        if (navigation.isFocused()) navigation.goBack();
-      },
-    },
+    { onSuccess: () => finish(`${boxName(shipment)} is checked in`) },
   );
 
   const footer = pieces.length > 0 && (

@@ -1,7 +1,6 @@
 import { CATEGORIES, OCCASIONS, STYLE_TAGS } from '@clothing-rental/rules/catalog';
 import { ITEM_PHOTO_LIMIT } from '@clothing-rental/rules/schemas/catalog';
 import { capitalize } from '@clothing-rental/rules/text';
-import { useController } from 'react-hook-form';
 import { ChoiceField, SubmitButton, TextField } from '../../Components/forms/Fields';
 import { PhotoChooser } from '../../Components/forms/PhotoChooser';
 import { UnsavedGuard } from '../../Components/forms/UnsavedGuard';
@@ -9,17 +8,17 @@ import { Card, Row } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { itemFormSchema, itemFormValues } from '../../Components/staff/itemForm';
 import { Loaded } from '../../Components/status/Loaded';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { usePhotosField } from '../../hooks/forms/usePhotosField';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useStaffItem } from '../../hooks/data/useStaffData';
-import { mediaApi } from '../../services/api/media';
 import { staffApi } from '../../services/api/staff';
 
 function ItemForm({ item, navigation }) {
   const form = useSchemaForm(itemFormSchema, itemFormValues(item), save);
-  const photos = useController({ control: form.control, name: 'photos' }).field;
+  const photos = usePhotosField(form);
 
-  async function save({ photos: chosen, ...fields }) {
-    const changes = { ...fields, photoUrls: await mediaApi.uploadAll(chosen, photos.onChange) };
+  async function save({ photos: _photos, ...fields }) {
+    const changes = { ...fields, photoUrls: await photos.upload() };
     const saved = await (item
       ? staffApi.updateItem(item.id, changes)
       : staffApi.createItem(changes));

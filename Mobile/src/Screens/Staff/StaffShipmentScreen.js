@@ -1,8 +1,9 @@
+import { queuesOf } from '@clothing-rental/rules/shipmentSteps';
 import { Card, Column, Section } from '../../Components/layout/Boxes';
 import { ShipmentHeading } from '../../Components/shipments/ShipmentCard';
 import { ShipmentPage } from '../../Components/shipments/ShipmentPage';
 import { PieceLine, TrackingCode } from '../../Components/shipments/ShipmentParts';
-import { NextAction, queuesOf } from '../../Components/staff/NextAction';
+import { NextAction } from '../../Components/staff/NextAction';
 import { SettleKeptPiece, ShipmentTools } from '../../Components/staff/ShipmentTools';
 
 export function StaffShipmentScreen({ navigation, route }) {

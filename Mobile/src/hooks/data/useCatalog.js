@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { catalogApi } from '../../services/api/catalog';
 import { LISTS_OF_ITEMS, showLatestStock } from '../../services/latestStock';
-import { useRecord } from './useServerData';
+import { useChange, useRecord } from './useServerData';
 
 function findInLists(client, itemId) {
   const inCloset = client.getQueryData(['closet'])?.entries.map((entry) => entry.item) ?? [];
@@ -30,4 +30,11 @@ export function useItem(itemId) {
 
 export function useVocabulary() {
   return useRecord(['vocabulary'], catalogApi.vocabulary);
+}
+
+export function useRatePreview(item, handlers) {
+  return useChange((rating) => catalogApi.ratePreview(item.id, rating), {
+    refreshes: ['previews', 'ratedPreviews'],
+    ...handlers,
+  });
 }

@@ -1,14 +1,22 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useLiveTopic } from '../../Context/LiveContext';
 import { useMember } from '../../Context/SessionContext';
 import { isOutcomeUnknown } from '../../services/api/client';
 import { stylistApi } from '../../services/api/stylist';
 import { randomId } from '../../services/device/randomId';
-import { fetchAfresh } from '../../services/refreshing';
-import { useDraft } from './useDraft';
+import { applyLive, fetchAfresh } from '../../services/refreshing';
+import { useDraft } from '../forms/useDraft';
 import { usePages } from './useServerData';
 
 const BLANK = { text: '', items: [], outbox: [] };
+
+/** Whether a message of her own in the thread is this outgoing one. */
+function isCopyOf({ text, items, afterId }, message) {
+  const isLater = afterId !== null && Number(message.id) > afterId;
+  const itemIds = items.map((item) => item.id);
+  return isLater && message.text === text && String(message.suggestedItemIds) === String(itemIds);
+}
 
 function useMessageList(threadId) {
   const client = useQueryClient();
@@ -17,14 +25,10 @@ function useMessageList(threadId) {
   const catchUp = () => fetchAfresh(client, queryKey);
 
   function add(message) {
-    client.setQueryData(queryKey, (data) => {
-      if (!data) return data;
-      const [latest, ...earlier] = data.pages;
-      const messages = [...latest.messages, message];
-      return { ...data, pages: [{ ...latest, messages }, ...earlier] };
-    });
-    // A reply that is on its way may be from before this message.
-    if (client.isFetching({ queryKey })) catchUp();
+    applyLive(client, queryKey, ({ pages: [latest, ...earlier], pageParams }) => ({
+      pages: [{ ...latest, messages: [...latest.messages, message] }, ...earlier],
+      pageParams,
+    }));
   }
 
   useLiveTopic(`thread:${threadId}`, {
@@ -40,7 +44,7 @@ function useMessageList(threadId) {
 
 /**
  * A chat's live `messages`, oldest first; what she is writing; and the `unsent` messages, each of
- * which stays on this device until the server has it or she discards it.
+ * which stays on this device until the server has it, she discards it, or she is signed out.
  */
 export function useChat(threadId) {
   const member = useMember();
@@ -75,18 +79,26 @@ export function useChat(threadId) {
   });
 
   function send(text) {
-    const afterId = Number(messages.at(-1)?.id ?? 0);
+    const afterId = list.data ? Number(messages.at(-1)?.id ?? 0) : null;
     const outgoing = { key: randomId(), text, items: draft.items, afterId };
     changeDraft(({ outbox }) => ({ ...BLANK, outbox: [...outbox, outgoing] }));
     deliver(outgoing);
   }
 
-  // The socket often brings her message back before the reply to sending it does.
-  const isEchoed = ({ text, afterId }) =>
-    messages.some((sent) => sent.senderId === member.id && sent.id > afterId && sent.text === text);
-  const unsent = draft.outbox
-    .map((outgoing) => ({ ...outgoing, isSending: keysInFlight.includes(outgoing.key) }))
-    .filter((outgoing) => !(outgoing.isSending && isEchoed(outgoing)));
+  const hers = messages.filter(({ senderId }) => senderId === member.id);
+  const pending = draft.outbox.map((outgoing) => ({
+    ...outgoing,
+    isSending: keysInFlight.includes(outgoing.key),
+    hasArrived: hers.some((message) => isCopyOf(outgoing, message)),
+  }));
+  const unsent = pending.filter(({ hasArrived }) => !hasArrived);
+
+  // A message can arrive though the reply to sending it is lost.
+  const arrivedKey = pending.find(({ hasArrived, isSending }) => hasArrived && !isSending)?.key;
+  const forget = useEffectEvent((key) => discard({ key }));
+  useEffect(() => {
+    if (arrivedKey) forget(arrivedKey);
+  }, [arrivedKey]);
 
   return { list, messages, unsent, draft, changeDraft, send, retry: deliver, discard };
 }

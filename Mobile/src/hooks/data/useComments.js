@@ -1,7 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useLiveTopic } from '../../Context/LiveContext';
 import { feedApi } from '../../services/api/feed';
-import { fetchAfresh } from '../../services/refreshing';
+import { applyLive, fetchAfresh } from '../../services/refreshing';
+import { changeLook } from './useFeed';
 import { useRecord } from './useServerData';
 
 async function fetchFrom(lookId, cursor) {
@@ -19,12 +21,7 @@ export function useComments(lookId) {
     fetchFrom(lookId),
   );
   const catchUp = () => fetchAfresh(client, queryKey);
-
-  function apply(change) {
-    client.setQueryData(queryKey, (comments) => comments && change(comments));
-    // A reply that is on its way may be from before this change.
-    if (client.isFetching({ queryKey })) catchUp();
-  }
+  const apply = (change) => applyLive(client, queryKey, change);
 
   function add(comment) {
     apply((comments) =>
@@ -39,6 +36,11 @@ export function useComments(lookId) {
       if (type === 'comment_deleted') apply((comments) => without(comments, commentId));
     },
   });
+
+  const commentCount = data?.length;
+  useEffect(() => {
+    if (commentCount !== undefined) changeLook(client, lookId, () => ({ commentCount }));
+  }, [client, lookId, commentCount]);
 
   return { data, error, failureReason, fetchStatus, refetch, rows: data ?? [], add };
 }

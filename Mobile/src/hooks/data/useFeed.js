@@ -4,10 +4,11 @@ import { useMessages } from '../../Context/MessagesContext';
 import { useMember } from '../../Context/SessionContext';
 import { closetApi } from '../../services/api/closet';
 import { feedApi } from '../../services/api/feed';
+import { editInPlace, inPages } from '../../services/editInPlace';
 import { usePages } from './useServerData';
 
-export function useLooks(filter) {
-  return usePages(['looks', filter], feedApi.looks(filter), 'looks');
+export function useLooks(filter, options) {
+  return usePages(['looks', filter], feedApi.looks(filter), 'looks', options);
 }
 
 /** Whether she may post, like and comment. Undefined for staff, and until it is known. */
@@ -21,25 +22,23 @@ export function useMayPost() {
   }).data;
 }
 
-function showLike(client, lookId, isLiked) {
-  function changed(look) {
-    if (look?.id !== lookId || look.isLiked === isLiked) return look;
-    return { ...look, isLiked, likeCount: look.likeCount + (isLiked ? 1 : -1) };
-  }
-  const changedPage = (page) => ({ ...page, looks: page.looks.map(changed) });
-
-  client.setQueryData(['look', lookId], changed);
-  client.setQueriesData(
-    { queryKey: ['looks'] },
-    (list) => list && { ...list, pages: list.pages.map(changedPage) },
-  );
+/** Changes a Look wherever it is loaded, without reordering any list. */
+export function changeLook(client, lookId, changesTo) {
+  const changed = (look) => (look.id === lookId ? { ...look, ...changesTo(look) } : look);
+  editInPlace(client, ['look', lookId], changed);
+  editInPlace(client, ['looks'], inPages('looks', changed));
 }
 
-/** Likes a Look or takes the like back. It shows at once in every list, without reordering any. */
+function withLike(look, isLiked) {
+  return { isLiked, likeCount: look.likeCount - Number(look.isLiked) + Number(isLiked) };
+}
+
+/** Likes a Look or takes the like back. It shows at once. */
 export function useLike() {
   const client = useQueryClient();
   const { showError } = useMessages();
-  const show = ({ lookId, isLiked }) => showLike(client, lookId, isLiked);
+  const show = ({ lookId, isLiked }) =>
+    changeLook(client, lookId, (look) => withLike(look, isLiked));
 
   return useMutation({
     mutationKey: ['like'],
@@ -51,8 +50,9 @@ export function useLike() {
       // A list that was being fetched meanwhile may have put the old answer back.
       if (client.isMutating({ mutationKey: ['like'] }) === 1) show(like);
     },
-    onError(error, like) {
-      show({ ...like, isLiked: !like.isLiked });
+    onError(error, { lookId }) {
+      // Each failed tap is undone by a tap's worth, so that any run of them ends where it began.
+      changeLook(client, lookId, (look) => withLike(look, !look.isLiked));
       showError(error);
     },
   }).mutate;

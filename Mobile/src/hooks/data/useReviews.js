@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { reviewsApi } from '../../services/api/reviews';
 import { usePages, useRecord } from './useServerData';
 
@@ -8,6 +9,16 @@ export function useReviews(itemId) {
 /** Her `review` of an item, or null; and the `sizeRented`, once she may write one. */
 export function useHerReview(itemId) {
   return useRecord(['reviews', itemId, 'hers'], () => reviewsApi.hers(itemId));
+}
+
+/** The same, fetched afresh for each visit, as an earlier copy would put her old words in the form. */
+export function useReviewToEdit(itemId) {
+  return useQuery({
+    queryKey: ['reviewToEdit', itemId],
+    queryFn: () => reviewsApi.hers(itemId),
+    gcTime: 0,
+    staleTime: Infinity,
+  });
 }
 
 export function useUnreviewedItems() {

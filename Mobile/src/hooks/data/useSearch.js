@@ -1,10 +1,8 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { catalogApi } from '../../services/api/catalog';
-import { useOnline } from '../useOnline';
 import { usePausedText } from '../usePausedText';
-import { useChange, usePages } from './useServerData';
+import { useChange, useSearchPages } from './useServerData';
 
 const SETTLED_AFTER_MS = 3000;
 const FRESH_FOR_MS = 60_000;
@@ -18,9 +16,7 @@ export function useSearch() {
   const pausedQuery = usePausedText(text);
 
   const search = useMemo(() => ({ query: pausedQuery, filters }), [pausedQuery, filters]);
-  const results = usePages(['search', search], catalogApi.search(search), 'items', {
-    // Offline, the last search's results would pass for this one's.
-    placeholderData: useOnline() ? keepPreviousData : undefined,
+  const results = useSearchPages(['search', search], catalogApi.search(search), 'items', {
     staleTime: FRESH_FOR_MS,
   });
 

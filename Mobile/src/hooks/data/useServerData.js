@@ -1,7 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { untilDoneOrOffline } from '../../services/refreshing';
+import { useOnline } from '../useOnline';
 
 /* A screen's data rests while another screen is over it, and is refreshed on the way back. */
 
@@ -52,16 +59,24 @@ export function usePages(queryKey, fetchPage, field, options) {
   };
 }
 
+/** The same for a search, which shows its last results until the next arrive. */
+export function useSearchPages(queryKey, fetchPage, field, options) {
+  // Offline, the last search's results would pass for this one's.
+  const placeholderData = useOnline() ? keepPreviousData : undefined;
+  return usePages(queryKey, fetchPage, field, { placeholderData, ...options });
+}
+
 /**
  * A change on the server. The kinds of data in `refreshes` are fetched again even if it fails,
  * since a failure often means that they have changed.
  */
-export function useChange(mutationFn, { refreshes = [], onSuccess, onError } = {}) {
+export function useChange(mutationFn, { mutationKey, refreshes = [], onSuccess, onError } = {}) {
   const client = useQueryClient();
   const refresh = () =>
     Promise.all(refreshes.map((key) => client.invalidateQueries({ queryKey: [key] })));
 
   return useMutation({
+    mutationKey,
     mutationFn,
     async onSuccess(result, input) {
       await untilDoneOrOffline(refresh());

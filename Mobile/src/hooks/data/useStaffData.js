@@ -1,10 +1,10 @@
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useLiveTopic } from '../../Context/LiveContext';
 import { staffApi } from '../../services/api/staff';
 import { stylistApi } from '../../services/api/stylist';
 import { usePausedText } from '../usePausedText';
-import { usePages, useRecord } from './useServerData';
+import { usePages, useRecord, useSearchPages } from './useServerData';
 
 /** Work arrives without anyone asking, so staff lists look again by themselves. */
 export const KEPT_CURRENT = { refetchInterval: 10_000 };
@@ -41,9 +41,6 @@ export function useStaffSearch(field, fetchPages, filtersFor, options) {
   const [text, setText] = useState('');
   const q = usePausedText(text);
   const params = { q, ...filtersFor(q) };
-  const list = usePages(['staff', field, params], fetchPages(params), field, {
-    placeholderData: keepPreviousData,
-    ...options,
-  });
+  const list = useSearchPages(['staff', field, params], fetchPages(params), field, options);
   return { list, params, searchBox: { value: text, onChange: setText } };
 }

@@ -1,13 +1,15 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { isOutcomeUnknown } from '../services/api/client';
-import { feedApi } from '../services/api/feed';
-import { mediaApi } from '../services/api/media';
-import { isOnDevice } from '../services/device/photoFile';
-import { randomId } from '../services/device/randomId';
-import { useDraft } from './data/useDraft';
-import { useChange } from './data/useServerData';
+import { isOutcomeUnknown } from '../../services/api/client';
+import { feedApi } from '../../services/api/feed';
+import { mediaApi } from '../../services/api/media';
+import { isOnDevice } from '../../services/device/photoFile';
+import { randomId } from '../../services/device/randomId';
+import { useDraft } from './useDraft';
+import { useChange } from '../data/useServerData';
 
 const BLANK = { key: null, photos: [], caption: '', taggedItemIds: [], askFeedback: false };
+const POSTING = ['postLook'];
 const ALREADY_POSTED =
   'Your earlier try was posted after all. Check the feed before posting again.';
 
@@ -26,6 +28,8 @@ async function postDraft({ key: earlierKey, photos, ...words }, change) {
     await feedApi.postLook(key, { ...words, photoUrls });
   } catch (error) {
     if (!isOutcomeUnknown(error)) change({ key: null, photos: photos.map(({ uri }) => ({ uri })) });
+    // A tagged piece's box may have been canceled since, which leaves her no way to untag it.
+    if (error.details?.fields?.taggedItemIds) change({ taggedItemIds: [] });
     if (error.code === 'key_reused') error.message = ALREADY_POSTED;
     throw error;
   }
@@ -41,6 +45,7 @@ export function useLookDraft({ onPosted, onFailed }) {
   }, []);
 
   const post = useChange(() => postDraft(draft, change), {
+    mutationKey: POSTING,
     refreshes: ['looks'],
     onError: onFailed,
     onSuccess() {
@@ -49,5 +54,8 @@ export function useLookDraft({ onPosted, onFailed }) {
     },
   });
 
-  return { draft, change, post };
+  // She may have left and come back while an earlier visit was still posting it.
+  const isPosting = useIsMutating({ mutationKey: POSTING }) > 0;
+
+  return { draft, change, post, isPosting };
 }

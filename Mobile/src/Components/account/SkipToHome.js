@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Touchable } from '../Components/controls/Touchable';
-import { Text } from '../Components/layout/Text';
+import { Touchable } from '../controls/Touchable';
+import { Text } from '../layout/Text';
 
 /** Lets a new member look around before she fills in a profile or pays. */
 export function SkipToHome() {

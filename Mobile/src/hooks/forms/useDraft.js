@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 /**
@@ -14,10 +14,11 @@ export function useDraft(queryKey, blank) {
   );
 
   function change(changes) {
-    client.setQueryData(queryKey, (before = blank) => ({
-      ...before,
-      ...(typeof changes === 'function' ? changes(before) : changes),
-    }));
+    const before = client.getQueryData(queryKey) ?? blank;
+    const after = { ...before, ...(typeof changes === 'function' ? changes(before) : changes) };
+    // Blank drafts would crowd real ones out of the device's storage.
+    if (replaceEqualDeep(blank, after) === blank) client.removeQueries({ queryKey, exact: true });
+    else client.setQueryData(queryKey, after);
   }
 
   return [draft, change];
