@@ -43,12 +43,17 @@ const SIZE_BY_SPELLING = new Map(
   }),
 );
 
+// Closed up, "S-M" would read as "sm", a way to write small.
+function isRange(text) {
+  const ends = /^([a-z]+)[^a-z]+([a-z]+)$/.exec(text)?.slice(1);
+  return Boolean(ends?.every((end) => SIZE_BY_SPELLING.has(end)));
+}
+
 /** The one written form of a size as typed (" m ", "medium", "US 8"), or null. */
 export function normalizeSize(typed) {
-  const spelling = fold(String(typed))
-    .replace(/^(us ?)?(size ?)?(us ?)?| ?\(?us\)?$/g, '')
-    .replace(/([a-z])[ ._‐–-]+/g, '$1')
-    .replace(/^(\d)[ -]x/, '$1x');
+  const bare = fold(String(typed)).replace(/^(us ?)?(size ?)?(us ?)?| ?\(?us\)?$/g, '');
+  if (isRange(bare)) return null;
+  const spelling = bare.replace(/([a-z])[ ._‐–-]+/g, '$1').replace(/^(\d)[ -]x/, '$1x');
   return SIZE_BY_SPELLING.get(spelling) ?? null;
 }
 

@@ -68,7 +68,7 @@ export const size = z
   .transform(normalizeSize)
   .pipe(z.string('Use a letter size from XXS to 3X, a US size from 00 to 24, or One size.'));
 
-export const photoUrl = text('A photo’s address', 200);
+export const photoUrl = text('A photo’s address', 200).toLowerCase();
 
 export function photoUrls(limit) {
   return distinctList('Photos', photoUrl, limit);

@@ -79,3 +79,8 @@ test('of her matches in stock, fitted takes the smaller and relaxed the larger',
   assert.equal(choose({ 10: 1 }, '8', 'relaxed'), null);
   assert.equal(choose({ M: 1 }, undefined, 'fitted'), null);
 });
+
+test('a range of sizes is not read as one of its ends', () => {
+  for (const range of ['S-M', 'S–M', 'S M', 'S/M', 'XS-M', 'M-L'])
+    assert.equal(normalizeSize(range), null, range);
+});

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { runner as runMigrations } from 'node-pg-migrate';
+import { StartupProblem } from '../config/startupProblem.js';
 import { isLostRace } from './lostRace.js';
 import { connectToPostgres } from './postgres.js';
 import { queriesOn } from './queries.js';
@@ -24,6 +25,13 @@ function migrate(client) {
   });
 }
 
+function explainMissingRights(error) {
+  if (!error.message.includes('pg_trgm')) throw error;
+  throw new StartupProblem(
+    `The database needs an extension. As its owner, run: create extension pg_trgm (${error.message})`,
+  );
+}
+
 async function inTransaction(client, begin, work) {
   const db = { ...queriesOn((query) => client.query(query)), transaction: (nested) => nested(db) };
   try {
@@ -43,7 +51,7 @@ async function inTransaction(client, begin, work) {
  */
 export async function openDatabase(settings, log) {
   const { briefBegin, watch, ...connection } = await connect(settings, log);
-  await connection.withClient(migrate);
+  await connection.withClient(migrate).catch(explainMissingRights);
   watch();
 
   async function transaction(begin, work, attempt = 1) {

@@ -26,8 +26,9 @@ const BRIEF_BEGIN = `
   set local idle_in_transaction_session_timeout = '10s';
   set local lock_timeout = '15s'`;
 
-// Connection failures, exhausted resources, shutdowns, the two limits above, and read-only.
-const OUTAGE_CODES = /^(08|53|57P|25P03|55P03|25006)/;
+// Connection failures, exhausted resources, shutdowns, an idle transaction, and read-only.
+const OUTAGE_CODES = /^(08|53|57P|25P03|25006)/;
+const LOCK_TIMEOUT = '55P03';
 
 export async function connectToPostgres(connectionString, log) {
   const line = createLine(connectionString);
@@ -73,6 +74,10 @@ export async function connectToPostgres(connectionString, log) {
     try {
       return await work(client);
     } catch (error) {
+      if (error.code === LOCK_TIMEOUT) {
+        log.warn({ error }, 'gave up waiting for a lock');
+        throw new DatabaseUnavailable(error);
+      }
       if (OUTAGE_CODES.test(error.code)) broken.add(client);
       throw broken.has(client) ? unavailable(error) : error;
     } finally {

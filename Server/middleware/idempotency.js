@@ -113,8 +113,8 @@ function keyOf(request, input) {
  *   `store(receipt)`, which makes the change and takes the key in one statement, or does neither
  */
 export async function replyOnce(context, request, response, options) {
-  const { input = request.input, status = response.statusCode } = options;
-  const steps = { ...options, status };
+  const { input = request.input } = options;
+  const steps = { ...options, status: response.statusCode };
   const key = keyOf(request, input);
   let reply = steps.draft && (await replyFromDraft(key, steps));
   reply ??= await (key ? replyForKey(context, key, steps) : replyWithoutKey(context, steps));

@@ -1,8 +1,12 @@
 -- Likes and comments count toward trending while they are recent. A job ages them.
 alter table looks add column recent_activity integer not null default 0 check (recent_activity >= 0);
 alter table look_likes add column is_recent boolean not null default true;
-alter table comments add column is_recent boolean not null default true;
-update looks set recent_activity = like_count + comment_count;
+alter table comments add column is_recent boolean not null default false;
+update comments set is_recent = true where created_at > now() - interval '7 days';
+alter table comments alter column is_recent set default true;
+update looks set recent_activity = like_count + (
+  select count(*) from comments where look_id = looks.id and is_recent
+);
 create index looks_trending on looks (recent_activity, seq)
   where status = 'visible' and recent_activity > 0;
 create index looks_reported on looks (seq) where status = 'reported';

@@ -1,6 +1,6 @@
 import { capitalize } from '@clothing-rental/rules/text';
 import { z } from 'zod';
-import { listRoutes } from '../routes/list.js';
+import { listRoutes } from './routeList.js';
 import { toJsonSchema } from './jsonSchema.js';
 import { error, id, serial } from './records.js';
 import { replyOf, TAGS } from './replies.js';

@@ -8,7 +8,7 @@ import { SIZES } from '@clothing-rental/rules/sizes';
 import { z } from 'zod';
 import { membersOnly, signedIn } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
-import { BAD_CURSOR, idOf, pageQuery, queryFlag } from '../middleware/input.js';
+import { BAD_CURSOR, pageQuery, queryFlag } from '../middleware/input.js';
 import { browse, BROWSE_COLUMNS } from '../services/catalog/browse.js';
 import {
   addFavorites,
@@ -16,6 +16,7 @@ import {
   listFavorites,
   removeFavorite,
 } from '../services/catalog/favorites.js';
+import { findItem } from '../services/catalog/memory/snapshot.js';
 import { listRated, listUnrated, ratePreview } from '../services/catalog/previews.js';
 import {
   forYou,
@@ -24,6 +25,7 @@ import {
   TASTE_COLUMNS,
 } from '../services/catalog/recommendations.js';
 import { clearSearches, listSearches, rememberSearch } from '../services/catalog/searchHistory.js';
+import { itemIdOf } from './ids.js';
 
 const rankingPlace = z.object({
   inputs: z.object({
@@ -50,8 +52,6 @@ const browseQuery = pageQuery.extend({
   inMySize: queryFlag.optional(),
   remember: queryFlag.default(true),
 });
-
-const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
 
 /** These do their own signing in, so they are added ahead of the router's. */
 export function itemRoutes(api, context) {
@@ -155,7 +155,7 @@ function favoriteRoutes(api, context) {
     '/favorites/:itemId',
     described('Add a favorite', { query: pageQuery }),
     async (request, response) => {
-      const item = (await context.catalog.refresh()).item(itemIdOf(request));
+      const item = await findItem(context, itemIdOf(request));
       await addFavorites(context, request.member.id, [item.id]);
       response.json(await favoritesOf(request));
     },

@@ -6,9 +6,10 @@ import {
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
-import { idOf } from '../middleware/input.js';
+import { findItem } from '../services/catalog/memory/snapshot.js';
 import { draftEdit, editCloset, presentCloset, readCloset } from '../services/closet/closet.js';
 import { fillBox } from '../services/closet/fill.js';
+import { itemIdOf } from './ids.js';
 
 export function closetRoutes(api, context) {
   api.use('/closet', membersOnly);
@@ -59,13 +60,13 @@ export function closetRoutes(api, context) {
     '/closet/:itemId',
     described('Add an entry, or change its size', { body: closetEntrySchema }),
     async (request, response) => {
-      const item = (await context.catalog.refresh()).item(idOf(request, 'itemId', 'piece'));
+      const item = await findItem(context, itemIdOf(request));
       await editEntry(request, response, { type: 'put', ...request.input }, item);
     },
   );
 
   api.delete('/closet/:itemId', described('Remove an entry'), (request, response) => {
-    const itemIds = [idOf(request, 'itemId', 'piece')];
+    const itemIds = [itemIdOf(request)];
     return editEntry(request, response, { type: 'remove', itemIds });
   });
 

@@ -13,6 +13,7 @@ import { listNewest, readLook } from '../services/feed/looks.js';
 import { reportLook } from '../services/feed/moderation.js';
 import { deleteLook, listRentedItems, postLook } from '../services/feed/posting.js';
 import { listTrending, RANKED_LIMIT } from '../services/feed/trending.js';
+import { lookIdOf, memberIdOf } from './ids.js';
 
 const SORTS = { newest: listNewest, trending: listTrending };
 
@@ -27,8 +28,6 @@ const looksQuery = pageQuery.extend({
   itemId: id.optional(),
   authorId: id.optional(),
 });
-
-export const lookIdOf = (request) => idOf(request, 'lookId', 'Look');
 
 function lookRoutes(api, context, postingLimit) {
   api.get(
@@ -129,13 +128,13 @@ function blockRoutes(api, context) {
     membersOnly,
     described('Block a member'),
     async (request, response) => {
-      await block(context, request.member.id, idOf(request, 'memberId', 'member'));
+      await block(context, request.member.id, memberIdOf(request));
       response.json({});
     },
   );
 
   api.delete('/blocks/:memberId', described('Unblock a member'), async (request, response) => {
-    await unblock(context, request.member.id, idOf(request, 'memberId', 'member'));
+    await unblock(context, request.member.id, memberIdOf(request));
     response.json({});
   });
 }

@@ -2,8 +2,9 @@ import { reviewSchema } from '@clothing-rental/rules/schemas/reviews';
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
-import { idOf, pageQuery } from '../middleware/input.js';
+import { pageQuery } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
+import { findItem } from '../services/catalog/memory/snapshot.js';
 import {
   deleteReview,
   listReviews,
@@ -11,15 +12,14 @@ import {
   readHerReview,
   saveReview,
 } from '../services/reviews/reviews.js';
-
-const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
+import { itemIdOf } from './ids.js';
 
 export function reviewRoutes(api, context) {
   api.get(
     '/items/:itemId/reviews',
     described('List an item’s reviews, with a count for each fit', { query: pageQuery }),
     async (request, response) => {
-      const item = (await context.catalog.refresh()).item(itemIdOf(request));
+      const item = await findItem(context, itemIdOf(request));
       response.json(await listReviews(context, request.member, item.id, request.input));
     },
   );

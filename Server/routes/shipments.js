@@ -15,10 +15,9 @@ import { listShipments, readShipment } from '../services/shipping/records.js';
 import { listHeldPieces } from '../services/shipping/rentedItems.js';
 import { startReturn, withdrawReturn } from '../services/shipping/returns.js';
 import { ship } from '../services/shipping/ship.js';
+import { returnIdOf, shipmentIdOf } from './ids.js';
 
 const shipmentsQuery = pageQuery.extend({ current: queryFlag.optional() });
-
-export const shipmentIdOf = (request) => idOf(request, 'shipmentId', 'shipment');
 
 export function shipmentRoutes(api, context) {
   const shown = async ({ member }, shipmentId) => ({
@@ -89,7 +88,7 @@ export function shipmentRoutes(api, context) {
     membersOnly,
     described('Take a return back'),
     async (request, response) => {
-      const returnId = idOf(request, 'returnId', 'return');
+      const returnId = returnIdOf(request);
       response.json(await shown(request, await withdrawReturn(context, request.member, returnId)));
     },
   );

@@ -6,7 +6,8 @@ import {
 } from '@clothing-rental/rules/schemas/catalog';
 import { described } from '../../middleware/described.js';
 import { replyOnce } from '../../middleware/idempotency.js';
-import { idOf, pageQuery, searchPageQuery } from '../../middleware/input.js';
+import { pageQuery, searchPageQuery } from '../../middleware/input.js';
+import { findItem } from '../../services/catalog/memory/snapshot.js';
 import {
   damageFlags,
   garmentsAway,
@@ -15,21 +16,18 @@ import {
 } from '../../services/inventory/reports.js';
 import { countOneSize, createItem, updateItem } from '../../services/inventory/items.js';
 import { previewSummary } from '../../services/reviews/previewSummary.js';
+import { itemIdOf } from '../ids.js';
 
 const inventoryQuery = searchPageQuery.extend({ status: itemFields.shape.status.optional() });
 
-const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
-
 export function staffItemRoutes(api, context) {
-  const findItem = async (itemId) => (await context.catalog.refresh()).item(itemId);
-
   const historyBy = (list) => async (request, response) => {
-    const item = await findItem(itemIdOf(request));
+    const item = await findItem(context, itemIdOf(request));
     response.json(await list(context, item.id, request.input));
   };
 
   async function shown(itemId) {
-    const item = await findItem(itemId);
+    const item = await findItem(context, itemId);
     const away = await garmentsAway(context, itemId);
     return { item: { ...item, away, previews: await previewSummary(context, itemId) } };
   }

@@ -2,7 +2,7 @@ import { moderationSchema } from '@clothing-rental/rules/schemas/feed';
 import { described } from '../../middleware/described.js';
 import { pageQuery } from '../../middleware/input.js';
 import { listReported, moderateLook } from '../../services/feed/moderation.js';
-import { lookIdOf } from '../feed.js';
+import { lookIdOf } from '../ids.js';
 
 export function moderationRoutes(api, context) {
   api.get(

@@ -1,15 +1,14 @@
 import { announcementSchema } from '@clothing-rental/rules/schemas/feed';
 import { described } from '../../middleware/described.js';
 import { replyOnce } from '../../middleware/idempotency.js';
-import { idOf, pageQuery, queryFlag, searchPageQuery } from '../../middleware/input.js';
+import { pageQuery, queryFlag, searchPageQuery } from '../../middleware/input.js';
 import { listMembers, memberSummary } from '../../services/accounts/directory.js';
 import { listCharges } from '../../services/billing/ledger.js';
 import { readSubscription } from '../../services/billing/subscriptions.js';
 import { queueBroadcast } from '../../services/notifications/broadcasts.js';
+import { memberIdOf } from '../ids.js';
 
 const membersQuery = searchPageQuery.extend({ overdue: queryFlag.optional() });
-
-const memberIdOf = (request) => idOf(request, 'memberId', 'member');
 
 export function staffMemberRoutes(api, context) {
   api.get(

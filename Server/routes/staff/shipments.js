@@ -7,17 +7,15 @@ import {
 } from '@clothing-rental/rules/schemas/shipping';
 import { WORK_QUEUES } from '@clothing-rental/rules/shipmentSteps';
 import { described } from '../../middleware/described.js';
-import { idOf, searchPageQuery } from '../../middleware/input.js';
+import { searchPageQuery } from '../../middleware/input.js';
 import { cleanReturn, receiveReturn, settleKeptPiece } from '../../services/shipping/checkIn.js';
 import { moveShipment } from '../../services/shipping/delivery.js';
 import { packingSlip } from '../../services/shipping/packingSlip.js';
 import { readShipment } from '../../services/shipping/records.js';
 import { countWork, listQueue } from '../../services/shipping/workQueues.js';
-import { shipmentIdOf } from '../shipments.js';
+import { itemIdOf, returnIdOf, shipmentIdOf } from '../ids.js';
 
 const queueQuery = searchPageQuery.extend({ queue: oneOf('queue', WORK_QUEUES).default('all') });
-
-const returnIdOf = (request) => idOf(request, 'returnId', 'return');
 
 export function staffShipmentRoutes(api, context) {
   const shipmentOf = (request) => readShipment(context, request.member, shipmentIdOf(request));
@@ -55,7 +53,7 @@ export function staffShipmentRoutes(api, context) {
     async (request, response) => {
       await settleKeptPiece(context, request.member, {
         shipmentId: shipmentIdOf(request),
-        itemId: idOf(request, 'itemId', 'piece'),
+        itemId: itemIdOf(request),
         ...request.input,
       });
       response.json({ shipment: await shipmentOf(request) });

@@ -1,14 +1,12 @@
 import { stylistsOnly } from '../../middleware/access.js';
 import { described } from '../../middleware/described.js';
-import { idOf, pageQuery } from '../../middleware/input.js';
-import { withItems } from '../../services/catalog/memory/snapshot.js';
-import { readCloset } from '../../services/closet/closet.js';
+import { pageQuery } from '../../middleware/input.js';
+import { findItem, withItems } from '../../services/catalog/memory/snapshot.js';
+import { readEntries } from '../../services/closet/entries.js';
 import { listHeldPieces } from '../../services/shipping/rentedItems.js';
 import { findClient, listChats } from '../../services/stylist/clients.js';
 import { addPick, listPicks, removePick } from '../../services/stylist/picks.js';
-
-const memberIdOf = (request) => idOf(request, 'memberId', 'member');
-const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
+import { itemIdOf, memberIdOf } from '../ids.js';
 
 export function stylistRoutes(api, context) {
   api.get(
@@ -26,7 +24,7 @@ export function stylistRoutes(api, context) {
     described('Read a member’s fit profile, closet and picks'),
     async (request, response) => {
       const member = await findClient(context, memberIdOf(request));
-      const { entries } = await readCloset(context, member.id);
+      const entries = await withItems(context, await readEntries(context, member.id));
       const pieces = await withItems(context, await listHeldPieces(context, member.id));
       response.json({ member, entries, pieces, picks: await listPicks(context, member) });
     },
@@ -37,7 +35,7 @@ export function stylistRoutes(api, context) {
     stylistsOnly,
     described('Add a pick to a member’s For You'),
     async (request, response) => {
-      const item = (await context.catalog.refresh()).item(itemIdOf(request));
+      const item = await findItem(context, itemIdOf(request));
       await addPick(context, request.member, memberIdOf(request), item);
       response.json({});
     },

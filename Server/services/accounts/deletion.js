@@ -67,6 +67,10 @@ export function deleteAccount(outside, memberId) {
     // Members who reacted to each other's Looks would deadlock, so deletions take turns.
     await context.db.rows(`select pg_advisory_xact_lock(hashtext('account deletion'))`);
     await lockMember(context, memberId);
+    // A comment locks her Look and then needs her row for its notice, so the Looks come first.
+    await context.db.rows('select from looks where author_id = $1 order by id for update', [
+      memberId,
+    ]);
     // The stronger lock also waits for rows that are being added in her name.
     await context.db.rows('select from members where id = $1 for update', [memberId]);
     await checkNothingOpen(context, memberId);

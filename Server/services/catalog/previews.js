@@ -2,7 +2,7 @@ import { Refusal } from '@clothing-rental/rules/refusal';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { itemPage } from './itemPages.js';
-import { lockItem } from '../inventory/items.js';
+import { lockItemOrGiveUp } from '../inventory/items.js';
 import { withItems } from './memory/snapshot.js';
 
 export async function listUnrated(context, memberId, { cursor, limit }) {
@@ -28,7 +28,7 @@ export async function listRated(context, memberId, { cursor, limit }) {
 
 export function ratePreview(outside, memberId, itemId, { stars, wouldRent }) {
   return transaction(outside, async (context) => {
-    const item = await lockItem(context, itemId);
+    const item = await lockItemOrGiveUp(context, itemId);
     if (item.status !== 'incoming') {
       throw new Refusal('not_incoming', 'This piece is out of preview, so ratings are closed.');
     }

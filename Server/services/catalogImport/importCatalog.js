@@ -23,20 +23,34 @@ async function withIds({ db }, styles) {
   }));
 }
 
-async function lockStored({ db }, styles) {
+async function planAgainstStored({ db }, styles, options) {
   const items = await db.rows(
     `select ${ITEM_COLUMNS}, (
        select coalesce(json_object_agg(size, stock), '{}') from item_sizes where item_id = items.id
      ) as stock_by_size
-     from items where id = any($1) order by id for no key update`,
+     from items where id = any($1)`,
     [styles.map(({ id }) => id)],
   );
-  return new Map(items.map((item) => [item.id, item]));
+  const storedById = new Map(items.map((item) => [item.id, item]));
+  return styles.map((style) => planStyle(style, storedById.get(style.id), options));
+}
+
+const changesStored = (plan) => !plan.isNew && (plan.isRewritten || plan.counts.length > 0);
+
+/** Locks only the styles that change, as ratings and edits of those wait for the whole import. */
+async function planAndLock(context, styles, options) {
+  const plans = await planAgainstStored(context, styles, options);
+  const changing = styles.filter((_style, index) => changesStored(plans[index]));
+  if (changing.length === 0) return plans;
+  await context.db.rows('select from items where id = any($1) order by id for no key update', [
+    changing.map(({ id }) => id),
+  ]);
+  const lockedPlans = await planAgainstStored(context, changing, options);
+  return plans.map((plan) => (changesStored(plan) ? lockedPlans.shift() : plan));
 }
 
 async function writeBatch(context, styles, options) {
-  const storedById = await lockStored(context, styles);
-  const plans = styles.map((style) => planStyle(style, storedById.get(style.id), options));
+  const plans = await planAndLock(context, styles, options);
   const added = plans.filter((plan) => plan.isNew).map((plan) => plan.after);
   const rewritten = plans.filter((plan) => plan.isRewritten);
   const counts = plans.flatMap((plan) => plan.counts);
@@ -63,7 +77,7 @@ function summarize(plans) {
   const countOf = (test) => plans.filter(test).length;
   const sumOf = (amountOf) => plans.reduce((sum, plan) => sum + amountOf(plan), 0);
   const added = countOf((plan) => plan.isNew);
-  const updated = countOf((plan) => !plan.isNew && (plan.isRewritten || plan.counts.length > 0));
+  const updated = countOf(changesStored);
   return {
     added,
     updated,

@@ -3,7 +3,7 @@ import { photoUrl } from '../media/photos.js';
 import { IMPORT_LOCK } from './importCatalog.js';
 
 const UNUSED = `purpose = 'catalog' and not exists (
-  select from (select unnest(photo_urls) as url from items) as used where used.url = $1 || media.id
+  select from (select unnest(photo_urls) as url from items) as used where lower(used.url) = $1 || media.id
 )`;
 
 /** Deletes the catalog photos that no item shows any more. Returns how many. */

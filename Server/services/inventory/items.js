@@ -23,6 +23,12 @@ export async function lockItem({ db }, itemId) {
   return item;
 }
 
+/** For a member's rating. An import can hold an item for long, and waiters would fill the pool. */
+export async function lockItemOrGiveUp(context, itemId) {
+  await context.db.rows(`set local lock_timeout = '1s'`);
+  return lockItem(context, itemId);
+}
+
 /** Stores items that already have their ids. Those later in the list count as newer. */
 export async function insertItems({ db }, items) {
   await db.rows(

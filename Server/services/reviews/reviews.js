@@ -3,9 +3,9 @@ import { REVIEWABLE_STATES } from '@clothing-rental/rules/reviews';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { AUTHOR, notBlocked } from '../feed/access.js';
-import { lockItem } from '../inventory/items.js';
+import { lockItemOrGiveUp } from '../inventory/items.js';
 import { claimForReview } from '../media/photos.js';
-import { listHerItems } from '../shipping/rentedItems.js';
+import { HER_PIECES, listHerItems } from '../shipping/rentedItems.js';
 
 const REVIEWS = `select r.*, ${AUTHOR} as author from reviews r join members m on m.id = r.member_id`;
 
@@ -31,8 +31,7 @@ export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
 
 async function sizeLastRented({ db }, memberId, itemId) {
   const piece = await db.one(
-    `select piece.size from shipment_items piece join shipments box on box.id = piece.shipment_id
-     where box.member_id = $1 and piece.item_id = $2 and ${IS_REVIEWABLE}
+    `select piece.size from ${HER_PIECES} and piece.item_id = $2 and ${IS_REVIEWABLE}
      order by box.seq desc limit 1`,
     [memberId, itemId],
   );
@@ -60,7 +59,7 @@ export function listUnreviewed(context, memberId, page) {
 /** She has one review of an item, so writing again replaces it. */
 export function saveReview(outside, memberId, itemId, { fit, sizeWorn, text, stars, photoUrls }) {
   return transaction(outside, async (context) => {
-    await lockItem(context, itemId);
+    await lockItemOrGiveUp(context, itemId);
     if (!(await sizeLastRented(context, memberId, itemId))) {
       throw new Refusal('not_reviewable', 'You can review a piece once it is returned or yours.');
     }
@@ -77,10 +76,13 @@ export function saveReview(outside, memberId, itemId, { fit, sizeWorn, text, sta
   });
 }
 
-export async function deleteReview({ db }, memberId, itemId) {
-  const deleted = await db.one(
-    'delete from reviews where member_id = $1 and item_id = $2 returning id',
-    [memberId, itemId],
-  );
-  if (!deleted) throw notFound('review');
+export function deleteReview(outside, memberId, itemId) {
+  return transaction(outside, async (context) => {
+    await lockItemOrGiveUp(context, itemId);
+    const deleted = await context.db.one(
+      'delete from reviews where member_id = $1 and item_id = $2 returning id',
+      [memberId, itemId],
+    );
+    if (!deleted) throw notFound('review');
+  });
 }

@@ -12,7 +12,7 @@ const MESSAGES = `select c.*, ${AUTHOR} as sender
   from chat_messages c join members m on m.id = c.sender_id`;
 
 /** A thread's id is its member's. It is open to her and to every stylist. */
-export async function checkMayChat(context, viewer, threadId) {
+async function checkMayChat(context, viewer, threadId) {
   if (viewer.role === 'ops') {
     throw forbidden('wrong_role', 'Chats are between a member and the stylists.');
   }

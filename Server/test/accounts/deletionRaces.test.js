@@ -81,6 +81,22 @@ describe('deletion in a race', onPostgres, () => {
     assert.deepEqual([status, await countsOf(look), await tracesOf(her)], [200, [0, 0], []]);
   });
 
+  test('a stream of comments on her Look does not hold it off', async () => {
+    const her = await namedMember();
+    const look = await postLook(her);
+    const friends = await Promise.all([1, 2, 3].map(() => world.member()));
+    const streams = friends.map(async (commenter) => {
+      for (let tries = 0; tries < 500; tries += 1) {
+        if ((await statusOf(commenter.post(`/looks/${look.id}/comments`, { text: 'Hi' }))) === 404)
+          return;
+      }
+    });
+    await until(async () => (await countsOf(look))[1] > 3);
+    assert.equal(await statusOf(her.delete('/account')), 200);
+    await Promise.all(streams);
+    assert.deepEqual(await tracesOf(her), []);
+  });
+
   const REACTIONS = {
     comment: (who, look) =>
       who.post(`/looks/${look.id}/comments`, { text: 'Hi' }, { key: randomUUID() }),

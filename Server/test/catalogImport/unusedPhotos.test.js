@@ -73,3 +73,26 @@ test('an old photo that an open edit takes back is kept', onPostgres, async () =
   });
   assert.equal(await statusOf(photoUrls[0]), 200);
 });
+
+test('a photo whose id was given in capitals counts as used', async () => {
+  const url = await storeUpload(world.context, world.ops.id, await plainPhoto('pink'));
+  await world.item({ photoUrls: [url.replace(/[^/]+$/, (id) => id.toUpperCase())] });
+  await removeUnused();
+  assert.equal(await statusOf(url), 200);
+});
+
+test(
+  'an open import holds only the styles that it changes, and not for long',
+  onPostgres,
+  async () => {
+    const { id } = await importStyle('HELD', ['navy']);
+    const her = await world.member();
+    const review = () => her.delete(`/items/${id}/reviews/mine`);
+    for (const [color, status] of Object.entries({ navy: 404, teal: 503 })) {
+      await transaction(world.context, async (context) => {
+        await importStyle('HELD', [color], context);
+        await assert.rejects(review(), { status });
+      });
+    }
+  },
+);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { listRoutes } from '../../routes/list.js';
+import { listRoutes } from '../../openapi/routeList.js';
 import {
   ALLOWED,
   EXPECTED_ACCESS,

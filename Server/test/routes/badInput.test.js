@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { listRoutes } from '../../routes/list.js';
+import { listRoutes } from '../../openapi/routeList.js';
 import { ODD_VALUES, WRONG_VALUES } from './badValues.js';
 import { validRequest } from './requests/index.js';
 import { casesFor } from './spoiledRequests.js';

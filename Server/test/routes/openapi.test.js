@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { z } from 'zod';
 import { describeApi, OPENAPI_FILE } from '../../openapi/document.js';
-import { listRoutes } from '../../routes/list.js';
+import { listRoutes } from '../../openapi/routeList.js';
 import { validRequest } from './requests/index.js';
 import { openScene } from './support/scene.js';
 import { send } from './support/send.js';

@@ -115,3 +115,7 @@ export async function withItems(context, rows) {
   const catalog = await context.catalog.refresh();
   return rows.map((row) => ({ ...row, item: catalog.item(row.itemId) }));
 }
+
+export async function findItem(context, itemId) {
+  return (await context.catalog.refresh()).item(itemId);
+}

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { samplePhoto } from '../testing/photos.js';
-import { postLook, startLook } from './support/looks.js';
-import { eventually, OFFLINE, setStage } from './support/stage.js';
+import { samplePhoto } from '../../testing/photos.js';
+import { postLook, startLook } from '../support/looks.js';
+import { eventually, OFFLINE, setStage } from '../support/stage.js';
 
 const stage = setStage();
 
@@ -25,7 +25,7 @@ test('a draft whose tagged box was canceled can still be posted', async () => {
   await device.tap(box.items[0].item.name, 'checkbox');
   await member.post(`/shipments/${box.id}/cancel`);
 
-  device.expectRefusal(422);
+  device.expectRefusal(422, '/looks');
   await device.tap('Post');
   await device.see('You can tag only pieces that you have rented.');
   await device.tap('Try again');

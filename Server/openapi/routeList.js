@@ -1,5 +1,5 @@
 import { membersOnly, opsOnly, stylistsOnly } from '../middleware/access.js';
-import { apiRoutes } from './index.js';
+import { apiRoutes } from '../routes/index.js';
 
 const ROLE_OF_GUARD = new Map([
   [membersOnly, 'member'],

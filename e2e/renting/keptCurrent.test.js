@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { closetOnServer, editEntry } from './support/closet.js';
-import { eventually, setStage } from './support/stage.js';
+import { closetOnServer, editEntry } from '../support/closet.js';
+import { eventually, setStage } from '../support/stage.js';
 
 const stage = setStage();
 

@@ -1,0 +1,7 @@
+import { idOf } from '../middleware/input.js';
+
+export const itemIdOf = (request) => idOf(request, 'itemId', 'piece');
+export const lookIdOf = (request) => idOf(request, 'lookId', 'Look');
+export const memberIdOf = (request) => idOf(request, 'memberId', 'member');
+export const returnIdOf = (request) => idOf(request, 'returnId', 'return');
+export const shipmentIdOf = (request) => idOf(request, 'shipmentId', 'shipment');
