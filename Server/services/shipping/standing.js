@@ -14,13 +14,8 @@ const IS_SENT_BACK = `exists (
   where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id
 )`;
 
-const IS_NOT_SENT_BACK = `not exists (
-  select from returns r join return_items sent on sent.return_id = r.id
-  where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id
-)`;
-
 /** Those of them that are not on their way back. */
-export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and ${IS_NOT_SENT_BACK}`;
+export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and not ${IS_SENT_BACK}`;
 
 /** True of a subscription `s` whose member has pieces that she is no longer paying for. */
 export const OVERDUE = `s.status in ('past_due', 'paused', 'canceled') and exists (
@@ -46,7 +41,7 @@ const STANDING = `
   from subscriptions s join plans p on p.id = s.plan_id,
     lateral (
       select count(*)::int as items_out,
-        count(*) filter (where ${IS_NOT_SENT_BACK})::int as pieces_not_sent_back
+        count(*) filter (where not ${IS_SENT_BACK})::int as pieces_not_sent_back
       from ${PIECES_OUT} and ${IS_HERS}
     ) pieces
   where s.member_id = wanted.key`;
