@@ -2,7 +2,7 @@ import { isDue, whenDue } from '@clothing-rental/rules/billing/decisions';
 import { sharedLookup } from '../../database/lookups.js';
 import { transaction } from '../../database/transaction.js';
 import { DatabaseUnavailable } from '../../database/unavailable.js';
-import { lockStandings } from '../shipping/standing.js';
+import { lockFreeStandings, lockStandings } from '../shipping/standing.js';
 import { announceScheduledChanges } from './billingNotices.js';
 import { abandonedBy, finishCharges } from './collect.js';
 import { openCharges, pendingCharges } from './ledger.js';
@@ -28,10 +28,10 @@ async function dueAmong(context, memberIds) {
 }
 
 /** Makes the changes that cost nothing, and returns the ids of the charges to finish. */
-function beginWhatIsDue(outside, memberIds) {
+function beginWhatIsDue(outside, memberIds, lock) {
   return transaction(outside, async (context) => {
     // Those changes only ever stop a membership, so no box becomes ready here.
-    const standings = await lockStandings(context, memberIds);
+    const standings = await lock(context, memberIds);
     const plans = await listPlans(context);
     const now = context.now();
     const pending = await pendingCharges(context, memberIds);
@@ -52,24 +52,27 @@ function beginWhatIsDue(outside, memberIds) {
   });
 }
 
-/** @param onGatewayError as `finishCharges` takes it */
-async function runWhatIsDue(context, memberIds, onGatewayError) {
+/** @param options.onGatewayError as `finishCharges` takes it */
+async function runWhatIsDue(context, memberIds, { lock, onGatewayError }) {
   let dueIds = memberIds;
   while (dueIds.length > 0) {
-    const chargeIds = await beginWhatIsDue(context, dueIds);
+    const chargeIds = await beginWhatIsDue(context, dueIds, lock);
     dueIds = await dueAmong(context, await finishCharges(context, chargeIds, onGatewayError));
   }
 }
 
 /** Runs her renewal now if the job has not reached it, so she never acts on a lapsed period. */
 export async function bringUpToDate(context, memberId) {
-  await runWhatIsDue(context, await dueAmong(context, [memberId]), (error) => {
-    throw error;
+  await runWhatIsDue(context, await dueAmong(context, [memberId]), {
+    lock: lockStandings,
+    onGatewayError(error) {
+      throw error;
+    },
   });
 }
 
 /** Runs `work(someIds, logFailure)` on each batch in turn, until the server begins to stop. */
-async function inBatches(context, ids, work) {
+async function billInBatches(context, ids, work) {
   function logFailure(error) {
     if (error instanceof DatabaseUnavailable) throw error;
     context.log.error({ error }, 'billing a member failed');
@@ -93,9 +96,12 @@ export async function runDueBilling(context) {
     [abandonedBy(context)],
   );
   const chargeIds = abandoned.map((charge) => charge.id);
-  await inBatches(context, chargeIds, (ids, onError) => finishCharges(context, ids, onError));
+  await billInBatches(context, chargeIds, (ids, onError) => finishCharges(context, ids, onError));
 
   const due = await context.db.rows(DUE_MEMBERS, [context.now()]);
   const memberIds = due.map((subscription) => subscription.memberId);
-  await inBatches(context, memberIds, (ids, onError) => runWhatIsDue(context, ids, onError));
+  // Waiting for one busy member would hold her whole batch. The next run finds her again.
+  await billInBatches(context, memberIds, (ids, onGatewayError) =>
+    runWhatIsDue(context, ids, { lock: lockFreeStandings, onGatewayError }),
+  );
 }

@@ -110,6 +110,18 @@ export async function lockStandings(context, memberIds) {
   return readStandings(context, memberIds);
 }
 
+/** As `lockStandings`, but leaves out any member whom another change has locked. */
+export async function lockFreeStandings(context, memberIds) {
+  const free = await context.db.rows(
+    'select id from members where id = any($1) for no key update skip locked',
+    [memberIds],
+  );
+  return readStandings(
+    context,
+    free.map(({ id }) => id),
+  );
+}
+
 /** As `changeStanding`, for many members: runs `work(context, standings)`. */
 export function changeStandings(outside, memberIds, work) {
   return transaction(outside, async (context) => {

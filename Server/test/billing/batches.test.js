@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { onPostgres } from '../../../testing/server.js';
+import { transaction } from '../../database/transaction.js';
+import { lockMember } from '../../services/accounts/members.js';
 import { moneyTaken } from './gatewayFaults.js';
 import {
   laterCharges,
@@ -59,4 +62,16 @@ test('a member whose renewal cannot be written does not hold up her batch', asyn
   await world.clock(MAY_1);
   assert.deepEqual(await laterCharges(stuck), []);
   for (const her of [first, last]) assert.deepEqual(await laterCharges(her), ['renewal 7900 paid']);
+});
+
+test('a member who is busy is left for the next run, and holds up nobody', onPostgres, async () => {
+  const [busy, free] = [await subscriber(world, 'four'), await subscriber(world, 'four')];
+  await transaction(world.context, async (context) => {
+    await lockMember(context, busy.id);
+    await world.clock(MAY_1);
+    assert.deepEqual(await laterCharges(free), ['renewal 7900 paid']);
+    assert.deepEqual(await laterCharges(busy), []);
+  });
+  await world.clock(MAY_1);
+  assert.deepEqual(await laterCharges(busy), ['renewal 7900 paid']);
 });
