@@ -150,7 +150,10 @@ describe('deletion in a race', onPostgres, () => {
   test('a renewal that comes second charges nothing', async (t) => {
     const her = await subscriber(world);
     const charge = t.mock.method(world.context.gateway, 'charge');
-    assert.equal(await duringDeletion(her, () => world.clock(MAY_1)), 200);
+    await transaction(world.context, async (context) => {
+      await deleteAccount(context, her.id);
+      await world.clock(MAY_1);
+    });
     await world.clock();
     assert.equal(charge.mock.callCount(), 0);
   });

@@ -4,6 +4,8 @@ import { upload } from '../../../testing/photos.js';
 import { startWorld } from '../../../testing/server.js';
 import { FIT_PROFILE } from '../../../testing/world.js';
 
+const GIVE_UP_AFTER_MS = 120_000;
+
 /** A world for a whole test file, whose jobs run only when a request or `world.clock` asks. */
 export async function startQuietWorld(options) {
   const world = await startWorld(options);
@@ -13,7 +15,8 @@ export async function startQuietWorld(options) {
 }
 
 export async function until(isTrue) {
-  while (!(await isTrue())) await sleep(20);
+  const signal = AbortSignal.timeout(GIVE_UP_AFTER_MS);
+  while (!(await isTrue())) await sleep(20, null, { signal });
 }
 
 /** Her Updates of one kind, newest first. */
