@@ -18,6 +18,9 @@ const StaffNavigator = staffScreens.component('StaffNavigator');
 
 const DOCUMENT_TITLE = { formatter: () => 'Clothing Rental' };
 
+// The link that launched a phone's app is not for whoever signs in after a sign-out.
+const NO_LAUNCH_LINK = { getInitialURL: () => null };
+
 const ONBOARDING = { routes: [{ name: 'FitProfile' }] };
 
 function Navigation({ links, initialState, hasTopBar, children }) {
@@ -50,6 +53,7 @@ export function RootNavigator() {
     );
   }
 
+  const links = LINKS_OF_ROLE[member.role];
   const isStaff = member.role !== 'member';
   return (
     // The key gives each sign-in its own data, socket and screens.
@@ -63,7 +67,7 @@ export function RootNavigator() {
         <MessagesProvider>
           <LiveProvider>
             <Navigation
-              links={LINKS_OF_ROLE[member.role]}
+              links={farewell ? { ...links, ...NO_LAUNCH_LINK } : links}
               initialState={isNew ? ONBOARDING : undefined}
               hasTopBar
             >

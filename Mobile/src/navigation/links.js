@@ -1,21 +1,11 @@
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import ADDRESSES from './addresses.json';
-
-let isLaunchLinkUsed = false;
-
-// Every sign-in asks for the link that launched the app, and it is only the first one's.
-function takeLaunchLink() {
-  if (isLaunchLinkUsed) return null;
-  isLaunchLinkUsed = true;
-  return Linking.getInitialURL();
-}
 
 // Addresses give the web build its back button and reloads, and phones their links.
 function linksOf({ tabs, screens }) {
   const { everyone } = ADDRESSES;
   return {
     prefixes: ['clothingrental://'],
-    getInitialURL: takeLaunchLink,
     config: {
       initialRouteName: 'Tabs',
       screens: {
