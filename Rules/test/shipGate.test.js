@@ -65,7 +65,10 @@ test('the date of her next box is in her own zone, and is not promised if she is
     gate({ ...used, pendingStatus: 'canceled' }, 4).message,
     /ends on May 1, so no box follows/,
   );
-  assert.match(gate({ ...used, pendingStatus: 'paused' }, 4).message, /pauses on May 1, so no box follows/);
+  assert.match(
+    gate({ ...used, pendingStatus: 'paused' }, 4).message,
+    /pauses on May 1, so no box follows/,
+  );
 });
 
 test('too few and too many say by how much', () => {
