@@ -4,6 +4,7 @@ import { DEFAULT_DATA_DIR, WEB_ROOT } from './places.js';
 import { StartupProblem } from './startupProblem.js';
 
 const commaList = z.string().transform((list) => list.split(',').map((entry) => entry.trim()));
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
 const environmentSchema = z
   .object({
@@ -22,6 +23,10 @@ const environmentSchema = z
       .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
       .optional(),
     MAIL_FROM: z.string().optional(),
+    SERVICE_NAME: z.string().trim().min(1, 'must not be blank').default('Clothing Rental'),
+    SUPPORT_EMAIL: z.email('must be an email address').optional(),
+    PRIVACY_URL: webAddress.optional(),
+    TERMS_URL: webAddress.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((environment) => environment.NODE_ENV !== 'production' || environment.DATABASE_URL, {
@@ -51,6 +56,12 @@ export function readSettings(environment = process.env) {
     fitRequestsPerDay: data.FIT_REQUESTS_PER_DAY,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? 'Clothing Rental <no-reply@localhost>',
+    service: {
+      name: data.SERVICE_NAME,
+      supportEmail: data.SUPPORT_EMAIL ?? null,
+      privacyUrl: data.PRIVACY_URL ?? null,
+      termsUrl: data.TERMS_URL ?? null,
+    },
     logLevel: data.LOG_LEVEL,
     webRoot: WEB_ROOT,
     passwordCost: 12,

@@ -42,6 +42,14 @@ const closet = {
 
 const ACCOUNT = {
   'GET /health': json({ status: z.literal('ready') }),
+  'GET /service': json({
+    service: z.object({
+      name: z.string(),
+      supportEmail: z.string().nullable(),
+      privacyUrl: z.string().nullable(),
+      termsUrl: z.string().nullable(),
+    }),
+  }),
   'POST /auth/signup': SIGNED_IN,
   'POST /auth/login': SIGNED_IN,
   'POST /auth/logout': SIGNED_OUT,

@@ -11,6 +11,7 @@ import { healthRoutes } from './health.js';
 import { photoRoutes, uploadRoutes } from './media.js';
 import { notificationRoutes } from './notifications.js';
 import { reviewRoutes } from './reviews.js';
+import { serviceRoutes } from './service.js';
 import { shipmentRoutes } from './shipments.js';
 import { staffItemRoutes } from './staff/items.js';
 import { moderationRoutes } from './staff/looks.js';
@@ -45,6 +46,7 @@ export function apiRoutes(context) {
   const api = Router();
   api.use(neverCached, jsonBodies);
   healthRoutes(api, context);
+  serviceRoutes(api, context);
   itemRoutes(api, context);
   signInRoutes(api, context);
   photoRoutes(api, context);

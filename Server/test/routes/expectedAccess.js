@@ -31,6 +31,7 @@ const OPS = when(WRONG_ROLE, WRONG_ROLE, ALLOWED);
 
 export const EXPECTED_ACCESS = {
   'GET /health': PUBLIC,
+  'GET /service': PUBLIC,
   'POST /auth/signup': PUBLIC,
   'POST /auth/login': PUBLIC,
   'POST /auth/reset-code': PUBLIC,

@@ -18,6 +18,7 @@ const newAccount = ({ world }) => world.member({ plan: null });
 
 export const ACCOUNT_REQUESTS = {
   'GET /health': () => ({ by: null }),
+  'GET /service': () => ({ by: null }),
 
   'POST /auth/signup': ({ newEmail }) => ({
     by: null,

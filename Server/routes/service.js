@@ -1,0 +1,13 @@
+import { described } from '../middleware/described.js';
+
+export function serviceRoutes(api, context) {
+  api.get(
+    '/service',
+    described('Get the service’s name, support email, privacy policy and terms', {
+      isPublic: true,
+    }),
+    (_request, response) => {
+      response.json({ service: context.settings.service });
+    },
+  );
+}
