@@ -1,4 +1,5 @@
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
