@@ -1,16 +1,41 @@
 import path from 'node:path';
 import { runner as runMigrations } from 'node-pg-migrate';
 import { StartupProblem } from '../config/startupProblem.js';
+import { hasEmbeddedDatabase } from './location.js';
 import { isLostRace } from './lostRace.js';
 import { connectToPostgres } from './postgres.js';
 import { queriesOn } from './queries.js';
 
 const ATTEMPTS = 3;
+const FIRST_MIGRATION = '001_members';
 
-async function connect({ databaseUrl, dataDir }, log) {
+async function connect(settings, log) {
+  const { databaseUrl, dataDir, needsExistingDatabase } = settings;
   if (databaseUrl) return connectToPostgres(databaseUrl, log);
+  if (needsExistingDatabase && !hasEmbeddedDatabase(dataDir)) {
+    throw new StartupProblem(`There is no database in ${dataDir}. Set DATABASE_URL or DATA_DIR.`);
+  }
   const { openEmbedded } = await import('./embedded.js');
-  return openEmbedded(dataDir);
+  return openEmbedded(settings);
+}
+
+async function hasOurSchema(client) {
+  const { rows } = await client.query(`select to_regclass('migrations') as found`);
+  if (!rows[0].found) return false;
+  // Another program's table of that name may have other columns.
+  const { rowCount } = await client.query(
+    `select from migrations where to_jsonb(migrations) ->> 'name' = $1`,
+    [FIRST_MIGRATION],
+  );
+  return rowCount > 0;
+}
+
+async function checkIsOurs(connection) {
+  if (await connection.withClient(hasOurSchema)) return;
+  await connection.close();
+  throw new StartupProblem(
+    'That database holds no Clothing Rental data. Check DATABASE_URL or DATA_DIR.',
+  );
 }
 
 function migrate(client) {
@@ -48,9 +73,11 @@ async function inTransaction(client, begin, work) {
 /**
  * Connects and migrates. `era()` changes whenever the database has been away, since what comes
  * back may be an earlier or another one.
+ * @param settings with `needsExistingDatabase`, it creates neither a database nor a first schema
  */
 export async function openDatabase(settings, log) {
   const { briefBegin, watch, ...connection } = await connect(settings, log);
+  if (settings.needsExistingDatabase) await checkIsOurs(connection);
   await connection.withClient(migrate).catch(explainMissingRights);
   watch();
 
