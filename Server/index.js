@@ -1,11 +1,11 @@
 import { readSettings } from './config/settings.js';
 import { runCommand } from './config/startupProblem.js';
-import { openContext } from './context.js';
+import { openNamedContext } from './scripts/withContext.js';
 import { startServer, stopOnSignal } from './server.js';
 
 await runCommand(async () => {
   const settings = readSettings();
-  const context = await openContext(settings);
+  const context = await openNamedContext(settings);
   const demo = settings.loadsDemo && (await import('./demo/index.js'));
   const signIns = demo && (await demo.ensureDemo(context));
   const server = await startServer(context);

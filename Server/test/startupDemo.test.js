@@ -116,6 +116,6 @@ describe('the demo', onEmbedded, () => {
     await server.stop();
     const { status, stdout } = await runScript('scripts/audit.js', { DATA_DIR: folder.path });
     assert.equal(status, 0, stdout);
-    assert.match(stdout, /^garments: clean/);
+    assert.match(stdout, /^garments: clean/m);
   });
 });
