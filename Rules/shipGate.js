@@ -3,8 +3,10 @@ import { counted, formatDay } from './text.js';
 
 /*
  * A member's `standing` is what decides whether she can ship, apart from her closet:
- * { subscription (with slots and cadence) or null, itemsOut, piecesNotSentBack, returnPending,
- *   returnedSinceLastShipment }
+ * { subscription (with slots and cadence) or null, itemsOut, piecesNotSentBack, piecesAtHome,
+ *   piecesMissing, returnPending, returnedSinceLastShipment }
+ * Pieces not sent back include those of a box on its way to her. Those at home are the rest, and
+ * include the ones that were missing from a return.
  */
 
 export function isMonthlyShipmentUsed(subscription) {
@@ -39,14 +41,13 @@ export function boxSize({ subscription, itemsOut, returnPending, piecesNotSentBa
   return { min: 1, max: staying < slots ? slots - staying : slots };
 }
 
-function billingMessage({ subscription, piecesNotSentBack }) {
+function billingMessage({ subscription, piecesAtHome }) {
   if (subscription.status === 'past_due') {
     return 'Your last payment didn’t go through. Pay now to ship again.';
   }
   const state = subscription.status === 'paused' ? 'is paused' : 'has ended';
-  const owed =
-    piecesNotSentBack > 0 ? ` Please send back ${counted(piecesNotSentBack, 'piece')}.` : '';
-  return `Your membership ${state}.${owed} Resume it to ship again.`;
+  const request = piecesAtHome > 0 ? ` Please send back ${counted(piecesAtHome, 'piece')}.` : '';
+  return `Your membership ${state}.${request} Resume it to ship again.`;
 }
 
 const STOPS = { paused: 'pauses', canceled: 'ends' };

@@ -92,7 +92,7 @@ test('a hold names every condition that is left before her next box', () => {
   assert.match(gate(UNLIMITED, 0, oneReturning).message, /can ship once we receive it\.$/);
   assert.match(gate(used, 0, { itemsOut: 7 }).message, /from May 1, once everything is back\./);
   assert.match(
-    gate({ ...used, status: 'canceled' }, 0, oneReturning).message,
+    gate({ ...used, status: 'canceled' }, 0, { ...oneReturning, piecesAtHome: 6 }).message,
     /send back 6 pieces/,
   );
 });

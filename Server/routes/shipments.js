@@ -89,6 +89,7 @@ export function shipmentRoutes(api, context) {
     described('Take a return back'),
     async (request, response) => {
       const returnId = returnIdOf(request);
+      await bringUpToDate(context, request.member.id);
       response.json(await shown(request, await withdrawReturn(context, request.member, returnId)));
     },
   );

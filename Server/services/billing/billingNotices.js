@@ -1,4 +1,5 @@
 import { nextRetryOf } from '@clothing-rental/rules/billing/decisions';
+import { piecesRequest } from '@clothing-rental/rules/billing/unpaidPieces';
 import { formatMoney } from '@clothing-rental/rules/money';
 import { counted } from '@clothing-rental/rules/text';
 import { notify } from '../notifications/notify.js';
@@ -21,16 +22,28 @@ const WORDING = {
     title: 'Your membership is paused',
     body: 'Nothing is charged until you resume.',
   }),
-  canceled: ({ piecesNotSentBack }, charge) => ({
+  canceled: (_standing, charge) => ({
     title: 'Your membership has ended',
-    body: [
-      charge ? 'We couldn’t take your payment.' : 'You won’t be charged again.',
-      piecesNotSentBack > 0
-        ? `Please send back the ${counted(piecesNotSentBack, 'piece')} you still have.`
-        : 'You’re welcome back any time.',
-    ].join(' '),
+    body: charge
+      ? 'We couldn’t take your payment.'
+      : 'You won’t be charged again, and you’re welcome back any time.',
   }),
 };
+
+/** A notice that asks for her pieces counts as that week's reminder, which a retry must not repeat. */
+function noticeOf({ standing, changes, charge }) {
+  const { status } = changes;
+  const { title, body } = WORDING[status](standing, charge, changes);
+  const hasStopped = status !== 'active' && status !== standing.subscription.status;
+  const request = hasStopped && piecesRequest(status, standing);
+  if (!request) return { kind: 'billing', title, body, data: { status } };
+  return {
+    kind: 'billing',
+    title,
+    body: `${body} ${request}`,
+    data: { status, asksForPieces: true },
+  };
+}
 
 /**
  * Tells members what a period's end or a retry did. Those who get the same words share a statement.
@@ -38,13 +51,8 @@ const WORDING = {
  */
 export async function announceScheduledChanges(context, decided) {
   const audiences = new Map();
-  for (const { memberId, standing, changes, charge } of decided) {
-    const { status } = changes;
-    const notice = {
-      kind: 'billing',
-      ...WORDING[status](standing, charge, changes),
-      data: { status },
-    };
+  for (const { memberId, ...decision } of decided) {
+    const notice = noticeOf(decision);
     const words = JSON.stringify(notice);
     if (!audiences.has(words)) audiences.set(words, { notice, memberIds: [] });
     audiences.get(words).memberIds.push(memberId);

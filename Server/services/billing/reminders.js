@@ -1,9 +1,10 @@
 import { DAY_MS } from '@clothing-rental/rules/billing/periods';
+import { piecesReminder, REMINDER_EVERY_DAYS } from '@clothing-rental/rules/billing/unpaidPieces';
 import { notify } from '../notifications/notify.js';
-import { PIECES_NOT_SENT_BACK } from '../shipping/standing.js';
+import { HAS_NO_PAID_PERIOD } from '../shipping/overdue.js';
+import { PIECES_NOT_SENT_BACK, PIECES_OUT, readStanding } from '../shipping/standing.js';
 
 const PAUSE_WARNING_MS = 3 * DAY_MS;
-const OVERDUE_REMINDER_MS = 7 * DAY_MS;
 
 const HAS_PIECES = `exists (select from ${PIECES_NOT_SENT_BACK} and box.member_id = s.member_id)`;
 
@@ -24,25 +25,36 @@ async function warnOfBlockedPauses(context) {
   }
 }
 
-// These go weekly. A notice that her membership ended counts as the first.
-async function remindCanceledMembers(context) {
-  const subscriptions = await context.db.rows(
-    `select s.member_id, last.id as last_notice_id from subscriptions s
-     left join lateral (
-       select id, created_at from notifications
-       where member_id = s.member_id and kind = 'billing' and data ->> 'status' = 'canceled'
-       order by id desc limit 1
-     ) last on true
-     where s.status = 'canceled' and coalesce(last.created_at <= $1, true) and ${HAS_PIECES}`,
-    [new Date(context.now() - OVERDUE_REMINDER_MS)],
-  );
-  for (const { memberId, lastNoticeId } of subscriptions) {
+// A notice that her membership has ended also starts her week. So a member whose payment is about
+// to be retried waits, since that may end it.
+const MEMBERS_TO_REMIND = `
+  select s.member_id, last.id as last_notice_id from subscriptions s
+  left join lateral (
+    select id, created_at from notifications
+    where member_id = s.member_id and kind = 'billing'
+      and (data ->> 'asksForPieces' = 'true' or data ->> 'status' = 'canceled')
+    order by id desc limit 1
+  ) last on true
+  where ${HAS_NO_PAID_PERIOD} and coalesce(s.next_retry_at > $1, true)
+    and coalesce(last.created_at <= $2, true)
+    and exists (
+      select from ${PIECES_OUT} and box.member_id = s.member_id and box.delivered_at is not null
+    )`;
+
+async function remindOfUnpaidPieces(context) {
+  const now = context.now();
+  const aWeekAgo = new Date(now - REMINDER_EVERY_DAYS * DAY_MS);
+  const members = await context.db.rows(MEMBERS_TO_REMIND, [now, aWeekAgo]);
+  for (const { memberId, lastNoticeId } of members) {
     if (context.signal?.aborted) return;
+    const standing = await readStanding(context, memberId);
+    const reminder = standing.subscription && piecesReminder(standing);
+    if (!reminder) continue;
     await notify(context, [memberId], {
       kind: 'billing',
-      title: 'Please send your pieces back',
-      body: 'Your membership has ended. Start a return under Shipments, or buy what you love.',
-      data: { status: 'canceled' },
+      ...reminder,
+      data: { status: standing.subscription.status, asksForPieces: true },
+      // Two processes that find her at once make the same key, so only one reminder is stored.
       onceKey: `overdue after ${lastNoticeId}`,
     });
   }
@@ -50,5 +62,5 @@ async function remindCanceledMembers(context) {
 
 export async function sendBillingReminders(context) {
   await warnOfBlockedPauses(context);
-  await remindCanceledMembers(context);
+  await remindOfUnpaidPieces(context);
 }

@@ -9,8 +9,11 @@ async function accountOf(context, { subscription }) {
 }
 
 export async function readSubscription(context, memberId) {
-  const { subscription, itemsOut, piecesNotSentBack } = await readStanding(context, memberId);
-  return subscription && { ...subscription, itemsOut, piecesNotSentBack };
+  const standing = await readStanding(context, memberId);
+  const { subscription, itemsOut, piecesNotSentBack, piecesAtHome, piecesMissing } = standing;
+  return (
+    subscription && { ...subscription, itemsOut, piecesNotSentBack, piecesAtHome, piecesMissing }
+  );
 }
 
 export async function quotePlan(context, memberId, { planId, when }) {

@@ -1,3 +1,5 @@
+import { isDue } from '@clothing-rental/rules/billing/decisions';
+import { returnWithdrawalBlock } from '@clothing-rental/rules/billing/unpaidPieces';
 import { notFound, Refusal } from '@clothing-rental/rules/refusal';
 import {
   piecesAtHome,
@@ -19,14 +21,14 @@ export async function afterReturnStep(context, shipment, actor, step, returnId) 
   return returns.find((candidate) => candidate.id === returnId);
 }
 
-/** Runs `work(context, shipment, theReturn)` with the return's member locked. */
+/** Runs `work(context, shipment, theReturn, standing)` with the return's member locked. */
 export async function changeReturn(outside, actor, returnId, work) {
   const found = await outside.db.one('select shipment_id from returns where id = $1', [returnId]);
   if (!found) throw notFound('return');
-  return changeShipment(outside, actor, found.shipmentId, (context, shipment) => {
+  return changeShipment(outside, actor, found.shipmentId, (context, shipment, standing) => {
     const theReturn = shipment.returns.find((candidate) => candidate.id === returnId);
     if (!theReturn) throw notFound('return');
-    return work(context, shipment, theReturn);
+    return work(context, shipment, theReturn, standing);
   });
 }
 
@@ -64,10 +66,18 @@ export function startReturn(outside, member, shipmentId, chosenIds) {
   });
 }
 
+function checkMayKeepPieces(context, { subscription }) {
+  const block = returnWithdrawalBlock(subscription);
+  if (block) throw block;
+  // Her period has ended this moment, and whether another follows is not yet known.
+  if (isDue({ subscription, now: context.now() })) throw paymentPending();
+}
+
 /** Returns the shipment's id. */
 export function withdrawReturn(outside, member, returnId) {
-  return changeReturn(outside, member, returnId, async (context, shipment, theReturn) => {
+  return changeReturn(outside, member, returnId, async (context, shipment, theReturn, standing) => {
     if (theReturn.status !== 'started') throw outOfOrder('We have already received this return.');
+    checkMayKeepPieces(context, standing);
 
     await context.db.rows('delete from returns where id = $1', [returnId]);
     await afterReturnStep(context, shipment, member, 'return_withdrawn');

@@ -9,19 +9,14 @@ import { notify } from '../notifications/notify.js';
 export const PIECES_OUT = `shipment_items piece join shipments box on box.id = piece.shipment_id
   where piece.state in ('out', 'kept')`;
 
-const IS_SENT_BACK = `exists (
-  select from returns r join return_items sent on sent.return_id = r.id
-  where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id
-)`;
+/** A `from` and `where` over the return `r` in which that piece is on its way back, if any. */
+export const STARTED_RETURN = `returns r join return_items sent on sent.return_id = r.id
+  where r.shipment_id = box.id and r.status = 'started' and sent.item_id = piece.item_id`;
 
-/** Those of them that are not on their way back. */
+const IS_SENT_BACK = `exists (select from ${STARTED_RETURN})`;
+
+/** The pieces that are out, and not on their way back. */
 export const PIECES_NOT_SENT_BACK = `${PIECES_OUT} and not ${IS_SENT_BACK}`;
-
-/** True of a subscription `s` whose member has pieces that she is no longer paying for. */
-export const OVERDUE = `s.status in ('past_due', 'paused', 'canceled') and exists (
-  select from ${PIECES_OUT} and box.member_id = s.member_id
-    and (s.status <> 'paused' or piece.state = 'kept' or not ${IS_SENT_BACK})
-)`;
 
 const IS_HERS = 'box.member_id = s.member_id';
 
@@ -41,27 +36,38 @@ const STANDING = `
   from subscriptions s join plans p on p.id = s.plan_id,
     lateral (
       select count(*)::int as items_out,
-        count(*) filter (where not ${IS_SENT_BACK})::int as pieces_not_sent_back
-      from ${PIECES_OUT} and ${IS_HERS}
+        count(*) filter (where not is_sent_back)::int as pieces_not_sent_back,
+        count(*) filter (where not is_sent_back and is_delivered)::int as pieces_at_home,
+        count(*) filter (where not is_sent_back and state = 'kept')::int as pieces_missing
+      from (
+        select piece.state, box.delivered_at is not null as is_delivered,
+          ${IS_SENT_BACK} as is_sent_back
+        from ${PIECES_OUT} and ${IS_HERS}
+        offset 0 -- Keeps the planner from looking for each piece's return three times.
+      ) piece
     ) pieces
   where s.member_id = wanted.key`;
 
 const lookUpStanding = sharedLookup('uuid', STANDING);
 const standingRows = rowsByKey('uuid', STANDING);
 
-const NEVER_SUBSCRIBED = {
-  subscription: null,
+const NOTHING_OUT = {
   itemsOut: 0,
   piecesNotSentBack: 0,
+  piecesAtHome: 0,
+  piecesMissing: 0,
   returnPending: false,
   returnedSinceLastShipment: false,
 };
 
 function standingOf(row) {
-  if (!row) return NEVER_SUBSCRIBED;
-  const { itemsOut, piecesNotSentBack, returnPending, returnedSinceLastShipment, ...subscription } =
-    row;
-  return { subscription, itemsOut, piecesNotSentBack, returnPending, returnedSinceLastShipment };
+  if (!row) return { subscription: null, ...NOTHING_OUT };
+  const standing = { subscription: {} };
+  for (const [field, value] of Object.entries(row)) {
+    const part = field in NOTHING_OUT ? standing : standing.subscription;
+    part[field] = value;
+  }
+  return standing;
 }
 
 /** Her subscription and where her pieces are: what the Ship gate and billing decide from. */

@@ -1,8 +1,8 @@
 import { fold } from '@clothing-rental/rules/text';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { containing } from '../../database/queries.js';
+import { isOverdue, returnCutoff } from './overdue.js';
 import { presentShipments, SHIPMENT_COLUMNS, SHIPMENTS_WITH_MEMBERS } from './records.js';
-import { OVERDUE } from './standing.js';
 
 const withStatus = (status) => `select id, seq as place from shipments where status = '${status}'`;
 
@@ -27,13 +27,14 @@ const QUEUES = {
 
 const EVERY_SHIPMENT = 'select id, seq as place from shipments';
 
-export function countWork({ db }) {
+export function countWork(context) {
   const counts = Object.entries(QUEUES).map(
     ([name, queue]) => `(select count(*)::int from (${queue}) queue) as ${name}`,
   );
-  return db.one(
+  return context.db.one(
     `select ${counts.join(', ')},
-       (select count(*)::int from subscriptions s where ${OVERDUE}) as overdue`,
+       (select count(*)::int from subscriptions s where ${isOverdue('$1')}) as overdue`,
+    [returnCutoff(context)],
   );
 }
 

@@ -1,3 +1,4 @@
+import { returnWithdrawalBlock } from '@clothing-rental/rules/billing/unpaidPieces';
 import {
   canStartReturn,
   piecesAtHome,
@@ -87,16 +88,37 @@ function ReturnSheet({ shipment, onClose }) {
   );
 }
 
+function useWithdrawalBlock() {
+  const subscription = useCloset().standing?.subscription;
+  return subscription ? returnWithdrawalBlock(subscription) : null;
+}
+
 function WithdrawSheet({ shipment, onClose }) {
   const [returnId] = useState(() => returnWithStatus(shipment, 'started').id);
+  const change = useStep(() => shipmentsApi.withdrawReturn(returnId), 'Return taken back', onClose);
   return (
     <ConfirmSheet
       title="Take back this return?"
       message="Do this only if you haven’t sent the pieces yet. They stay with you."
       action="Keep the pieces"
-      change={useStep(() => shipmentsApi.withdrawReturn(returnId), 'Return taken back', onClose)}
+      disabled={change.error?.code === 'billing'}
+      change={change}
       onClose={onClose}
     />
+  );
+}
+
+function WhyReturnStands({ block }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <Note tone="warning" text={block.message} />
+      <Button
+        kind="secondary"
+        label="See my membership"
+        onPress={() => navigation.navigate('Membership')}
+      />
+    </>
   );
 }
 
@@ -114,9 +136,12 @@ export function MemberAction({ shipment }) {
   // The open sheet outlives the action, so that a refusal can still be read.
   const [opened, setOpened] = useState(null);
   const action = actionFor(shipment);
+  const withdrawalBlock = useWithdrawalBlock();
+  const block = action?.Sheet === WithdrawSheet && withdrawalBlock;
   return (
     <>
-      {action && (
+      {block && <WhyReturnStands block={block} />}
+      {action && !block && (
         <Button label={action.label} kind={action.kind} onPress={() => setOpened(action)} />
       )}
       {opened && <opened.Sheet shipment={shipment} onClose={() => setOpened(null)} />}

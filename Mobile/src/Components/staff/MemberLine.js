@@ -1,9 +1,22 @@
+import { RETURN_OVERDUE_DAYS } from '@clothing-rental/rules/billing/unpaidPieces';
 import { counted } from '@clothing-rental/rules/text';
 import { Avatar } from '../account/Avatar';
 import { STATUS_PILLS } from '../billing/billingWording';
 import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
+
+const OVERDUE_REASONS = {
+  at_home: 'pieces at home with no return started',
+  missing: 'a piece was missing from her return',
+  return_late: `her return is ${RETURN_OVERDUE_DAYS} days old or more`,
+  returning: 'her return has not arrived yet',
+  undelivered: 'her box is not marked delivered',
+};
+
+function overdueText(reasons) {
+  return `Overdue: ${reasons.map((reason) => OVERDUE_REASONS[reason]).join('; ')}.`;
+}
 
 function rentalText({ planName, itemsOut, piecesNotSentBack }) {
   if (!planName) return 'No plan';
@@ -13,7 +26,7 @@ function rentalText({ planName, itemsOut, piecesNotSentBack }) {
 }
 
 export function MemberLine({ member }) {
-  const { displayName, email, status } = member;
+  const { displayName, email, status, overdueReasons } = member;
   return (
     <Row top>
       <Avatar person={{ displayName }} />
@@ -26,6 +39,11 @@ export function MemberLine({ member }) {
           <Text variant="small">{rentalText(member)}</Text>
           {status && <Pill {...STATUS_PILLS[status]} />}
         </Row>
+        {overdueReasons.length > 0 && (
+          <Text variant="small" tone="danger">
+            {overdueText(overdueReasons)}
+          </Text>
+        )}
       </Column>
     </Row>
   );
