@@ -17,12 +17,15 @@ export async function interposeNetwork(context) {
   });
   await context.routeWebSocket('**/live', (socket) => {
     if (conditions.isDown || conditions.isSocketDown) return socket.close();
-    sockets.add(socket).add(socket.connectToServer());
+    socket.connectToServer();
+    sockets.add(socket);
   });
 
   async function set(changes) {
     Object.assign(conditions, changes);
     if (!conditions.isDown && !conditions.isSocketDown) return;
+    // Only the page's end: Playwright passes on what the page has sent, and then closes the other.
+    // Closing that one first would have Chromium log an error for a message still on its way.
     await Promise.all([...sockets].map((socket) => socket.close()));
     sockets.clear();
   }

@@ -81,8 +81,9 @@ export class LiveSocket {
     this.#confirmed.clear();
   }
 
+  // A socket is closing for a while before it says so. The next one sends every topic again.
   #send(message) {
-    this.#socket.send(JSON.stringify(message));
+    if (this.#socket.readyState === WebSocket.OPEN) this.#socket.send(JSON.stringify(message));
   }
 
   #receive(message) {
