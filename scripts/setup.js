@@ -6,6 +6,7 @@ import path from 'node:path';
 
 export const ROOT = path.resolve(import.meta.dirname, '..');
 export const MOBILE = path.join(ROOT, 'Mobile');
+export const CACHE = path.join(ROOT, 'node_modules/.cache/clothing-rental');
 export const EXPO_CLI = path.join(ROOT, 'node_modules/expo/bin/cli');
 
 const WEB_BUILD = path.join(MOBILE, 'dist');

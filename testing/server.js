@@ -1,5 +1,6 @@
 import { startStandIn } from '../Server/standIn/standIn.js';
 import { createDatabase } from './postgres.js';
+import { migratedTemplate } from './template.js';
 import { openWorld } from './world.js';
 
 const CLUSTER_URL = process.env.TEST_DATABASE_URL;
@@ -13,6 +14,10 @@ export const onPostgres = { skip: !CLUSTER_URL && 'needs PostgreSQL' };
  */
 export async function startWorld({ databaseUrl: sharedUrl, ...overrides } = {}) {
   const databaseUrl = sharedUrl ?? (CLUSTER_URL && (await createDatabase(CLUSTER_URL)));
-  const server = await startStandIn({ PORT: '0', STAND_IN_DATABASE_URL: databaseUrl }, overrides);
+  const embeddedTemplate = databaseUrl ? undefined : await migratedTemplate();
+  const server = await startStandIn(
+    { PORT: '0', STAND_IN_DATABASE_URL: databaseUrl },
+    { embeddedTemplate, ...overrides },
+  );
   return { ...server, ...(await openWorld(server.url)), databaseUrl };
 }
