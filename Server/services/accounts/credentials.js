@@ -1,23 +1,9 @@
-import { createHash } from 'node:crypto';
 import { DEFAULT_NOTIF_PREFS } from '@clothing-rental/rules/notifications';
 import { Refusal } from '@clothing-rental/rules/refusal';
-import bcrypt from 'bcrypt';
 import { transaction } from '../../database/transaction.js';
 import { MEMBER_COLUMNS, searchTextOf } from './members.js';
+import { hashPassword, passwordMatches } from './passwordHashes.js';
 import { startSession } from './sessions.js';
-
-// bcrypt ignores bytes after the 72nd, so it is given a digest of the whole password.
-function digest(password) {
-  return createHash('sha256').update(password.normalize('NFKC')).digest('base64');
-}
-
-export function hashPassword({ settings }, password) {
-  return bcrypt.hash(digest(password), settings.passwordCost);
-}
-
-export function passwordMatches(password, passwordHash) {
-  return bcrypt.compare(digest(password), passwordHash);
-}
 
 export async function createAccount(context, account, { role = 'member', isSample = false } = {}) {
   const member = await context.db.one(

@@ -3,8 +3,8 @@ import { invalid } from '@clothing-rental/rules/refusal';
 import { RESET_CODE_DIGITS, RESET_CODE_MINUTES } from '@clothing-rental/rules/schemas/account';
 import { transaction } from '../../database/transaction.js';
 import { checkMailIsSetUp, sendMail } from '../mail.js';
-import { hashPassword, passwordMatches } from './credentials.js';
 import { lockMember } from './members.js';
+import { hashPassword, passwordMatches } from './passwordHashes.js';
 import { endSessionsOf, startSession } from './sessions.js';
 
 const TRIES_PER_CODE = 5;

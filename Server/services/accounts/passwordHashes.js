@@ -1,0 +1,15 @@
+import { createHash } from 'node:crypto';
+import bcrypt from 'bcrypt';
+
+// bcrypt ignores bytes after the 72nd, so it is given a digest of the whole password.
+function digest(password) {
+  return createHash('sha256').update(password.normalize('NFKC')).digest('base64');
+}
+
+export function hashPassword({ settings }, password) {
+  return bcrypt.hash(digest(password), settings.passwordCost);
+}
+
+export function passwordMatches(password, passwordHash) {
+  return bcrypt.compare(digest(password), passwordHash);
+}
