@@ -1,6 +1,6 @@
 import { createLog } from './config/log.js';
 import { openDatabase } from './database/index.js';
-import { createLocalGateway } from './services/billing/localGateway.js';
+import { openGateway } from './gateways/index.js';
 import { followCatalog } from './services/catalog/followCatalog.js';
 
 /** What every service works with. Each takes it as its first argument. */
@@ -12,7 +12,8 @@ export async function openContext(settings, now = () => new Date()) {
     log,
     db,
     now,
-    gateway: createLocalGateway(db),
+    // Null only for a command that moves no money, in a production that has not named one.
+    gateway: settings.paymentGateway && (await openGateway({ settings, db, log })),
     catalog: followCatalog(db),
   };
 }

@@ -1,11 +1,14 @@
 import { readSettings } from './config/settings.js';
 import { runCommand } from './config/startupProblem.js';
+import { checkGatewayIsNamed, checkGatewayIsNotForgotten } from './gateways/choice.js';
 import { openNamedContext } from './scripts/withContext.js';
 import { startServer, stopOnSignal } from './server.js';
 
 await runCommand(async () => {
   const settings = readSettings();
+  checkGatewayIsNamed(settings);
   const context = await openNamedContext(settings);
+  await checkGatewayIsNotForgotten(context);
   const demo = settings.loadsDemo && (await import('./demo/index.js'));
   const signIns = demo && (await demo.ensureDemo(context));
   const server = await startServer(context);

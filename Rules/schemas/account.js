@@ -26,20 +26,29 @@ export const signUpSchema = z.object({ displayName, email, password: newPassword
 
 export const passwordChangeSchema = z.object({ currentPassword: password, newPassword });
 
-export const RESET_CODE_DIGITS = 8;
+export const CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 15;
+export const CONFIRM_CODE_HOURS = 24;
 
-const NOT_A_CODE = `Enter the ${RESET_CODE_DIGITS}-digit code from the email.`;
+const NOT_A_CODE = `Enter the ${CODE_DIGITS}-digit code that we sent you.`;
 
 // A code that was pasted, or typed in groups, has spaces or a dash in it.
-const resetCode = z
+const code = z
   .string(NOT_A_CODE)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`), NOT_A_CODE);
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), NOT_A_CODE);
 
-export const resetRequestSchema = z.object({ email });
+export const emailSchema = z.object({ email });
 
-export const passwordResetSchema = z.object({ email, code: resetCode, password: newPassword });
+export const codeSchema = z.object({ code });
+
+export const passwordResetSchema = z.object({ email, code, password: newPassword });
+
+export const emailChangeSchema = z.object({ email, password });
+
+export const staffChangesSchema = z
+  .object({ active: flag('active'), manager: flag('manager') })
+  .partial();
 
 export const displayNameSchema = z.object({ displayName });
 

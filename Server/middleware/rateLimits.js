@@ -28,6 +28,7 @@ const LIMITS = {
   signInsByEmail: { points: 15, duration: 10 * MINUTE, keyOf: emailOf, countsOnlyFailures: true },
   resetCodesByEmail: { points: 5, duration: HOUR, keyOf: emailOf },
   resetTriesByEmail: { points: 10, duration: HOUR, keyOf: emailOf },
+  confirmCodes: { points: 5, duration: HOUR, keyOf: memberOf },
   passwordChecks: { points: 10, duration: 10 * MINUTE, keyOf: memberOf },
   uploads: { points: 100, duration: 10 * MINUTE, keyOf: memberOf },
   posts: { points: 60, duration: 10 * MINUTE, keyOf: memberOf },
@@ -76,4 +77,12 @@ export function rateLimit(context, name) {
     if (countsOnlyFailures) response.on('finish', () => response.statusCode < 400 && giveBack(key));
     next();
   };
+}
+
+/** Lets an email in at once whose owner has proved herself, whatever was tried on it before. */
+export async function liftSignInLimits(context, email) {
+  for (const name of ['signInsByEmail', 'resetTriesByEmail']) {
+    const { points, duration } = LIMITS[name];
+    await sharedLimiter(context, name, { points, duration }).delete(hashOf(email));
+  }
 }

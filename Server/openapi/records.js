@@ -1,3 +1,4 @@
+import { ACCOUNT_ACTIONS } from '@clothing-rental/rules/account';
 import { TEST_CARDS } from '@clothing-rental/rules/billing/status';
 import { CATEGORIES, ITEM_STATUSES, OCCASIONS, STYLE_TAGS } from '@clothing-rental/rules/catalog';
 import { QUICK_ANSWERS } from '@clothing-rental/rules/feed';
@@ -70,11 +71,30 @@ export const member = named('Member', {
   ...fitProfile,
   authId: id,
   email: text,
+  emailConfirmed: flag,
+  pendingEmail: text.nullable().describe('Replaces `email` once it is confirmed'),
   role: z.enum(['member', 'stylist', 'ops']),
   shippingAddress: address.nullable(),
   notifPrefs: z.record(z.enum(Object.keys(DEFAULT_NOTIF_PREFS)), flag),
   pushToken: text.nullable(),
-  testCard,
+  testCard: testCard.nullable().describe('Null where payments are real'),
+  createdAt: time,
+});
+
+export const staffMember = named('StaffMember', {
+  id,
+  displayName: text,
+  email: text,
+  role: z.enum(['stylist', 'ops']),
+  manager: flag,
+  active: flag,
+});
+
+export const accountEvent = named('AccountEvent', {
+  id: serial,
+  action: z.enum(Object.keys(ACCOUNT_ACTIONS)),
+  detail: text.nullable(),
+  actorName: text.nullable().describe('Null for the staff command'),
   createdAt: time,
 });
 

@@ -1,93 +1,55 @@
 import {
+  codeSchema,
+  emailChangeSchema,
   memberChangesSchema,
   neverSendEntry,
   passwordChangeSchema,
-  passwordResetSchema,
   pushTokenSchema,
-  resetRequestSchema,
-  signInSchema,
-  signUpSchema,
 } from '@clothing-rental/rules/schemas/account';
 import { flag } from '@clothing-rental/rules/schemas/fields';
 import { z } from 'zod';
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { rateLimit } from '../middleware/rateLimits.js';
-import { createAccount, signIn } from '../services/accounts/credentials.js';
 import { deleteAccount } from '../services/accounts/deletion.js';
+import {
+  beginEmailChange,
+  cancelEmailChange,
+  confirmEmail,
+  mailConfirmCode,
+} from '../services/accounts/emails.js';
 import { setNeverSend, updateMember } from '../services/accounts/members.js';
-import { changePassword, mailResetCode, resetPassword } from '../services/accounts/passwords.js';
-import { endSession, setPushToken, startSession } from '../services/accounts/sessions.js';
+import { changePassword } from '../services/accounts/passwords.js';
+import { endSession, setPushToken } from '../services/accounts/sessions.js';
+import { shownMember } from './shownMember.js';
 
 const neverSendChangeSchema = z.object({ entry: neverSendEntry, listed: flag('listed') });
 
-export function signInRoutes(api, context) {
-  const byAddress = rateLimit(context, 'signInsByAddress');
-
-  api.post(
-    '/auth/signup',
-    byAddress,
-    described('Create an account', { body: signUpSchema, status: 201, isPublic: true }),
-    async ({ input }, response) => {
-      response.json(await startSession(context, await createAccount(context, input)));
-    },
-  );
-
-  api.post(
-    '/auth/login',
-    byAddress,
-    rateLimit(context, 'signInsByEmail'),
-    described('Sign in', { body: signInSchema, isPublic: true }),
-    async ({ input }, response) => {
-      response.json(await signIn(context, input));
-    },
-  );
-
-  api.post(
-    '/auth/reset-code',
-    byAddress,
-    rateLimit(context, 'resetCodesByEmail'),
-    described('Mail a code for a new password', { body: resetRequestSchema, isPublic: true }),
-    async ({ input }, response) => {
-      await mailResetCode(context, input.email);
-      response.json({});
-    },
-  );
-
-  api.post(
-    '/auth/reset-password',
-    byAddress,
-    rateLimit(context, 'resetTriesByEmail'),
-    described('Set a new password with a mailed code, and sign in', {
-      body: passwordResetSchema,
-      isPublic: true,
-    }),
-    async ({ input }, response) => {
-      response.json(await resetPassword(context, input));
-    },
-  );
+/** Replies with the member as `change(request)` leaves her. */
+function replyWithMember(context, change) {
+  return async (request, response) => {
+    const member = { ...request.member, ...(await change(request)) };
+    response.json({ member: shownMember(context, member) });
+  };
 }
 
 function profileRoutes(api, context) {
   api.get('/members/me', described('Read her profile'), ({ member }, response) => {
-    response.json({ member });
+    response.json({ member: shownMember(context, member) });
   });
 
   api.patch(
     '/members/me',
     described('Change her profile', { body: memberChangesSchema }),
-    async ({ member, input }, response) => {
-      response.json({ member: { ...member, ...(await updateMember(context, member.id, input)) } });
-    },
+    replyWithMember(context, ({ member, input }) => updateMember(context, member.id, input)),
   );
 
   api.patch(
     '/members/me/never-send',
     described('Add or remove one never-send entry', { body: neverSendChangeSchema }),
-    async ({ member, input }, response) => {
-      const changed = await setNeverSend(context, member.id, input.entry, input.listed);
-      response.json({ member: { ...member, ...changed } });
-    },
+    replyWithMember(context, ({ member, input }) =>
+      setNeverSend(context, member.id, input.entry, input.listed),
+    ),
   );
 
   api.put(
@@ -100,10 +62,47 @@ function profileRoutes(api, context) {
   );
 }
 
+function emailRoutes(api, context) {
+  api.put(
+    '/members/me/email',
+    rateLimit(context, 'passwordChecks'),
+    described('Mail a code to a new address, which replaces the old one once confirmed', {
+      body: emailChangeSchema,
+    }),
+    replyWithMember(context, ({ member, input }) => beginEmailChange(context, member, input)),
+  );
+
+  api.delete(
+    '/members/me/pending-email',
+    described('Keep the old address'),
+    replyWithMember(context, ({ member }) => cancelEmailChange(context, member.id)),
+  );
+
+  api.post(
+    '/members/me/email/code',
+    rateLimit(context, 'confirmCodes'),
+    described('Mail another code to the address that awaits one'),
+    async ({ member }, response) => {
+      await mailConfirmCode(context, member);
+      response.json({});
+    },
+  );
+
+  api.post(
+    '/members/me/email/confirm',
+    described('Confirm an address with its mailed code', { body: codeSchema }),
+    replyWithMember(context, ({ member, input }) => confirmEmail(context, member, input.code)),
+  );
+}
+
 export function accountRoutes(api, context) {
-  const signedOut = (member) => ({ token: null, member: { ...member, pushToken: null } });
+  const signedOut = (member) => ({
+    token: null,
+    member: shownMember(context, { ...member, pushToken: null }),
+  });
 
   profileRoutes(api, context);
+  emailRoutes(api, context);
 
   api.put(
     '/members/me/password',

@@ -8,9 +8,9 @@ import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
 import { pageQuery } from '../middleware/input.js';
-import { updateMember } from '../services/accounts/members.js';
 import { collectOrRefuse } from '../services/billing/collect.js';
 import { listCharges } from '../services/billing/ledger.js';
+import { chooseTestCard } from '../services/billing/testCards.js';
 import { bringUpToDate } from '../services/billing/renewals.js';
 import { listPlans } from '../services/billing/subscriptionRecord.js';
 import { beginPlanChange, quotePlan, readSubscription } from '../services/billing/subscriptions.js';
@@ -89,7 +89,7 @@ export function billingRoutes(api, context) {
     described('Choose her test card', { body: paymentMethodSchema }),
     async (request, response) => {
       const paymentMethod = request.input;
-      await updateMember(context, request.member.id, paymentMethod);
+      await chooseTestCard(context, request.member.id, paymentMethod.testCard);
       response.json({ paymentMethod });
     },
   );

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { opsOnly, signedIn } from '../middleware/access.js';
 import { jsonBodies } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
-import { accountRoutes, signInRoutes } from './account.js';
+import { accountRoutes } from './account.js';
 import { billingRoutes, planRoutes } from './billing.js';
 import { catalogRoutes, itemRoutes } from './catalog.js';
 import { closetRoutes } from './closet.js';
@@ -13,10 +13,13 @@ import { notificationRoutes } from './notifications.js';
 import { reviewRoutes } from './reviews.js';
 import { serviceRoutes } from './service.js';
 import { shipmentRoutes } from './shipments.js';
+import { signInRoutes } from './signIn.js';
 import { staffItemRoutes } from './staff/items.js';
 import { moderationRoutes } from './staff/looks.js';
 import { staffMemberRoutes } from './staff/members.js';
 import { staffShipmentRoutes } from './staff/shipments.js';
+import { supportRoutes } from './staff/support.js';
+import { teamRoutes } from './staff/team.js';
 import { chatRoutes } from './stylist/chat.js';
 import { stylistRoutes } from './stylist/clients.js';
 
@@ -34,7 +37,14 @@ const SIGNED_IN_ROUTES = [
   uploadRoutes,
 ];
 
-const STAFF_ROUTES = [staffShipmentRoutes, staffItemRoutes, staffMemberRoutes, moderationRoutes];
+const STAFF_ROUTES = [
+  staffShipmentRoutes,
+  staffItemRoutes,
+  staffMemberRoutes,
+  supportRoutes,
+  teamRoutes,
+  moderationRoutes,
+];
 
 function neverCached(_request, response, next) {
   response.setHeader('Cache-Control', 'no-store');

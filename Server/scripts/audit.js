@@ -2,12 +2,18 @@ import { parseArgs } from 'node:util';
 import { counted } from '@clothing-rental/rules/text';
 import { readSettings } from '../config/settings.js';
 import { runCommand } from '../config/startupProblem.js';
+import { checkGatewayIsNamed, checkGatewayIsNotForgotten } from '../gateways/choice.js';
 import { audit } from '../services/audit/audit.js';
 import { withExistingDatabase } from './withContext.js';
 
 await runCommand(async () => {
   parseArgs({ options: {} });
-  const findings = await withExistingDatabase(readSettings(), audit);
+  const settings = readSettings();
+  checkGatewayIsNamed(settings);
+  const findings = await withExistingDatabase(settings, async (context) => {
+    await checkGatewayIsNotForgotten(context);
+    return audit(context);
+  });
   for (const [book, problems] of Object.entries(findings)) {
     console.log(
       `${book}: ${problems.length === 0 ? 'clean' : counted(problems.length, 'problem')}`,

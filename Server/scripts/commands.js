@@ -14,15 +14,22 @@ export const COMMANDS = {
     summary: 'Loads styles and photos from a CSV file. --set-stock also recounts existing sizes.',
   },
   staff: {
-    file: 'scripts/addStaff.js',
-    npmScript: 'staff:add',
-    parameters: '--email EMAIL --name NAME --role ops|stylist',
-    summary: 'Adds a staff account, and prints its password once.',
+    file: 'scripts/staff.js',
+    npmScript: 'staff',
+    parameters:
+      '--email EMAIL --name NAME --role ops|stylist, or list, or deactivate|reactivate|new-password EMAIL',
+    summary: 'Adds, lists and changes staff accounts. A new password is printed once.',
   },
   audit: {
     file: 'scripts/audit.js',
     npmScript: 'audit',
     summary: 'Checks that stock, shipments and charges add up.',
+  },
+  'check-gateway': {
+    file: 'scripts/checkGateway.js',
+    npmScript: 'gateway:check',
+    parameters: '--paying MEMBER_ID --declining MEMBER_ID',
+    summary: 'Tests PAYMENT_GATEWAY with a few charges of $1. Point it at a sandbox.',
   },
 };
 

@@ -11,9 +11,13 @@ function unavailable(message) {
   return new Refusal('no_mail', message, { status: 503 });
 }
 
-export function checkMailIsSetUp({ settings }) {
+export function isMailSetUp({ settings }) {
   const hasDemoFolder = settings.dataDir && !settings.databaseUrl;
-  if (settings.smtpUrl || hasDemoFolder) return;
+  return Boolean(settings.smtpUrl || hasDemoFolder);
+}
+
+export function checkMailIsSetUp(context) {
+  if (isMailSetUp(context)) return;
   throw unavailable('This service can’t send email yet. Please contact its staff.');
 }
 
@@ -45,4 +49,13 @@ export async function sendMail({ settings, log }, { to, subject, text }) {
     log.error({ code: error.code, responseCode: error.responseCode }, 'sending mail failed');
     throw unavailable('We couldn’t send the email. Please try again in a few minutes.');
   }
+}
+
+/** For a mail that must neither delay its request nor fail it. */
+export function sendMailInBackground(context, mail) {
+  if (!isMailSetUp(context)) return;
+  sendMail(context, mail).catch((error) => {
+    // A mail server's refusal has been logged already.
+    if (!(error instanceof Refusal)) context.log.error({ error }, 'sending mail failed');
+  });
 }

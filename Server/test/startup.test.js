@@ -37,7 +37,7 @@ describe('the commands, then the real server', () => {
   let server;
 
   const addStaff = (email, role) =>
-    runScript('scripts/addStaff.js', settings, ['--email', email, '--name', 'Sam', '--role', role]);
+    runScript('scripts/staff.js', settings, ['--email', email, '--name', 'Sam', '--role', role]);
   const runImport = (...args) =>
     runScript('scripts/importCatalog.js', { ...settings, INIT_CWD: folder.path }, args);
 

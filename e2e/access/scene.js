@@ -80,6 +80,7 @@ export async function setScene(stage) {
     purchase,
     ready,
     returning,
+    colleague: await stage.staff('stylist'),
     queued: await boxAt(stage, 'queued'),
     shipped: await boxAt(stage, 'shipped'),
   };

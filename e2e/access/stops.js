@@ -13,6 +13,7 @@ const everyone = ({ member, look }) => ({
   LookDetail: { params: { lookId: look.id }, shows: 'In this Look' },
   AuthorLooks: { params: { authorId: member.id }, shows: /^Hers$/ },
   NameAndPhoto: { shows: 'Members see your name' },
+  Email: { shows: 'If you forget your password', sheets: [/^(Correct the address|Change email)$/] },
   Password: { shows: 'Current password' },
   NotFound: { shows: 'There is nothing at this address.' },
 });
@@ -93,8 +94,18 @@ const ops = (scene) => ({
     sheets: ['Add a size', 'Retire style'],
   },
   ItemForm: { shows: 'Retail price' },
-  Member: { params: { memberId: scene.member.id }, shows: '4-item plan, one month' },
+  Member: {
+    params: { memberId: scene.member.id },
+    shows: '4-item plan, one month',
+    sheets: [/^Correct her email/, 'Issue a reset code', 'Cancel her plan'],
+  },
   Announce: { shows: 'Send to members' },
+  Team: { shows: 'Ops · Manager' },
+  Colleague: {
+    params: { staffId: scene.colleague.id },
+    shows: 'New password',
+    sheets: ['New password', 'Deactivate'],
+  },
 });
 
 const stylist = (scene) => ({

@@ -75,6 +75,9 @@ function createSessionActions(setAccount, setFarewell) {
     },
     refreshMember: () => accountApi.read().then(keepMember, () => {}),
     updateMember: (changes) => accountApi.update(changes).then(keepMember),
+    changeEmail: (change) => accountApi.changeEmail(change).then(keepMember),
+    cancelEmailChange: () => accountApi.cancelEmailChange().then(keepMember),
+    confirmEmail: (typed) => accountApi.confirmEmail(typed).then(keepMember),
     setNeverSend: (entry, listed) => accountApi.setNeverSend(entry, listed).then(keepMember),
   };
 }

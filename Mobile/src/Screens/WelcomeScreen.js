@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import APP_ICON from '../../assets/icon.png';
@@ -12,6 +12,7 @@ import { Note } from '../Components/status/Notes';
 import { useColors } from '../Context/AppearanceContext';
 import { useSession } from '../Context/SessionContext';
 import { useFieldInView } from '../hooks/forms/useFieldInView';
+import { pendingReset } from '../services/pendingReset';
 import { GUTTER, RADIUS } from '../theme/metrics';
 
 const MODES = { signUp: 'I’m new', signIn: 'I’m a member' };
@@ -21,12 +22,16 @@ export function WelcomeScreen() {
   const { top, bottom } = useSafeAreaInsets();
   const { farewell } = useSession();
   const [mode, setMode] = useState(farewell ? 'signIn' : 'signUp');
-  const [email, setEmail] = useState('');
+  const [reset, setReset] = useState({ name: 'ask', email: '' });
 
-  function startReset(typedEmail) {
-    setEmail(typedEmail);
+  function openReset(step) {
+    setReset(step);
     setMode('reset');
   }
+
+  useEffect(() => {
+    pendingReset.read().then((email) => email && openReset({ name: 'sent', email }));
+  }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -49,7 +54,7 @@ export function WelcomeScreen() {
         </Column>
         <Column gap={16} style={[styles.panel, { backgroundColor: colors.panel }]}>
           {mode === 'reset' ? (
-            <ResetSteps email={email} onCancel={() => setMode('signIn')} />
+            <ResetSteps start={reset} onCancel={() => setMode('signIn')} />
           ) : (
             <>
               {farewell && <Note role="status" text={farewell} />}
@@ -59,7 +64,11 @@ export function WelcomeScreen() {
                 value={mode}
                 onChange={setMode}
               />
-              <CredentialsForm isNew={mode === 'signUp'} email={email} onForgot={startReset} />
+              <CredentialsForm
+                isNew={mode === 'signUp'}
+                email={reset.email}
+                onForgot={(email) => openReset({ name: 'ask', email })}
+              />
             </>
           )}
         </Column>

@@ -6,6 +6,7 @@ import { AddressScreen } from '../Screens/Account/AddressScreen';
 import { BlockedScreen } from '../Screens/Account/BlockedScreen';
 import { ChargesScreen } from '../Screens/Account/ChargesScreen';
 import { DeleteAccountScreen } from '../Screens/Account/DeleteAccountScreen';
+import { EmailScreen } from '../Screens/Account/EmailScreen';
 import { FitProfileScreen } from '../Screens/Account/FitProfileScreen';
 import { MembershipScreen } from '../Screens/Account/MembershipScreen';
 import { PasswordScreen } from '../Screens/Account/PasswordScreen';
@@ -64,6 +65,7 @@ const SCREENS = {
   Address: AddressScreen,
   Blocked: BlockedScreen,
   NameAndPhoto: gestureScreens.component('NameAndPhotoScreen'),
+  Email: EmailScreen,
   Password: PasswordScreen,
   DeleteAccount: DeleteAccountScreen,
   NotFound: NotFoundScreen,

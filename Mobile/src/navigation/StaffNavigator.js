@@ -1,11 +1,13 @@
 import { useMember } from '../Context/SessionContext';
 import { useChats, useChatsKeptCurrent } from '../hooks/data/useStaffData';
+import { EmailScreen } from '../Screens/Account/EmailScreen';
 import { NameAndPhotoScreen } from '../Screens/Account/NameAndPhotoScreen';
 import { PasswordScreen } from '../Screens/Account/PasswordScreen';
 import { AuthorLooksScreen } from '../Screens/Feed/AuthorLooksScreen';
 import { LookDetailScreen } from '../Screens/Feed/LookDetailScreen';
 import { AnnounceScreen } from '../Screens/Staff/AnnounceScreen';
 import { CheckInScreen } from '../Screens/Staff/CheckInScreen';
+import { ColleagueScreen } from '../Screens/Staff/ColleagueScreen';
 import { InboxScreen } from '../Screens/Staff/InboxScreen';
 import { ItemFormScreen } from '../Screens/Staff/ItemFormScreen';
 import { MemberScreen } from '../Screens/Staff/MemberScreen';
@@ -15,6 +17,7 @@ import { StaffFeedScreen } from '../Screens/Staff/StaffFeedScreen';
 import { StaffShipmentScreen } from '../Screens/Staff/StaffShipmentScreen';
 import { StockItemScreen } from '../Screens/Staff/StockItemScreen';
 import { StockScreen } from '../Screens/Staff/StockScreen';
+import { TeamScreen } from '../Screens/Staff/TeamScreen';
 import { ChatsScreen } from '../Screens/Stylist/ChatsScreen';
 import { ClientChatScreen } from '../Screens/Stylist/ClientChatScreen';
 import { ClientScreen } from '../Screens/Stylist/ClientScreen';
@@ -46,6 +49,7 @@ const COMMON_SCREENS = {
   LookDetail: LookDetailScreen,
   AuthorLooks: AuthorLooksScreen,
   NameAndPhoto: NameAndPhotoScreen,
+  Email: EmailScreen,
   Password: PasswordScreen,
   NotFound: NotFoundScreen,
 };
@@ -59,6 +63,8 @@ const SCREENS_OF_ROLE = {
     ItemForm: ItemFormScreen,
     Member: MemberScreen,
     Announce: AnnounceScreen,
+    Team: TeamScreen,
+    Colleague: ColleagueScreen,
   },
   stylist: { Tabs: StylistTabs, ClientChat: ClientChatScreen, Client: ClientScreen },
 };

@@ -7,7 +7,7 @@ import { PIECES_NOT_SENT_BACK, PIECES_OUT } from '../shipping/standing.js';
 
 // Its $1 is `returnCutoff`.
 const SUMMARY = `
-  select m.id, m.seq, m.display_name, m.email, s.status, p.name as plan_name,
+  select m.id, m.seq, m.display_name, m.email, m.email_confirmed, s.status, p.name as plan_name,
     (select count(*)::int from ${PIECES_OUT} and box.member_id = m.id) as items_out,
     (select count(*)::int from ${PIECES_NOT_SENT_BACK} and box.member_id = m.id)
       as pieces_not_sent_back,

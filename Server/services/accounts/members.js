@@ -7,6 +7,9 @@ import { publish } from '../../live/events.js';
 import { claimForAvatar } from '../media/photos.js';
 
 const EDITABLE_FIELDS = [
+  'email',
+  'emailConfirmed',
+  'pendingEmail',
   'displayName',
   'avatarUrl',
   'heightCm',
@@ -23,7 +26,7 @@ const EDITABLE_FIELDS = [
   'testCard',
 ];
 
-const FIELDS = ['id', 'authId', 'email', 'role', 'createdAt', ...EDITABLE_FIELDS];
+const FIELDS = ['id', 'authId', 'role', 'createdAt', ...EDITABLE_FIELDS];
 
 /** A member as she sees herself. The table's alias must be `m`. */
 export const MEMBER_COLUMNS = FIELDS.map((field) => `m.${columnName(field)}`).join(', ');
@@ -44,6 +47,16 @@ export async function lockMember({ db }, memberId) {
     [memberId],
   );
   if (!member) throw notFound('member');
+  return member;
+}
+
+/** Stores a member who was read by `lockMember`, and tells her devices. Returns her. */
+export async function saveMember(context, member) {
+  await context.db.rows(
+    `update members set search_text = $2, ${ASSIGNMENTS.join(', ')} where id = $1`,
+    [member.id, searchTextOf(member), ...EDITABLE_FIELDS.map((field) => member[field])],
+  );
+  await publish(context, { type: 'changed', subject: 'member', memberId: member.id });
   return member;
 }
 
@@ -69,12 +82,7 @@ function saveChanges(outside, memberId, changesTo) {
     if (member.avatarUrl !== before.avatarUrl) {
       await claimForAvatar(context, member.avatarUrl, memberId);
     }
-    await context.db.rows(
-      `update members set search_text = $2, ${ASSIGNMENTS.join(', ')} where id = $1`,
-      [memberId, searchTextOf(member), ...EDITABLE_FIELDS.map((field) => member[field])],
-    );
-    await publish(context, { type: 'changed', subject: 'member', memberId });
-    return member;
+    return saveMember(context, member);
   });
 }
 

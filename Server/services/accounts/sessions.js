@@ -28,7 +28,7 @@ const lookupsByColumns = new LRUCache({
       `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
          s.push_token, ${columns}
        from sessions s join members m on m.id = s.member_id
-       where s.token_hash = wanted.key and s.expires_at > now()`,
+       where s.token_hash = wanted.key and s.expires_at > now() and m.is_active`,
     ),
 });
 

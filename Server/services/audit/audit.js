@@ -1,7 +1,8 @@
 import { transaction } from '../../database/transaction.js';
 import { CHARGE_CHECKS } from './charges.js';
 import { GARMENT_CHECKS } from './garments.js';
-import { GATEWAY_CHECKS, PURCHASE_CHECKS } from './payments.js';
+import { compareWithGateway, GATEWAY_CHECKS } from './gateway.js';
+import { PURCHASE_CHECKS } from './purchases.js';
 import { SLOT_CHECKS } from './slots.js';
 import { TALLY_CHECKS } from './tallies.js';
 
@@ -16,12 +17,8 @@ const BOOKS = {
   tallies: TALLY_CHECKS,
 };
 
-/**
- * Checks the books as they stood at one instant, without holding up anyone's changes.
- * @returns for each book, a sentence for each discrepancy
- */
-export function audit(outside) {
-  return transaction(outside, async ({ db }) => {
+function checkOwnBooks(context) {
+  return transaction(context, async ({ db }) => {
     await db.rows('set transaction isolation level repeatable read, read only');
     await db.rows(`set local work_mem = '64MB'`);
     const findings = {};
@@ -32,4 +29,13 @@ export function audit(outside) {
     }
     return findings;
   });
+}
+
+/**
+ * Checks the books as they stood at one instant, without holding up anyone's changes.
+ * @returns for each book, a sentence for each discrepancy
+ */
+export async function audit(context) {
+  const findings = await checkOwnBooks(context);
+  return { ...findings, gateway: [...findings.gateway, ...(await compareWithGateway(context))] };
 }

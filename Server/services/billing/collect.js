@@ -10,9 +10,8 @@ const GATEWAY_CALLS_AT_ONCE = 4;
 
 function readCharges({ db }, chargeIds) {
   return db.rows(
-    `select c.id, c.member_id, c.kind, c.amount, c.status, c.failure, c.effect, c.created_at,
-       m.test_card
-     from charges c join members m on m.id = c.member_id where c.id = any((select $1)::uuid[])`,
+    `select id, member_id, kind, amount, lines, status, failure, effect, created_at
+     from charges where id = any((select $1)::uuid[])`,
     [chargeIds],
   );
 }
@@ -55,8 +54,9 @@ function settle(outside, answers) {
 
 /** Safe to repeat, and never inside a transaction. The outcome is 'paid', 'declined' or 'timeout'. */
 async function sendToGateway({ gateway }, charge) {
-  const outcome = (await gateway.charge(charge)) ?? (await gateway.outcomeOf(charge.id));
-  return { charge, outcome };
+  const { id, memberId, amount, lines } = charge;
+  const answer = await gateway.charge({ id, memberId, amount, description: lines[0].label });
+  return { charge, outcome: answer ?? (await gateway.outcomeOf(id)) };
 }
 
 async function collect(context, chargeId) {

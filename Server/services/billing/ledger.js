@@ -25,11 +25,11 @@ export async function pendingCharge(context, memberId) {
  */
 export async function openCharges(context, charges) {
   const opened = await context.db.rows(
-    `insert into charges (member_id, kind, amount, lines, effect, created_at)
-     select *, $2 from json_to_recordset($1)
+    `insert into charges (member_id, kind, amount, lines, effect, created_at, gateway)
+     select *, $2, $3 from json_to_recordset($1)
        as given ("memberId" uuid, kind text, amount integer, lines jsonb, effect jsonb)
      on conflict do nothing returning id`,
-    [JSON.stringify(charges), context.now()],
+    [JSON.stringify(charges), context.now(), context.gateway.name],
   );
   if (opened.length < charges.length) throw paymentPending();
   return opened.map((charge) => charge.id);

@@ -1,82 +1,32 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { apiClient } from '../../../testing/client.js';
+import { codeIn } from '../../../testing/mailbox.js';
 import { PASSWORD } from '../../../testing/world.js';
 import { scratchFolder } from '../catalogImport/fixtures.js';
 import { ODD_TEXT } from '../community/oddText.js';
 import { listenAs } from '../community/sockets.js';
-import { startQuietWorld } from '../community/support.js';
+import {
+  MAIL_TROUBLES,
+  NEW_PASSWORD,
+  otherThan,
+  SIGNED_OUT,
+  startWorldWithMail,
+} from './support.js';
 
-const NEW_PASSWORD = 'a newer sample password';
-const SIGNED_OUT = 4401;
-
-const mailbox = [];
-
-/** A mail server on loopback that takes one login, and puts what it gets in `mailbox`. */
-async function startSmtp(options) {
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onAuth({ username, password }, _session, done) {
-      const isKnown = username === 'shop' && password === 'p@ss';
-      done(isKnown ? null : new Error('Unknown login'), { user: username });
-    },
-    async onData(stream, { envelope }, done) {
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      mailbox.push({ ...(await simpleParser(stream)), recipients });
-      done();
-    },
-    ...options,
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  return {
-    url: `smtp://shop:p%40ss@127.0.0.1:${smtp.server.address().port}`,
-    stop: () => new Promise((resolve) => smtp.close(resolve)),
-  };
-}
-
-const smtp = await startSmtp();
-after(smtp.stop);
-const world = await startQuietWorld({
-  smtpUrl: smtp.url,
-  mailFrom: 'Shop <shop@example.com>',
-  logLevel: 'silent',
-});
-
-const codeIn = (mail) => /\d{8}/.exec(mail.text)[0];
-const otherThan = (code) => (code === '00000000' ? '00000001' : '00000000');
-const signIn = ({ email }, password) => world.visitor.post('/auth/login', { email, password });
-const askForCode = ({ email }) => world.visitor.post('/auth/reset-code', { email });
-
-function reset({ email }, code, password = NEW_PASSWORD) {
-  return world.visitor.post('/auth/reset-password', { email, code, password });
-}
+const shop = await startWorldWithMail();
+const { world, mailbox, confirmedMember, signIn, askForCode, mailedCode, reset } = shop;
 
 function change(her, currentPassword = PASSWORD, newPassword = NEW_PASSWORD) {
   return her.put('/members/me/password', { currentPassword, newPassword });
 }
 
-async function mailedCode(her) {
-  await askForCode(her);
-  return codeIn(mailbox.at(-1));
-}
-
-function useSettings(t, changes) {
-  const { settings } = world.context;
-  const before = { ...settings };
-  Object.assign(settings, changes);
-  t.after(() => Object.assign(settings, before));
-}
-
 describe('changing her password', () => {
   test('keeps this device, and ends her other sessions and their sockets', async () => {
-    const her = await world.member();
+    const her = await confirmedMember();
     const tablet = await world.anotherDevice(her);
     const [here, there] = [await listenAs(world, her), await listenAs(world, tablet)];
     await change(her);
@@ -90,7 +40,7 @@ describe('changing her password', () => {
   });
 
   test('needs the current one and a good new one, and a refusal ends nothing', async () => {
-    const her = await world.member();
+    const her = await confirmedMember();
     const tablet = await world.anotherDevice(her);
     await assert.rejects(
       change(her, 'not her password'),
@@ -102,7 +52,7 @@ describe('changing her password', () => {
   });
 
   test('cancels a code that was mailed before', async () => {
-    const her = await world.member();
+    const her = await confirmedMember();
     const code = await mailedCode(her);
     await change(her);
     await assert.rejects(reset(her, code), { code: 'wrong_code' });
@@ -111,9 +61,9 @@ describe('changing her password', () => {
 
 describe('a mailed code', () => {
   test('goes to her alone as plain text, whatever her name holds', async () => {
-    const her = await world.member({ name: ODD_TEXT });
+    const her = await confirmedMember({ name: ODD_TEXT });
     await askForCode({ email: ` ${her.email.toUpperCase()} ` });
-    const { recipients, from, html, text } = mailbox.at(-1);
+    const { recipients, from, html, text } = await mailbox.next(her.email);
     assert.deepEqual(
       [recipients, from.value[0].address, html],
       [[her.email], 'shop@example.com', false],
@@ -122,7 +72,7 @@ describe('a mailed code', () => {
   });
 
   test('signs her in with the new password, and ends every other session', async () => {
-    const her = await world.member();
+    const her = await confirmedMember();
     const listener = await listenAs(world, her);
     const code = await mailedCode(her);
     const { token } = await reset(her, ` ${code.slice(0, 4)} ${code.slice(4)}`);
@@ -135,7 +85,7 @@ describe('a mailed code', () => {
   });
 
   test('works once, also when it is sent three times at once', async () => {
-    const her = await world.member();
+    const her = await confirmedMember();
     const code = await mailedCode(her);
     const passwords = [1, 2, 3].map((number) => `${NEW_PASSWORD} ${number}`);
     const outcomes = await Promise.allSettled(
@@ -149,7 +99,7 @@ describe('a mailed code', () => {
 
   test('expires after 15 minutes', async (t) => {
     t.after(() => world.setClock(null));
-    const [prompt, late] = [await world.member(), await world.member()];
+    const [prompt, late] = [await confirmedMember(), await confirmedMember()];
     world.setClock('2027-04-01T10:00:00Z');
     const codes = [await mailedCode(prompt), await mailedCode(late)];
     world.setClock('2027-04-01T10:14:59Z');
@@ -159,7 +109,7 @@ describe('a mailed code', () => {
   });
 
   test('allows five tries, and a weak password uses none', async () => {
-    const her = await world.member();
+    const her = await confirmedMember();
     async function afterWrongTries(count) {
       const code = await mailedCode(her);
       const wrongTry = () => assert.rejects(reset(her, otherThan(code)), { code: 'wrong_code' });
@@ -172,7 +122,7 @@ describe('a mailed code', () => {
   });
 
   test('opens no other account, and gives way to a newer one', async () => {
-    const [her, other] = [await world.member(), await world.member()];
+    const [her, other] = [await confirmedMember(), await confirmedMember()];
     await mailedCode(other);
     const [older, newer] = [await mailedCode(her), await mailedCode(her)];
     await assert.rejects(reset(other, newer), { code: 'wrong_code' });
@@ -182,29 +132,19 @@ describe('a mailed code', () => {
 
   test('is not sent for an unknown email, which gets the same replies', async () => {
     const nobody = { email: 'nobody@example.com' };
-    const reply = await askForCode(await world.member());
-    const sent = mailbox.length;
+    const reply = await askForCode(await confirmedMember());
     assert.deepEqual(await askForCode(nobody), reply);
-    assert.equal(mailbox.length, sent);
+    assert.deepEqual(mailbox.unreadBy(nobody.email), []);
     await assert.rejects(reset(nobody, '12345678'), { code: 'wrong_code' });
   });
 });
 
 describe('without working mail', () => {
-  const TROUBLES = {
-    'is down': { isDown: true },
-    'refuses the message': { onRcptTo: (_address, _session, done) => done(new Error('No')) },
-    'never answers': { onConnect() {} },
-  };
-
-  for (const [trouble, { isDown, ...options }] of Object.entries(TROUBLES)) {
-    test(`when the server ${trouble}, she is told, and her last code still works`, async (t) => {
-      const her = await world.member();
+  for (const [name, trouble] of Object.entries(MAIL_TROUBLES)) {
+    test(`when the server ${name}, she is told, and her last code still works`, async (t) => {
+      const her = await confirmedMember();
       const code = await mailedCode(her);
-      const broken = await startSmtp(options);
-      if (isDown) await broken.stop();
-      else t.after(broken.stop);
-      useSettings(t, { smtpUrl: broken.url });
+      await shop.breakMail(t, trouble);
 
       await assert.rejects(askForCode(her), { status: 503, code: 'no_mail' });
       assert.equal((await reset(her, code)).member.id, her.id);
@@ -214,7 +154,11 @@ describe('without working mail', () => {
   test('a real service without SMTP_URL says so, and writes no code to its disk', async (t) => {
     const folder = scratchFolder();
     t.after(folder.remove);
-    useSettings(t, { smtpUrl: undefined, dataDir: folder.path, databaseUrl: 'postgres://set' });
+    shop.useSettings(t, {
+      smtpUrl: undefined,
+      dataDir: folder.path,
+      databaseUrl: 'postgres://set',
+    });
     await assert.rejects(askForCode(await world.member()), { status: 503, code: 'no_mail' });
     assert.deepEqual(readdirSync(folder.path), []);
   });
@@ -222,8 +166,8 @@ describe('without working mail', () => {
   test('the demo writes the mail to a private folder', async (t) => {
     const folder = scratchFolder();
     t.after(folder.remove);
-    useSettings(t, { smtpUrl: undefined, dataDir: folder.path, databaseUrl: undefined });
-    const her = await world.member();
+    const her = await confirmedMember();
+    shop.useSettings(t, { smtpUrl: undefined, dataDir: folder.path, databaseUrl: undefined });
     await askForCode(her);
 
     const mailFolder = path.join(folder.path, 'mail');

@@ -12,6 +12,8 @@ import { readTables, startReleasedShop } from './shop.js';
 const MAY_CHANGE = [
   // A job sends these as soon as the server starts.
   'broadcasts',
+  // Its rows are in `mailed_codes` now. A test below uses one.
+  'password_resets',
   // Any write stamps these again.
   'items.changed_xid',
   'item_sizes.changed_xid',
@@ -101,6 +103,14 @@ test('passwords, profiles, the push token and a mailed reset code still hold', a
 
   const reset = { email: noor.email, code: RESET_CODE, password: 'another sample password' };
   assert.equal((await world.visitor.post('/auth/reset-password', reset)).member.id, noor.id);
+});
+
+test('its emails count as confirmed, and its ops accounts are managers', async () => {
+  assert.ok(Object.values(people).every(({ emailConfirmed }) => emailConfirmed));
+  const { staff } = await ops.get('/staff/team');
+  const recordOf = (person) => staff.find(({ id }) => id === person.id);
+  assertHas(recordOf(ops), { manager: true, active: true });
+  assertHas(recordOf(stylist), { manager: false, active: true });
 });
 
 test('the catalog is whole, with what a member kept of it', async () => {

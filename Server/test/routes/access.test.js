@@ -67,7 +67,10 @@ function checkOutcome(route, kind, reply, changed) {
     assert.equal(reply.status, route.status, context);
   } else {
     assert.equal(`${reply.status} ${reply.body?.code}`, expected, context);
-    assert.deepEqual(changed, [], context);
+    // A wrong code uses up one of the caller's own tries.
+    const mayChange = reply.body.code === 'wrong_code' ? 'mailed_codes' : null;
+    const others = changed.filter(({ table }) => table !== mayChange);
+    assert.deepEqual(others, [], context);
   }
 }
 

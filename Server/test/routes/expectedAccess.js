@@ -12,6 +12,7 @@ const SIGNED_OUT = '401 signed_out';
 export const WRONG_ROLE = '403 wrong_role';
 const MISSING = '404 not_found';
 const NO_PLAN = '409 no_plan';
+const CONFIRMED = '409 already_confirmed';
 const NOT_THEIR_PHOTO = '422 unknown_photo';
 
 const when = (member, stylist, ops) => ({ signedOut: SIGNED_OUT, member, stylist, ops });
@@ -44,6 +45,11 @@ export const EXPECTED_ACCESS = {
   'PUT /members/me/push-token': PERSONAL,
   // Staff accounts of the stand-in have another password.
   'PUT /members/me/password': when(THEIR_OWN, '422 invalid', '422 invalid'),
+  'PUT /members/me/email': when(THEIR_OWN, '422 invalid', '422 invalid'),
+  'DELETE /members/me/pending-email': PERSONAL,
+  // Their emails count as confirmed, too.
+  'POST /members/me/email/code': when(THEIR_OWN, CONFIRMED, CONFIRMED),
+  'POST /members/me/email/confirm': when('422 wrong_code', THEIR_OWN, THEIR_OWN),
   'GET /notifications': PERSONAL,
   'POST /notifications/read': PERSONAL,
   'POST /notifications/:notificationId/read': HERS_ALONE,
@@ -142,6 +148,14 @@ export const EXPECTED_ACCESS = {
   'GET /staff/members': OPS,
   'GET /staff/members/:memberId': OPS,
   'GET /staff/members/:memberId/charges': OPS,
+  'PUT /staff/members/:memberId/email': OPS,
+  'POST /staff/members/:memberId/reset-code': OPS,
+  'DELETE /staff/members/:memberId/subscription': OPS,
+  'POST /staff/members/:memberId/subscription/resume': OPS,
+  'GET /staff/members/:memberId/events': OPS,
+  'GET /staff/team': OPS,
+  'PATCH /staff/team/:staffId': OPS,
+  'POST /staff/team/:staffId/password': OPS,
   'POST /staff/announcements': OPS,
   'GET /staff/looks': OPS,
   'PATCH /staff/looks/:lookId': OPS,
@@ -159,7 +173,7 @@ export const MAY_KNOW = {
 export const STYLISTS_TABLES = [
   'members',
   'sessions',
-  'password_resets',
+  'mailed_codes',
   'favorites',
   'search_entries',
   'media',

@@ -1,3 +1,4 @@
+import { addressToConfirm } from '@clothing-rental/rules/account';
 import { useNavigation } from '@react-navigation/native';
 import { useAppearance } from '../../Context/AppearanceContext';
 import { useSession } from '../../Context/SessionContext';
@@ -48,9 +49,16 @@ export function AppearanceChoice() {
 /** @param children further rows, at the end */
 export function SignInRows({ children }) {
   const navigation = useNavigation();
-  const { signOut } = useSession();
+  const { member, signOut } = useSession();
+  const awaited = addressToConfirm(member);
   return (
     <MenuGroup title="Sign-in">
+      <MenuRow
+        icon="email-outline"
+        title="Email"
+        subtitle={awaited ? `Please confirm ${awaited}` : member.email}
+        onPress={() => navigation.navigate('Email')}
+      />
       <MenuRow
         icon="lock-outline"
         title="Change password"

@@ -17,6 +17,18 @@ export function EmailField(field) {
   );
 }
 
+export function CodeField(field) {
+  return (
+    <TextField
+      name="code"
+      label="Code"
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...field}
+    />
+  );
+}
+
 /** @param isNew whether she is choosing it, and not recalling it */
 export function PasswordField({ isNew, ...field }) {
   const [isShown, setIsShown] = useState(false);

@@ -1,8 +1,6 @@
 import { formatMoney } from '@clothing-rental/rules/money';
 import { counted, formatDay } from '@clothing-rental/rules/text';
 
-export const SIMULATED = 'Payments are simulated. No real money moves.';
-
 export const STATUS_PILLS = {
   trialing: { label: 'Trial', tone: 'success' },
   active: { label: 'Active', tone: 'success' },

@@ -42,12 +42,14 @@ export function AccountScreen({ navigation }) {
             {...planRow(membership.data)}
             onPress={open('Membership')}
           />
-          <MenuRow
-            icon="credit-card-outline"
-            title="Test card"
-            subtitle={`${TEST_CARD_LABELS[testCard]}. Payments are simulated`}
-            onPress={open('Membership')}
-          />
+          {testCard && (
+            <MenuRow
+              icon="credit-card-outline"
+              title="Test card"
+              subtitle={`${TEST_CARD_LABELS[testCard]}. Payments are simulated`}
+              onPress={open('Membership')}
+            />
+          )}
           <MenuRow icon="receipt-text-outline" title="Charges" onPress={open('Charges')} />
         </MenuGroup>
         <MenuGroup title="About you">

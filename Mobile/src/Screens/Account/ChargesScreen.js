@@ -1,9 +1,8 @@
-import { SIMULATED } from '../../Components/billing/billingWording';
 import { ChargeCard } from '../../Components/billing/Charges';
+import { SimulatedCaption } from '../../Components/billing/TestCard';
 import { Page } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { EmptyState } from '../../Components/status/EmptyState';
-import { Note } from '../../Components/status/Notes';
 import { usePages } from '../../hooks/data/useServerData';
 import { chargesApi } from '../../services/api/charges';
 
@@ -12,7 +11,7 @@ export function ChargesScreen({ navigation }) {
     <Page title="Charges">
       <PagedList
         list={usePages(['charges'], chargesApi.list, 'charges')}
-        header={<Note text={SIMULATED} />}
+        header={<SimulatedCaption />}
         renderRow={(charge) => <ChargeCard charge={charge} />}
         empty={
           <EmptyState

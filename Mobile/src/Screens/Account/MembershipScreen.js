@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { MembershipSheet } from '../../Components/billing/MembershipSheet';
 import { PendingChange } from '../../Components/billing/PendingChange';
 import { PlanSummary } from '../../Components/billing/PlanSummary';
-import { TestCard } from '../../Components/billing/TestCard';
+import { TestCardPanel } from '../../Components/billing/TestCard';
 import { Button } from '../../Components/controls/Button';
 import { MenuCard, MenuRow } from '../../Components/controls/MenuRows';
-import { Card } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
@@ -41,9 +40,7 @@ function Membership({ subscription, plans, navigation }) {
         )}
         {isStopped && <Button label="Resume membership" onPress={() => setOpenSheet('resume')} />}
       </PlanSummary>
-      <Card>
-        <TestCard />
-      </Card>
+      <TestCardPanel />
       <MenuCard>
         <MenuRow
           icon="swap-horizontal"

@@ -1,10 +1,10 @@
 import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
 import { formatDay } from '@clothing-rental/rules/text';
 import { useState } from 'react';
-import { SIMULATED } from '../../Components/billing/billingWording';
 import { PendingChange } from '../../Components/billing/PendingChange';
 import { PlanCard } from '../../Components/billing/PlanCard';
 import { QuoteSheet } from '../../Components/billing/QuoteSheet';
+import { SimulatedCaption } from '../../Components/billing/TestCard';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { Loaded } from '../../Components/status/Loaded';
@@ -53,9 +53,7 @@ export function PlansScreen({ navigation }) {
                 {...offerOf(plan, subscription)}
               />
             ))}
-            <Text variant="caption" tone="secondary" center>
-              {SIMULATED}
-            </Text>
+            <SimulatedCaption />
           </Scroll>
         )}
       </Loaded>

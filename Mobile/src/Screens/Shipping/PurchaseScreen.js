@@ -1,6 +1,6 @@
 import { formatMoney } from '@clothing-rental/rules/money';
 import { canBuy } from '@clothing-rental/rules/shipmentSteps';
-import { TestCard } from '../../Components/billing/TestCard';
+import { TestCardPanel } from '../../Components/billing/TestCard';
 import { Prices } from '../../Components/catalog/ItemFacts';
 import { ItemLine } from '../../Components/catalog/ItemLine';
 import { Button } from '../../Components/controls/Button';
@@ -56,9 +56,7 @@ export function PurchaseScreen({ navigation, route }) {
               </Card>
               <Prices item={piece.item} />
               <Note text="You keep the piece you have, and it no longer takes one of your slots." />
-              <Card>
-                <TestCard />
-              </Card>
+              <TestCardPanel />
             </Scroll>
           ) : (
             <EmptyState

@@ -1,5 +1,5 @@
-import { SIMULATED } from '../../Components/billing/billingWording';
 import { ChargeLines } from '../../Components/billing/Charges';
+import { SimulatedCaption } from '../../Components/billing/TestCard';
 import { ItemLine } from '../../Components/catalog/ItemLine';
 import { Button } from '../../Components/controls/Button';
 import { Card, Fact } from '../../Components/layout/Boxes';
@@ -35,9 +35,7 @@ export function ReceiptScreen({ navigation, route }) {
               <Fact label="Date" value={formatDate(purchase.createdAt)} />
               <Fact label="Reference" value={purchase.externalRef.slice(0, 8).toUpperCase()} />
             </Card>
-            <Text variant="caption" tone="secondary" center>
-              {SIMULATED}
-            </Text>
+            <SimulatedCaption />
           </Scroll>
         )}
       </Loaded>

@@ -5,6 +5,8 @@ import { Card, SectionHeading } from '../../Components/layout/Boxes';
 import { Page } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { Text } from '../../Components/layout/Text';
+import { AccountHistory } from '../../Components/staff/AccountHistory';
+import { MemberHelp } from '../../Components/staff/MemberHelp';
 import { MemberLine } from '../../Components/staff/MemberLine';
 import { Loaded } from '../../Components/status/Loaded';
 import { Note } from '../../Components/status/Notes';
@@ -29,6 +31,8 @@ function MemberHeader({ member, subscription, plans }) {
           {pending && <Note tone="warning" text={`She has been told: “${pending}”`} />}
         </PlanSummary>
       )}
+      <MemberHelp member={member} subscription={subscription} />
+      <AccountHistory memberId={member.id} />
       <SectionHeading>Charges</SectionHeading>
     </>
   );

@@ -1,11 +1,23 @@
 import { AppearanceChoice, IdentityCard, SignInRows } from '../../Components/account/AccountParts';
+import { MenuCard, MenuRow } from '../../Components/controls/MenuRows';
 import { Page, Scroll } from '../../Components/layout/Page';
+import { useMember } from '../../Context/SessionContext';
 
-export function StaffAccountScreen() {
+export function StaffAccountScreen({ navigation }) {
+  const { role } = useMember();
   return (
     <Page title="Account">
       <Scroll>
         <IdentityCard />
+        {role === 'ops' && (
+          <MenuCard>
+            <MenuRow
+              icon="account-group-outline"
+              title="Team"
+              onPress={() => navigation.navigate('Team')}
+            />
+          </MenuCard>
+        )}
         <AppearanceChoice />
         <SignInRows />
       </Scroll>

@@ -17,6 +17,10 @@ export function useReportedLooks() {
   return usePages(['staff', 'reportedLooks'], staffApi.reportedLooks, 'looks', KEPT_CURRENT);
 }
 
+export function useTeam() {
+  return useRecord(['staff', 'team'], staffApi.team);
+}
+
 export function useChats() {
   return usePages(['chats'], stylistApi.chats, 'chats');
 }

@@ -27,5 +27,15 @@ export const staffApi = {
   members: (params) => pagesOf('/staff/members', params),
   member: (memberId) => http.get(`/staff/members/${memberId}`),
   charges: (memberId) => pagesOf(`/staff/members/${memberId}/charges`),
+  events: (memberId) => pagesOf(`/staff/members/${memberId}/events`),
+  correctEmail: (memberId, change) => http.put(`/staff/members/${memberId}/email`, change),
+  issueResetCode: (memberId) =>
+    http.post(`/staff/members/${memberId}/reset-code`).then((reply) => reply.resetCode),
+  cancelPlan: (memberId) => http.delete(`/staff/members/${memberId}/subscription`),
+  keepPlan: (memberId) => http.post(`/staff/members/${memberId}/subscription/resume`),
   announce: (announcement) => sendOnce('post', '/staff/announcements', announcement),
+
+  team: () => http.get('/staff/team').then((reply) => reply.staff),
+  updateStaff: (staffId, changes) => http.patch(`/staff/team/${staffId}`, changes),
+  giveNewPassword: (staffId) => http.post(`/staff/team/${staffId}/password`),
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { codeIn } from '../../../../testing/mailbox.js';
 import { ADDRESS, FIT_PROFILE, PASSWORD } from '../../../../testing/world.js';
 import { paged, plain } from './common.js';
 
@@ -33,9 +34,8 @@ export const ACCOUNT_REQUESTS = {
   'POST /auth/reset-code': ({ neighbor }) => ({ by: null, body: { email: neighbor.email } }),
 
   async 'POST /auth/reset-password'(scene) {
-    const { email } = await newAccount(scene);
-    await scene.world.visitor.post('/auth/reset-code', { email });
-    const [code] = /\d{8}/.exec(await scene.mailTo(email));
+    const { id } = await newAccount(scene);
+    const { email, code } = (await scene.ops.post(`/staff/members/${id}/reset-code`)).resetCode;
     return { by: null, body: { email, code, password: PASSWORD } };
   },
 
@@ -59,6 +59,19 @@ export const ACCOUNT_REQUESTS = {
     by: await newOwner(null),
     body: { currentPassword: PASSWORD, newPassword: 'another sample password' },
   }),
+
+  'PUT /members/me/email': async ({ newOwner, newEmail }) => ({
+    by: await newOwner(null),
+    body: { email: newEmail(), password: PASSWORD },
+  }),
+
+  'DELETE /members/me/pending-email': plain,
+  'POST /members/me/email/code': plain,
+
+  async 'POST /members/me/email/confirm'({ newOwner, mailTo }) {
+    const by = await newOwner(null);
+    return { by, body: { code: codeIn(await mailTo(by.email)) } };
+  },
 
   'GET /notifications': paged,
   'POST /notifications/read': ({ notificationId }) => ({ body: { upToId: `${notificationId}` } }),

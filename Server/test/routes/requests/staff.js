@@ -20,6 +20,15 @@ const aboutNewItem = async ({ world }) => aboutItem({ item: await world.item() }
 
 const aboutHer = ({ her }) => ({ params: { memberId: her.id } });
 
+async function aboutNewMember({ newOwner }) {
+  const owner = await newOwner();
+  return { owner, params: { memberId: owner.id } };
+}
+
+const aboutNewColleague = async ({ world }) => ({
+  params: { staffId: (await world.staff('ops')).id },
+});
+
 async function newReportedLook({ world, her, newLook }) {
   const look = await newLook(her);
   await hideLook(world, look);
@@ -79,6 +88,33 @@ const REQUESTS = {
   'GET /staff/members': () => ({ query: { ...PAGE, q: 'sample', overdue: false } }),
   'GET /staff/members/:memberId': aboutHer,
   'GET /staff/members/:memberId/charges': (scene) => ({ ...aboutHer(scene), query: PAGE }),
+
+  'PUT /staff/members/:memberId/email': async (scene) => ({
+    ...(await aboutNewMember(scene)),
+    body: { email: scene.newEmail() },
+  }),
+
+  'POST /staff/members/:memberId/reset-code': aboutNewMember,
+  'DELETE /staff/members/:memberId/subscription': aboutNewMember,
+
+  async 'POST /staff/members/:memberId/subscription/resume'(scene) {
+    const request = await aboutNewMember(scene);
+    await request.owner.delete('/subscription');
+    return request;
+  },
+
+  async 'GET /staff/members/:memberId/events'(scene) {
+    await scene.ops.post(`/staff/members/${scene.her.id}/reset-code`);
+    return { ...aboutHer(scene), query: PAGE };
+  },
+
+  'GET /staff/team': plain,
+  'POST /staff/team/:staffId/password': aboutNewColleague,
+
+  'PATCH /staff/team/:staffId': async (scene) => ({
+    ...(await aboutNewColleague(scene)),
+    body: { active: false, manager: false },
+  }),
 
   'POST /staff/announcements': () => ({
     body: { kind: 'promo', title: 'New this week', body: 'Have a look.' },

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { after } from 'node:test';
-import { simpleParser } from 'mailparser';
+import { openMailbox } from '../../../../testing/mailbox.js';
 import { samplePhoto, upload } from '../../../../testing/photos.js';
 import { ADDRESS, FIT_PROFILE } from '../../../../testing/world.js';
-import { scratchFolder } from '../../catalogImport/fixtures.js';
 import { startQuietWorld } from '../../community/support.js';
 
 /** What she keeps to herself. No other record holds these words, so a leak can be searched for. */
@@ -106,24 +103,11 @@ async function memberWithHistory(scene) {
   return { her, shipmentId, purchaseId: purchase.id, look, notificationId: notification.id };
 }
 
-/** Has the server write its mail to a folder, as the demo does. */
-function catchMail({ context }) {
-  const { path: dataDir, remove } = scratchFolder();
-  after(remove);
-  Object.assign(context.settings, { dataDir, databaseUrl: null });
-  const folder = path.join(dataDir, 'mail');
-
-  return async function mailTo(email) {
-    for (const file of (await readdir(folder)).sort().reverse()) {
-      const mail = await simpleParser(await readFile(path.join(folder, file)));
-      if (mail.to.text === email) return mail.text;
-    }
-  };
-}
-
 /** The stand-in, with the records that a valid request to any route needs. */
 export async function openScene() {
-  const world = await startQuietWorld();
+  const mailbox = await openMailbox();
+  after(mailbox.close);
+  const world = await startQuietWorld({ smtpUrl: mailbox.url });
   const photo = await samplePhoto('navy', { width: 30, height: 40 });
   const item = await world.item({ sizes: PLENTY });
   await world.item({ sizes: PLENTY });
@@ -137,7 +121,7 @@ export async function openScene() {
     stylist: await world.staff('stylist'),
     neighbor: await world.member(),
     newEmail: () => `member-${randomUUID()}@example.com`,
-    mailTo: catchMail(world),
+    mailTo: mailbox.next,
     ...arrangements(world, item, photo),
   };
   return { ...scene, ...(await memberWithHistory(scene)) };

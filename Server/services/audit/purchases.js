@@ -18,22 +18,3 @@ const buyersHadThePiece = `
   from purchases p join shipments box on box.id = p.shipment_id where p.member_id <> box.member_id`;
 
 export const PURCHASE_CHECKS = [purchasesMatchCharges, piecesSoldArePaidFor, buyersHadThePiece];
-
-// A pending charge may be at any stage, so only settled ones are compared.
-const gatewayAgrees = `
-  select format('Charge %s is %s here, and %s at the gateway.',
-    coalesce(c.id, g.charge_id),
-    coalesce(coalesce(c.failure, c.status) || ' for ' || c.amount || ' cents', 'unknown'),
-    coalesce(g.outcome || coalesce(' for ' || g.amount || ' cents', ''), 'unknown')) as problem
-  from charges c full join local_gateway_payments g on g.charge_id = c.id
-  where c.status is distinct from 'pending' and (
-    coalesce(c.failure, c.status) is distinct from g.outcome
-    or (g.outcome = 'paid' and c.amount is distinct from g.amount)
-  )`;
-
-// A running server settles an abandoned charge after a minute.
-const noChargeIsStuck = `
-  select format('Charge %s has been pending since %s.', id, created_at) as problem
-  from charges where status = 'pending' and created_at < now() - interval '10 minutes'`;
-
-export const GATEWAY_CHECKS = [gatewayAgrees, noChargeIsStuck];

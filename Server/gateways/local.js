@@ -1,10 +1,10 @@
 const OUTCOME_OF_CARD = { approves: 'paid', declines: 'declined' };
 
 /**
- * The payment gateway's only version: no real money moves. Like a real one it keeps its own
- * books, outside our transactions, and acts at most once on a charge's id.
+ * Obeys each member's test card, and moves no money. Like a real gateway it keeps its own books,
+ * outside our transactions, and acts at most once on a charge's id.
  */
-export function createLocalGateway(db) {
+export default function createGateway({ db }) {
   async function record(chargeId, amount, outcome) {
     const payment = await db.one(
       `insert into local_gateway_payments as first (charge_id, amount, outcome) values ($1, $2, $3)
@@ -15,12 +15,15 @@ export function createLocalGateway(db) {
   }
 
   return {
-    /** Resolves to 'paid' or 'declined'; to 'timeout' if closed; to null if there was no answer. */
-    async charge({ id, amount, testCard }) {
+    name: 'local',
+
+    async charge({ id, memberId, amount }) {
+      const { testCard } = await db.one('select test_card from members where id = $1', [memberId]);
       return testCard === 'times_out' ? null : record(id, amount, OUTCOME_OF_CARD[testCard]);
     },
 
-    /** What became of a charge. One that never arrived is closed as 'timeout', for good. */
     outcomeOf: (chargeId) => record(chargeId, null, 'timeout'),
+
+    payments: () => db.rows('select charge_id as id, amount, outcome from local_gateway_payments'),
   };
 }
