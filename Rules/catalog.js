@@ -1,3 +1,4 @@
+import { formatMoney } from './money.js';
 import { fold } from './text.js';
 
 /** Which of a member's three sizes applies to each category. */
@@ -35,6 +36,12 @@ export const NEVER_SEND_LIMIT = 200;
 
 export function isStatusBackwards(from, to) {
   return ITEM_STATUSES.indexOf(to) < ITEM_STATUSES.indexOf(from);
+}
+
+/** Why an item can't have these two prices, or null if it can. */
+export function priceProblem({ retailPrice, purchasePrice }) {
+  if (purchasePrice <= retailPrice) return null;
+  return `The member price (${formatMoney(purchasePrice)}) can’t be above retail (${formatMoney(retailPrice)}).`;
 }
 
 export function isAvailable(item, size) {

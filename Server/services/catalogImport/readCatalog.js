@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { priceProblem } from '@clothing-rental/rules/catalog';
 import { fold } from '@clothing-rental/rules/text';
 import { SPREADSHEET_ERROR } from './cells.js';
 import { COLUMNS, STYLE_FIELDS } from './columns.js';
@@ -20,9 +21,23 @@ function readCell({ row, cells }, field, problems) {
   return undefined;
 }
 
+function likelyPriceSlip({ retailPrice, purchasePrice }) {
+  if (retailPrice === 0) return 'The retail price may not have been filled in.';
+  if (purchasePrice >= retailPrice * 10) return 'A decimal point may be missing or misplaced.';
+  return 'The two columns may be swapped.';
+}
+
+function checkPrices(row, fields, problems) {
+  if (fields.retailPrice === undefined || fields.purchasePrice === undefined) return;
+  const problem = priceProblem(fields);
+  if (problem) problems.add(row, `${problem} ${likelyPriceSlip(fields)}`);
+}
+
 function startStyle(styleCode, entry, problems) {
   const values = STYLE_FIELDS.map((field) => [field, readCell(entry, field, problems)]);
-  return { ...entry, styleCode, fields: Object.fromEntries(values), sizes: [] };
+  const fields = Object.fromEntries(values);
+  checkPrices(entry.row, fields, problems);
+  return { ...entry, styleCode, fields, sizes: [] };
 }
 
 /** A later row of a style may leave a cell empty, but may not give it another value. */

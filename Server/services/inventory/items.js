@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { isStatusBackwards } from '@clothing-rental/rules/catalog';
-import { notFound, Refusal } from '@clothing-rental/rules/refusal';
+import { isStatusBackwards, priceProblem } from '@clothing-rental/rules/catalog';
+import { invalid, notFound, Refusal } from '@clothing-rental/rules/refusal';
 import { transaction } from '../../database/transaction.js';
 import { claimForCatalog } from '../media/photos.js';
 import { announceArrivals, announceRetirements } from './availabilityNotices.js';
@@ -63,8 +63,16 @@ function countSizes(context, itemId, sizes, actorId) {
   return setStock(context, counts, { reason: 'count', actorId });
 }
 
+/** Only a change of price is checked, so an item stored with wrong prices can still be retired. */
+function checkPrices(after, before = {}) {
+  const changed = ['purchasePrice', 'retailPrice'].find((field) => after[field] !== before[field]);
+  const problem = changed && priceProblem(after);
+  if (problem) throw invalid({ [changed]: problem });
+}
+
 export function createItem(outside, actorId, { sizes, ...fields }) {
   return transaction(outside, async (context) => {
+    checkPrices(fields);
     const itemId = randomUUID();
     await claimForCatalog(context, fields.photoUrls, actorId);
     await insertItems(context, [{ ...fields, id: itemId }]);
@@ -81,6 +89,7 @@ export function updateItem(outside, actorId, itemId, { sizes = [], ...changes })
       const message = `A ${before.status} style can’t go back to ${after.status}.`;
       throw new Refusal('status_backwards', message);
     }
+    checkPrices(after, before);
     if (changes.photoUrls) await claimForCatalog(context, changes.photoUrls, actorId);
     await rewriteItems(context, [{ before, after }]);
     await countSizes(context, itemId, sizes, actorId);

@@ -7,7 +7,8 @@ const folder = scratchFolder();
 after(folder.remove);
 
 async function styleWith(heading, cell) {
-  const file = folder.write('catalog.csv', csvOf([{ [heading]: cell }], ';'));
+  const row = { 'Member price': '0.50', [heading]: cell };
+  const file = folder.write('catalog.csv', csvOf([row], ';'));
   const { styles } = await readCatalog(file);
   return { ...styles[0].fields, ...styles[0].sizes[0] };
 }

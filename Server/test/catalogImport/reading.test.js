@@ -103,6 +103,29 @@ test('prices in another currency are refused', async () => {
   assert.match(await refusalOf(`${inEuros}\n${row}`), /no “Retail price” column/);
 });
 
+test('a member price above retail is refused with its row, both prices and the likely cause', async () => {
+  const priced = (code, retail, member) => ({
+    'Style code': code,
+    'Retail price': retail,
+    'Member price': member,
+  });
+  const rows = [
+    priced('A', '231.99', '465.00'),
+    { ...priced('A', '231.99', '465.00'), Size: 'L' },
+    priced('B', '465.00', '23199'),
+    priced('C', '0', '50'),
+    priced('D', '465', '465'),
+    priced('E', '', '50'),
+  ];
+  assert.deepEqual((await refusalOf(csvOf(rows))).split('\n'), [
+    'Nothing was imported. The file has 4 errors:',
+    '  Row 2: The member price ($465) can’t be above retail ($231.99). The two columns may be swapped.',
+    '  Row 4: The member price ($23,199) can’t be above retail ($465). A decimal point may be missing or misplaced.',
+    '  Row 5: The member price ($50) can’t be above retail ($0). The retail price may not have been filled in.',
+    '  Row 7: Retail price is empty.',
+  ]);
+});
+
 test('every error is reported with its spreadsheet row and its cause', async () => {
   const rows = [
     { Name: '"Wrap\nDress"' },

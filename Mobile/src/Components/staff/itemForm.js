@@ -1,3 +1,4 @@
+import { priceProblem } from '@clothing-rental/rules/catalog';
 import { parseDollars } from '@clothing-rental/rules/money';
 import { itemFields } from '@clothing-rental/rules/schemas/catalog';
 import { z } from 'zod';
@@ -26,9 +27,9 @@ export const itemFormSchema = itemFields
     purchasePrice: typedPrice(shape.purchasePrice),
     photos: photosSchema,
   })
-  .refine(({ purchasePrice, retailPrice }) => purchasePrice <= retailPrice, {
-    path: ['purchasePrice'],
-    message: 'The member price can’t be above retail.',
+  .superRefine((item, context) => {
+    const message = priceProblem(item);
+    if (message) context.addIssue({ code: 'custom', path: ['purchasePrice'], message });
   });
 
 export function itemFormValues(item) {
