@@ -1,5 +1,6 @@
-const CM_PER_INCH = 2.54;
+import { CM_PER_UNIT, decimalFeetOf, parseHeight, parseLength } from './lengths.js';
 
+/** `min` and `max` are in cm. */
 export const MEASUREMENTS = {
   heightCm: { label: 'Height', min: 90, max: 250 },
   bustCm: { label: 'Bust', min: 50, max: 200 },
@@ -7,51 +8,65 @@ export const MEASUREMENTS = {
   hipCm: { label: 'Hip', min: 50, max: 220 },
 };
 
-const NUMBER = String.raw`\d+(?:\.\d+)?`;
-const INCH_MARK = `(?:"|''|in\\.?|inch|inches)`;
-const FEET_AND_INCHES = new RegExp(
-  `^(\\d) ?(?:'|ft\\.?|foot|feet)[ ,-]*(?:(${NUMBER}) ?${INCH_MARK}?)?$`,
-);
-const NUMBER_AND_UNIT = new RegExp(`^(-?${NUMBER}) ?(cm|m|${INCH_MARK})?$`);
-
-// Phone keyboards type curly quotes, and many regions write a decimal comma.
-function tidy(typed) {
-  return String(typed)
-    .toLowerCase()
-    .replace(/[‘’′]/g, "'")
-    .replace(/[“”″]/g, '"')
-    .replace(/[−–]/g, '-')
-    .replace(/(\d),(\d)/, '$1.$2')
-    .replace(/(\d)[.,]\s*$/, '$1')
-    .replace(/ ?½| 1\/2/, '.5')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
-function toCentimeters(typed, unit) {
-  const text = tidy(typed);
-  const imperial = FEET_AND_INCHES.exec(text);
-  if (imperial) {
-    const inches = Number(imperial[2] ?? 0);
-    return inches < 12 ? (Number(imperial[1]) * 12 + inches) * CM_PER_INCH : null;
-  }
-  const plain = NUMBER_AND_UNIT.exec(text);
-  if (!plain) return null;
-  const [, number, writtenUnit = unit] = plain;
-  const factor = { cm: 1, m: 100 }[writtenUnit] ?? CM_PER_INCH;
-  return Number(number) * factor;
-}
+const BRA_SIZE = /^\d{2,3} ?[a-k]{1,3}(\/[a-k]{1,3})?$/i;
 
 function roundToTenth(number) {
   return Math.round(number * 10) / 10;
 }
 
-/** A length as she would type it in `unit`: "168", "66.1" or, for a height, 5'6". */
+/** A length as it is stored: in cm, to a tenth. */
+export function toCentimeters(number, unit) {
+  return roundToTenth(number * CM_PER_UNIT[unit]);
+}
+
+function formatInches(field, inches) {
+  if (field !== 'heightCm') return String(inches);
+  return `${Math.floor(inches / 12)}'${Number((inches % 12).toFixed(2))}"`;
+}
+
+/** A length in `unit`: "168", "66.1" or, for a height, 5'6". */
 export function formatMeasurement(field, cm, unit) {
   if (unit === 'cm') return String(roundToTenth(cm));
-  const inches = roundToTenth(cm / CM_PER_INCH);
-  if (field !== 'heightCm') return String(inches);
-  return `${Math.floor(inches / 12)}'${roundToTenth(inches % 12)}"`;
+  return formatInches(field, roundToTenth(cm / CM_PER_UNIT.in));
+}
+
+/** The same for a member's own figure, where 28¾ must come back as 28.75 and not as 28.7. */
+export function formatAsTyped(field, cm, unit) {
+  const quarters = Math.round((cm / CM_PER_UNIT.in) * 4) / 4;
+  const isInQuarters = unit === 'in' && toCentimeters(quarters, 'in') === cm;
+  return isInQuarters ? formatInches(field, quarters) : formatMeasurement(field, cm, unit);
+}
+
+/** @returns `{ number, unit }`, whose unit is null if the text leaves it open; or null */
+export function parseMeasurement(field, typed) {
+  if (typeof typed === 'string') return (field === 'heightCm' ? parseHeight : parseLength)(typed);
+  return Number.isFinite(typed) ? { number: typed, unit: null } : null;
+}
+
+/** What to type instead, for the slips that are common in this field. */
+function adviceOn(field, text) {
+  if (field === 'bustCm' && BRA_SIZE.test(text)) {
+    return `${text} is a bra size. Measure around the fullest part of your bust, or leave this empty.`;
+  }
+  const decimal = field === 'heightCm' && decimalFeetOf(text);
+  if (!decimal) return null;
+  const { feet, rest = '0' } = decimal;
+  const inches = Number(rest) < 12 ? Number(rest) : 6;
+  return `Type feet and inches apart: ${feet}'${inches}" for ${feet} ft ${inches} in.`;
+}
+
+function problemWith(field, length, unit) {
+  const { label, min, max } = MEASUREMENTS[field];
+  if (!length) {
+    const example = field === 'heightCm' ? `168 cm or 5'6"` : '75 cm or 29.5 in';
+    return `${label} should look like ${example}.`;
+  }
+  const cm = toCentimeters(length.number, length.unit ?? unit);
+  if (cm <= 0) return `${label} must be a positive number.`;
+  if (cm >= min && cm <= max) return null;
+  // Rounded inward, so that both of the numbers named are accepted.
+  const range = `${Math.ceil(min / CM_PER_UNIT[unit])} and ${Math.floor(max / CM_PER_UNIT[unit])}`;
+  return `${label} must be between ${range} ${unit}.`;
 }
 
 /**
@@ -59,18 +74,8 @@ export function formatMeasurement(field, cm, unit) {
  * @returns {{ cm: number } | { problem: string }}
  */
 export function readMeasurement(field, typed, unit) {
-  const { label, min, max } = MEASUREMENTS[field];
-  const cm = toCentimeters(typed, unit);
-  if (cm === null) {
-    const example = field === 'heightCm' ? `168 cm or 5'6"` : '75 cm or 29.5 in';
-    return { problem: `${label} should look like ${example}.` };
-  }
-  if (cm <= 0) return { problem: `${label} must be a positive number.` };
-  if (cm < min || cm > max) {
-    // Rounded inward, so that both of the numbers named are accepted.
-    const cmPerUnit = unit === 'cm' ? 1 : CM_PER_INCH;
-    const range = `${Math.ceil(min / cmPerUnit)} and ${Math.floor(max / cmPerUnit)}`;
-    return { problem: `${label} must be between ${range} ${unit}.` };
-  }
-  return { cm: roundToTenth(cm) };
+  const length = parseMeasurement(field, typed);
+  const problem = problemWith(field, length, unit);
+  if (problem) return { problem: adviceOn(field, String(typed).trim()) ?? problem };
+  return { cm: toCentimeters(length.number, length.unit ?? unit) };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { NEVER_SEND_LIMIT, STYLE_TAGS } from '../catalog.js';
 import { MEASUREMENTS, readMeasurement } from '../measurements.js';
+import { readOrAskUnit } from '../measurementUnits.js';
 import { DEFAULT_NOTIF_PREFS } from '../notifications.js';
 import { ONE_SIZE } from '../sizes.js';
 import { distinctList, flag, line, oneOf, photoUrl, requiredText, size, text } from './fields.js';
@@ -73,13 +74,13 @@ export const addressSchema = z
     message: 'Enter a 5-digit ZIP code.',
   });
 
-function measurement(field, unit) {
+function measurement(field, read) {
   const { label, min, max } = MEASUREMENTS[field];
   return z
     .union([text(label, 30), z.number()], `${label} is needed.`)
     .describe(`From ${min} to ${max} cm. Text can name its unit, as in 5'6" or 36 in.`)
     .transform((typed, context) => {
-      const { cm, problem } = readMeasurement(field, typed, unit);
+      const { cm, problem } = read(field, typed);
       if (problem) context.addIssue(problem);
       return cm;
     });
@@ -96,23 +97,32 @@ const profileSizes = z.object(
 
 export const neverSendEntry = line('A never-send entry', 100);
 
-/** @param unit what a number typed without a unit means: 'cm' or 'in' */
-export function fitProfileSchema(unit) {
+function profileFields(read) {
   return z.object({
-    heightCm: blankAsNull(measurement('heightCm', unit)),
+    heightCm: blankAsNull(measurement('heightCm', read)).optional(),
     sizes: profileSizes,
-    bustCm: blankAsNull(measurement('bustCm', unit).nullable()),
-    waistCm: blankAsNull(measurement('waistCm', unit).nullable()),
-    hipCm: blankAsNull(measurement('hipCm', unit).nullable()),
+    bustCm: blankAsNull(measurement('bustCm', read).nullable()).optional(),
+    waistCm: blankAsNull(measurement('waistCm', read).nullable()).optional(),
+    hipCm: blankAsNull(measurement('hipCm', read).nullable()).optional(),
     fitPref: oneOf('Fit preference', FIT_PREFS),
     styleTags: distinctList('Style tags', oneOf('A style tag', STYLE_TAGS), 20),
     neverSend: distinctList('The never-send list', neverSendEntry, NEVER_SEND_LIMIT),
   });
 }
 
+/**
+ * The form, which asks about a doubtful unit. A measurement that is left out stays as stored.
+ * @param unit what a number typed without a unit means: 'cm' or 'in'
+ */
+export function fitProfileSchema(unit) {
+  return profileFields((field, typed) => readOrAskUnit(field, typed, unit));
+}
+
 const toggles = Object.keys(DEFAULT_NOTIF_PREFS).map((name) => [name, flag(name).optional()]);
 
-export const memberChangesSchema = fitProfileSchema('cm')
+export const memberChangesSchema = profileFields((field, sent) =>
+  readMeasurement(field, sent, 'cm'),
+)
   .extend({
     displayName,
     avatarUrl: photoUrl.nullable(),

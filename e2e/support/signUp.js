@@ -17,7 +17,6 @@ export async function fillFitProfile(device) {
     await device.tap(new RegExp(`^${label} size`));
     await device.tap(size, 'radio');
   }
-  await device.tap('Inches', 'radio');
   await device.field('Height').fill('5’6”');
   await device.tap('Romantic', 'checkbox');
 }

@@ -1,53 +1,92 @@
-import {
-  formatMeasurement,
-  MEASUREMENTS,
-  readMeasurement,
-} from '@clothing-rental/rules/measurements';
+import { formatAsTyped, MEASUREMENTS } from '@clothing-rental/rules/measurements';
+import { UNIT_NAMES, unitDoubt } from '@clothing-rental/rules/measurementUnits';
+import { capitalize } from '@clothing-rental/rules/text';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { useMember } from '../../Context/SessionContext';
+import { Button } from '../controls/Button';
 import { Segments } from '../controls/Segments';
 import { TextField } from '../forms/Fields';
-import { Card } from '../layout/Boxes';
+import { Card, Column, Row } from '../layout/Boxes';
 
-const UNITS = { cm: 'Centimeters', in: 'Inches' };
+const NAMES = Object.keys(MEASUREMENTS);
+const UNIT_LABELS = { cm: capitalize(UNIT_NAMES.cm), in: capitalize(UNIT_NAMES.in) };
 const EXAMPLE_HEIGHT = { cm: '168', in: `5'6"` };
 
-export function typedMeasurements(member) {
-  const typed = (name) => (member[name] ? formatMeasurement(name, member[name], member.units) : '');
-  return Object.fromEntries(Object.keys(MEASUREMENTS).map((name) => [name, typed(name)]));
+// 5'6", 28 3/4 and 1m68 need characters that number pads lack.
+const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' });
+
+/**
+ * The form holds only what she types. A stored figure has no value in it until she edits it, so it
+ * is shown in either unit and never sent again.
+ */
+export function unfilledMeasurements(member) {
+  return Object.fromEntries(NAMES.map((name) => [name, member[name] ? undefined : '']));
+}
+
+function MeasurementField({ form, name, units, onChangeUnits }) {
+  const storedCm = useMember()[name];
+  const typed = useWatch({ control: form.control, name });
+  const doubt = form.formState.errors[name] && unitDoubt(name, typed, units);
+  const { label } = MEASUREMENTS[name];
+  const isHeight = name === 'heightCm';
+
+  // Her other numbers are most likely in the same unit, so the switch follows her answer.
+  function answer(unit) {
+    form.setValue(name, `${typed.trim()} ${unit}`, { shouldDirty: true, shouldValidate: true });
+    onChangeUnits(unit);
+  }
+
+  return (
+    <Column gap={8}>
+      <TextField
+        form={form}
+        name={name}
+        value={typed ?? (storedCm ? formatAsTyped(name, storedCm, units) : '')}
+        label={isHeight ? label : `${label} (optional)`}
+        placeholder={isHeight ? `Such as ${EXAMPLE_HEIGHT[units]}` : units}
+        keyboardType={KEYBOARD}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {doubt && (
+        <Row wrap gap={8}>
+          {doubt.units.map((unit) => (
+            <Button
+              key={unit}
+              small
+              kind="secondary"
+              label={`${doubt.number} ${UNIT_NAMES[unit]}`}
+              fullLabel={`${label}: ${doubt.number} ${UNIT_NAMES[unit]}`}
+              onPress={() => answer(unit)}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
 }
 
 export function MeasurementFields({ form, units, onChangeUnits }) {
-  // What she has typed is converted. What cannot be read yet may have been meant in the new unit.
-  function changeUnits(next) {
-    for (const name of Object.keys(MEASUREMENTS)) {
-      const { cm } = readMeasurement(name, form.getValues(name), units);
-      if (cm) form.setValue(name, formatMeasurement(name, cm, next));
-      form.clearErrors(name);
-    }
-    onChangeUnits(next);
-  }
+  const { getValues, trigger } = form;
 
-  // A height in feet needs quote marks, which number pads lack.
-  const heightKeyboard = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' });
+  // The switch changes what her numbers mean, and so which of them are in doubt.
+  useEffect(() => {
+    const filled = NAMES.filter((name) => getValues(name));
+    if (filled.length > 0) trigger(filled);
+  }, [units, getValues, trigger]);
 
   return (
     <Card>
-      <Segments label="Units" options={UNITS} value={units} onChange={changeUnits} />
-      <TextField
-        form={form}
-        name="heightCm"
-        label="Height"
-        placeholder={`Such as ${EXAMPLE_HEIGHT[units]}`}
-        keyboardType={units === 'cm' ? 'decimal-pad' : heightKeyboard}
-      />
-      {['bustCm', 'waistCm', 'hipCm'].map((name) => (
-        <TextField
+      <Segments label="Units" options={UNIT_LABELS} value={units} onChange={onChangeUnits} />
+      {NAMES.map((name) => (
+        <MeasurementField
           key={name}
           form={form}
           name={name}
-          label={`${MEASUREMENTS[name].label} (optional)`}
-          placeholder={units}
-          keyboardType="decimal-pad"
+          units={units}
+          onChangeUnits={onChangeUnits}
         />
       ))}
     </Card>

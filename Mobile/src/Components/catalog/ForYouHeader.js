@@ -7,6 +7,7 @@ import { usePages } from '../../hooks/data/useServerData';
 import { useShipFix } from '../../hooks/useShipFix';
 import { useShipmentList } from '../../hooks/data/useShipments';
 import { catalogApi } from '../../services/api/catalog';
+import { MeasurementCheck } from '../account/MeasurementCheck';
 import { SlotMeter } from '../closet/SlotMeter';
 import { Button } from '../controls/Button';
 import { MenuCard, MenuRow } from '../controls/MenuRows';
@@ -84,6 +85,7 @@ export function ForYouHeader() {
   return (
     <>
       <BoxStatus />
+      <MeasurementCheck onEdit={() => navigation.navigate('FitProfile')} />
       <MenuCard>
         {!hasProfile && (
           <MenuRow

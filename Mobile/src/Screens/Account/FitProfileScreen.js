@@ -1,11 +1,17 @@
 import { STYLE_TAGS } from '@clothing-rental/rules/catalog';
+import { startingUnit } from '@clothing-rental/rules/measurementUnits';
 import { FIT_PREFS, fitProfileSchema } from '@clothing-rental/rules/schemas/account';
 import { capitalize } from '@clothing-rental/rules/text';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { BodySizeField } from '../../Components/account/BodySizeField';
-import { MeasurementFields, typedMeasurements } from '../../Components/account/MeasurementFields';
+import { MeasurementCheck } from '../../Components/account/MeasurementCheck';
+import {
+  MeasurementFields,
+  unfilledMeasurements,
+} from '../../Components/account/MeasurementFields';
 import { NeverSendField } from '../../Components/account/NeverSendField';
+import { SkipToHome } from '../../Components/account/SkipToHome';
 import { ChoiceField, SubmitButton } from '../../Components/forms/Fields';
 import { UnsavedGuard } from '../../Components/forms/UnsavedGuard';
 import { Card, Row, Section } from '../../Components/layout/Boxes';
@@ -14,11 +20,12 @@ import { Text } from '../../Components/layout/Text';
 import { useMessages } from '../../Context/MessagesContext';
 import { useSession } from '../../Context/SessionContext';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
-import { SkipToHome } from '../../Components/account/SkipToHome';
+import { useConfirmedFigures } from '../../hooks/useConfirmedFigures';
+import { deviceLocale } from '../../services/device/locale';
 
 function valuesOf(member) {
   return {
-    ...typedMeasurements(member),
+    ...unfilledMeasurements(member),
     sizes: { top: '', bottom: '', dress: '', ...member.sizes },
     fitPref: member.fitPref ?? 'fitted',
     styleTags: member.styleTags,
@@ -30,10 +37,14 @@ export function FitProfileScreen({ navigation }) {
   const { member, updateMember } = useSession();
   const { confirm } = useMessages();
   const client = useQueryClient();
-  const [units, setUnits] = useState(member.units);
+  const { confirmFigures } = useConfirmedFigures();
+  const [chosenUnits, setUnits] = useState(null);
+  const units = chosenUnits ?? startingUnit(member, deviceLocale());
   const isOnboarding = !navigation.canGoBack();
 
   const form = useSchemaForm(fitProfileSchema(units), valuesOf(member), async (profile) => {
+    // What she typed has passed the form's own question, so For You need not ask again.
+    await confirmFigures(profile);
     await updateMember({ ...profile, units });
     client.resetQueries({ queryKey: ['forYou'] });
     client.invalidateQueries({ queryKey: ['search'] });
@@ -72,6 +83,7 @@ export function FitProfileScreen({ navigation }) {
           </Card>
         </Section>
         <Section title="Measurements">
+          <MeasurementCheck />
           <MeasurementFields form={form} units={units} onChangeUnits={setUnits} />
         </Section>
         <Section title="Your style">
