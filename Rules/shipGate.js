@@ -1,3 +1,4 @@
+import { boxesLeft } from './billing/allowance.js';
 import { hasPaidPeriod } from './billing/status.js';
 import { counted, formatDay } from './text.js';
 
@@ -10,10 +11,7 @@ import { counted, formatDay } from './text.js';
  */
 
 export function isMonthlyShipmentUsed(subscription) {
-  return (
-    subscription.cadence === 'monthly' &&
-    subscription.swapsUsedThisPeriod > subscription.extraShipments
-  );
+  return subscription.cadence === 'monthly' && boxesLeft(subscription) <= 0;
 }
 
 /** How many pieces must come back before her next box. */

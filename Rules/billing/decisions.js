@@ -5,7 +5,7 @@ import { hasPaidPeriod } from './status.js';
 
 /*
  * Each function takes an `account`, { subscription, plans, now }, and returns a decision:
- *   changes     the subscription's new fields, applied once the charge (if any) is paid
+ *   changes     the subscription's new fields, for `withChanges` once the charge (if any) is paid
  *   charge      { kind, amount, lines }, when money is due
  *   onFailure   fields to apply if that charge fails; without it, all stays as it was
  */
@@ -32,8 +32,6 @@ function paidPeriod(account, { kind, planId, anchorAt = account.now }) {
       status: 'active',
       anchorAt,
       ...periodContaining(anchorAt, account.now),
-      swapsUsedThisPeriod: 0,
-      extraShipments: 0,
       ...NOTHING_PENDING,
       ...NO_RETRIES,
     },

@@ -1,4 +1,5 @@
 import { isMonthlyShipmentUsed, piecesToReturn } from '../shipGate.js';
+import { withChanges } from './allowance.js';
 import { changePlan, planOf, subscribe } from './decisions.js';
 import { hasPaidPeriod } from './status.js';
 
@@ -23,7 +24,7 @@ export function quoteFor(account, pieces, planId, when) {
   const { subscription: before, plans, now } = account;
   const decision = before ? changePlan(account, planId, when) : subscribe(account, planId);
   const kind = kindOf(before, decision);
-  const after = withPlanTerms({ ...before, ...decision.changes }, plans);
+  const after = withPlanTerms(withChanges(before, decision.changes), plans);
   const chosenPlan = planOf(account, planId);
   const isRunning = hasPaidPeriod(after);
   const boxThisPeriod = isRunning && !isMonthlyShipmentUsed(after);

@@ -8,9 +8,9 @@ export const RETURN_OVERDUE_DAYS = 14;
 export const REMINDER_EVERY_DAYS = 7;
 
 const NO_PAID_PERIOD = {
-  past_due: { state: 'Your last payment didn’t go through', remedy: 'pay now' },
-  paused: { state: 'Your membership is paused', remedy: 'resume it' },
-  canceled: { state: 'Your membership has ended', remedy: 'resume it' },
+  past_due: { state: 'Your last payment didn’t go through', remedy: 'pay' },
+  paused: { state: 'Your membership is paused', remedy: 'resume your membership' },
+  canceled: { state: 'Your membership has ended', remedy: 'resume your membership' },
 };
 
 /** Why a member can't take a return back, or null. She would keep its pieces without paying. */
@@ -19,7 +19,7 @@ export function returnWithdrawalBlock(subscription) {
   const { state, remedy } = NO_PAID_PERIOD[subscription.status];
   return new Refusal(
     'billing',
-    `${state}, so this return can’t be taken back. Please mail it, or ${remedy} to keep the pieces.`,
+    `${state}, so this return can’t be taken back. Please mail it. To keep the pieces, ${remedy} first.`,
   );
 }
 

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { boxesLeft, giveBoxBack, takeBox, withChanges } from '../billing/allowance.js';
 import * as decisions from '../billing/decisions.js';
 import { DAY_MS } from '../billing/periods.js';
 import { prorationLines } from '../billing/proration.js';
 import { quoteFor } from '../billing/quote.js';
 import { hasPaidPeriod } from '../billing/status.js';
 import { Refusal } from '../refusal.js';
+import { isMonthlyShipmentUsed } from '../shipGate.js';
 
 const PLAN_IDS = ['four', 'seven', 'unlimited'];
 const NO_PIECES = { itemsOut: 0, returnedSinceLastShipment: false };
@@ -45,7 +47,7 @@ class History {
   apply({ charge, changes, onFailure }, cardWorks) {
     const isFailure = charge && !cardWorks;
     const applied = isFailure ? onFailure : changes;
-    this.account.subscription = { ...this.account.subscription, ...applied };
+    this.account.subscription = withChanges(this.account.subscription, applied ?? {});
     if (charge && cardWorks) this.record(charge);
   }
 
@@ -103,6 +105,73 @@ function checkHistory(planPrices, startTime, firstPlanId, steps) {
 test('any plan history costs whole cents, as quoted, and at most the dearest plan a period', () => {
   const steps = fc.array(step, { maxLength: 40, size: 'max' });
   fc.assert(fc.property(prices, start, planId, steps, checkHistory), { seed: 5, numRuns: 1000 });
+});
+
+/** A history with boxes, beside a plain list of those that she has yet to use, in order of use. */
+class BoxHistory extends History {
+  unused = [];
+  travelling = null;
+
+  record(charge) {
+    super.record(charge);
+    if (charge.kind === 'proration') return;
+    this.unused = ['expiring', ...this.unused.filter((kind) => kind !== 'expiring')];
+  }
+
+  get subscription() {
+    const { subscription } = this.account;
+    const cadence = subscription.planId === 'unlimited' ? 'swap_anytime' : 'monthly';
+    return { ...subscription, cadence };
+  }
+
+  ship() {
+    const { subscription, unused } = this;
+    if (this.travelling || !hasPaidPeriod(subscription)) return;
+    if (isMonthlyShipmentUsed(subscription)) return;
+    const { box, changes } = takeBox(subscription);
+    this.apply({ changes });
+
+    const order = box.isSwap ? ['owedSwap'] : ['expiring', 'owedSwap', 'owed'];
+    const kind = order.find((candidate) => unused.includes(candidate));
+    if (kind) unused.splice(unused.indexOf(kind), 1);
+    this.travelling = { box, wasOwed: kind === 'owed' || kind === 'owedSwap' };
+  }
+
+  finishBox(ending) {
+    if (!this.travelling) return;
+    const { box, wasOwed } = this.travelling;
+    this.travelling = null;
+    if (ending === 'delivered') return;
+    const isOurDoing = ending === 'lost';
+    this.apply({ changes: giveBoxBack(this.subscription, box, { isOurDoing }) });
+
+    if (!isOurDoing && !wasOwed) this.unused.push('expiring');
+    else if (!box.isSwap) this.unused.push('owed');
+    else if (!this.unused.includes('owedSwap')) this.unused.push('owedSwap');
+  }
+}
+
+function checkBoxes(startTime, firstPlanId, steps) {
+  const history = new BoxHistory([7900, 11900, 14900], startTime);
+  history.apply(decisions.subscribe(history.account, firstPlanId), true);
+  for (const [next, ships, ending] of steps) {
+    history.wait(next);
+    if (ending) history.finishBox(ending);
+    else history.act(next);
+    if (ships) history.ship();
+
+    const { subscription, unused } = history;
+    assert.equal(subscription.boxesOwed, unused.filter((kind) => kind !== 'expiring').length);
+    if (hasPaidPeriod(subscription) && subscription.cadence === 'monthly') {
+      assert.equal(boxesLeft(subscription), unused.length);
+    }
+  }
+}
+
+test('in any history a box that we lose is kept until it is used, and no other is', () => {
+  const ending = fc.constantFrom(null, null, null, 'delivered', 'lost', 'canceledByMember');
+  const steps = fc.array(fc.tuple(step, fc.boolean(), ending), { maxLength: 60, size: 'max' });
+  fc.assert(fc.property(start, planId, steps, checkBoxes), { seed: 5, numRuns: 500 });
 });
 
 test('half a cent rounds up on both lines of an upgrade', () => {

@@ -63,6 +63,33 @@ test('she confirms delivery, returns some pieces, and takes that return back', a
   assert.equal((await member.get(`/shipments/${box.id}`)).shipment.status, 'delivered');
 });
 
+test('once her pause has begun a return stands, and a stale screen says why', async () => {
+  const { member, box, device } = await openBox('delivered');
+  await member.post(`/shipments/${box.id}/returns`);
+  const { subscription } = await member.post('/subscription/pause');
+  await device.tap('Take back this return');
+  stage.setClock(subscription.currentPeriodEnd);
+  device.expectRefusal(409, '/returns');
+  await device.tap('Keep the pieces');
+  await device.seeAlert('Your membership is paused, so this return can’t be taken back.');
+
+  await device.tap('Close');
+  await device.see('Please mail it. To keep the pieces, resume your membership first.');
+  assert.equal(await device.control('button', 'Take back this return').count(), 0);
+  await device.tap('See my membership');
+  await device.see('Resume membership');
+});
+
+test('her closet says that a lost box is owed, also after a renewal', async () => {
+  const member = await stage.member();
+  const box = await stage.box(member, { status: 'shipped' });
+  await stage.ops.patch(`/staff/shipments/${box.id}`, { status: 'lost' });
+  await stage.clock((await member.get('/subscription')).subscription.currentPeriodEnd);
+  const device = await stage.deviceOf(member);
+  await device.tab('Closet');
+  await device.see('We owe you 1 box. It won’t expire');
+});
+
 test('ops finds a box by its tracking code, checks it in, and writes off what is missing', async () => {
   const member = await stage.member({ name: 'Sample Inès' });
   const box = await stage.box(member);

@@ -30,4 +30,31 @@ const monthlyLimitHolds = `
   where s.status = 'active' and p.cadence = 'monthly'
     and swaps_used_this_period > 1 + extra_shipments`;
 
-export const SLOT_CHECKS = [piecesFitSlots, boxesAreCounted, monthlyLimitHolds];
+const owedBoxesCanShip = `
+  select format('Member %s is owed %s boxes, but can ship only %s this period.',
+    member_id, boxes_owed, 1 + extra_shipments - swaps_used_this_period) as problem
+  from subscriptions s join plans p on p.id = s.plan_id
+  where s.status = 'active' and p.cadence = 'monthly' and boxes_owed > 0
+    and boxes_owed > 1 + extra_shipments - swaps_used_this_period`;
+
+const owedBoxesHaveCause = `
+  with failed as (
+    select box.member_id, count(*) as boxes
+    from shipments box join shipment_events e on e.shipment_id = box.id and e.step = box.status
+    where box.status in ('canceled', 'lost') and e.actor_id <> box.member_id group by box.member_id
+  ), replaced as (
+    select member_id, count(*) as boxes from shipments
+    where was_owed and status not in ('canceled', 'lost') group by member_id
+  )
+  select format('Member %s is owed %s boxes and has had %s more, but we lost or canceled %s.',
+    member_id, boxes_owed, coalesce(replaced.boxes, 0), coalesce(failed.boxes, 0)) as problem
+  from subscriptions left join failed using (member_id) left join replaced using (member_id)
+  where boxes_owed + coalesce(replaced.boxes, 0) > coalesce(failed.boxes, 0)`;
+
+export const SLOT_CHECKS = [
+  piecesFitSlots,
+  boxesAreCounted,
+  monthlyLimitHolds,
+  owedBoxesCanShip,
+  owedBoxesHaveCause,
+];

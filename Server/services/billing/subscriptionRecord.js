@@ -1,3 +1,4 @@
+import { withChanges } from '@clothing-rental/rules/billing/allowance';
 import { columnName } from '../../database/queries.js';
 
 const FIELDS = [
@@ -8,6 +9,8 @@ const FIELDS = [
   'currentPeriodEnd',
   'swapsUsedThisPeriod',
   'extraShipments',
+  'boxesOwed',
+  'isSwapOwed',
   'pendingPlanId',
   'pendingStatus',
   'pastDueSince',
@@ -26,7 +29,7 @@ export function listPlans({ db }) {
 }
 
 function rowAfter({ memberId, standing, changes }) {
-  const after = { ...standing.subscription, ...changes };
+  const after = withChanges(standing.subscription, changes);
   const row = { member_id: memberId };
   FIELDS.forEach((field, index) => {
     row[COLUMNS[index]] = after[field];

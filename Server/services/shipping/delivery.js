@@ -1,10 +1,19 @@
+import { giveBoxBack } from '@clothing-rental/rules/billing/allowance';
 import { invalid } from '@clothing-rental/rules/refusal';
 import { canMove } from '@clothing-rental/rules/shipmentSteps';
 import { bringUpToDate } from '../billing/renewals.js';
+import { saveSubscriptions } from '../billing/subscriptionRecord.js';
 import { moveStock } from '../inventory/stock.js';
 import { restoreToCloset } from '../closet/closet.js';
 import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } from './changes.js';
 import { findOwnerId } from './records.js';
+import { readStanding } from './standing.js';
+
+function whatWeOwe({ isSwap }) {
+  return isSwap
+    ? 'We owe you a box in its place, even if you change your plan first.'
+    : 'We owe you a box in its place, and it won’t expire.';
+}
 
 const NOTICES = {
   packing: () => ({ title: 'We’re packing your box', body: 'Your pieces are being prepared.' }),
@@ -13,24 +22,22 @@ const NOTICES = {
     body: `Tracking code: ${trackingCode}`,
   }),
   delivered: () => ({ title: 'Your box has arrived', body: 'Enjoy your pieces.' }),
-  canceled: () => ({
+  canceled: (shipment) => ({
     title: 'We had to cancel your box',
-    body: 'Its pieces are back in your closet, and it doesn’t count as your shipment.',
+    body: `Its pieces are back in your closet. ${whatWeOwe(shipment)}`,
   }),
-  lost: () => ({
+  lost: (shipment) => ({
     title: 'Your box was lost on the way',
-    body: 'We’re sorry. You pay nothing for it, and it doesn’t count as your shipment.',
+    body: `We’re sorry. You pay nothing for it. ${whatWeOwe(shipment)}`,
   }),
 };
 
-async function giveShipmentBack({ db }, shipment) {
-  await db.rows(
-    `update subscriptions set
-       swaps_used_this_period = swaps_used_this_period - (current_period_start = $2)::int,
-       extra_shipments = extra_shipments + (current_period_start <> $2)::int
-     where member_id = $1`,
-    [shipment.memberId, shipment.periodStart],
-  );
+async function giveShipmentBack(context, shipment, actor) {
+  const { memberId } = shipment;
+  const standing = await readStanding(context, memberId);
+  const isOurDoing = actor.id !== memberId;
+  const changes = giveBoxBack(standing.subscription, shipment, { isOurDoing });
+  await saveSubscriptions(context, [{ memberId, standing, changes }]);
 }
 
 const CONSEQUENCES = {
@@ -39,11 +46,11 @@ const CONSEQUENCES = {
     const cause = { reason: 'canceled', actorId: actor.id, shipmentId: shipment.id };
     await moveStock(context, shipment.items, +1, cause);
     await restoreToCloset(context, shipment.memberId, shipment.items);
-    await giveShipmentBack(context, shipment);
+    await giveShipmentBack(context, shipment, actor);
   },
-  async lost(context, shipment) {
+  async lost(context, shipment, actor) {
     await setPieceStates(context, shipment.id, shipment.items, 'written_off');
-    await giveShipmentBack(context, shipment);
+    await giveShipmentBack(context, shipment, actor);
   },
 };
 
@@ -64,7 +71,7 @@ async function takeStep(context, shipment, actor, { status, trackingCode }) {
   );
   await recordStep(context, shipment, actor, status);
   await CONSEQUENCES[status]?.(context, shipment, actor);
-  await tellMember(context, shipment, actor, NOTICES[status]({ trackingCode }));
+  await tellMember(context, shipment, actor, NOTICES[status]({ ...shipment, trackingCode }));
 }
 
 async function correctTracking(context, shipment, actor, { status, trackingCode }) {
@@ -84,7 +91,7 @@ async function correctTracking(context, shipment, actor, { status, trackingCode 
 
 /** Moves a shipment one step, or corrects its tracking code. Repeating a step changes nothing. */
 export async function moveShipment(outside, actor, shipmentId, step) {
-  // A shipment given back to a period that has already ended would be wiped by its renewal.
+  // A box that she cancels would be wiped by the renewal of a period that has already ended.
   await bringUpToDate(outside, await findOwnerId(outside, actor, shipmentId));
 
   return changeShipment(outside, actor, shipmentId, async (context, shipment) => {

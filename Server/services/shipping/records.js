@@ -6,7 +6,8 @@ import { isoTime } from '../../database/queries.js';
 import { PIECES_OUT } from './standing.js';
 
 export const SHIPMENT_COLUMNS = `s.id, s.seq, s.member_id, m.display_name as member_name, s.status,
-  s.address, s.tracking_code, s.period_start, s.created_at, s.shipped_at, s.delivered_at`;
+  s.address, s.tracking_code, s.period_start, s.is_swap, s.was_owed, s.created_at, s.shipped_at,
+  s.delivered_at`;
 
 export const SHIPMENTS_WITH_MEMBERS = 'shipments s join members m on m.id = s.member_id';
 

@@ -1,3 +1,4 @@
+import { takeBox } from '@clothing-rental/rules/billing/allowance';
 import { invalid, Refusal } from '@clothing-rental/rules/refusal';
 import { shipGate, standingBlock } from '@clothing-rental/rules/shipGate';
 import { lockStock, moveLockedStock } from '../inventory/stock.js';
@@ -27,26 +28,32 @@ function checkBox(standing, entries, seen) {
 }
 
 async function insertShipment(context, member, subscription, pieces) {
+  const { box, changes } = takeBox(subscription);
   const shipment = await context.db.one(
     `with box as (
-       insert into shipments (member_id, status, address, period_start, created_at)
-       values ($1, 'queued', $2, $3, $4) returning id
+       insert into shipments (member_id, status, address, period_start, created_at, is_swap, was_owed)
+       values ($1, 'queued', $2, $3, $4, $7, $8) returning id
      ), packed as (
        insert into shipment_items (shipment_id, item_id, size, position, state)
        select box.id, item_id, size, place, 'out'
        from box, unnest($5::uuid[], $6::text[]) with ordinality as given (item_id, size, place)
      ), counted as (
-       update subscriptions set swaps_used_this_period = swaps_used_this_period + 1
+       update subscriptions set swaps_used_this_period = $9, boxes_owed = $10, is_swap_owed = $11
        where member_id = $1
      )
      select id from box`,
     [
       member.id,
       member.shippingAddress,
-      subscription.currentPeriodStart,
+      box.periodStart,
       context.now(),
       pieces.map((piece) => piece.itemId),
       pieces.map((piece) => piece.size),
+      box.isSwap,
+      box.wasOwed,
+      changes.swapsUsedThisPeriod,
+      changes.boxesOwed,
+      changes.isSwapOwed,
     ],
   );
   await recordStep(context, shipment, member, 'queued');

@@ -64,6 +64,16 @@ export const PLANTED_ERRORS = {
     `update subscriptions set swaps_used_this_period = 2 where member_id = ${HOLDER_OF_SEVEN}`,
     /used 2 boxes this period, on a plan that gave her 1/,
   ),
+  'an owed box that she could not ship': planted(
+    'slots',
+    `update subscriptions set boxes_owed = 1 where member_id = ${HOLDER_OF_SEVEN}`,
+    /is owed 1 boxes, but can ship only 0 this period/,
+  ),
+  'a box owed for no reason': planted(
+    'slots',
+    `update subscriptions set boxes_owed = 9, extra_shipments = 9 where member_id = ${HOLDER_OF_SEVEN}`,
+    /is owed 9 boxes and has had 0 more, but we lost or canceled \d/,
+  ),
   'a receipt that does not add up': planted(
     'charges',
     `update charges set lines = '[]' where kind = 'purchase'`,

@@ -19,6 +19,9 @@ export function PlanSummary({ subscription, plans, children }) {
       <Column gap={8}>
         <Fact label="Price" value={`${formatMoney(subscription.price)} a month`} />
         <Fact label="Pieces out" value={slotsText(subscription)} />
+        {subscription.boxesOwed > 0 && (
+          <Fact label="Boxes owed" value={String(subscription.boxesOwed)} />
+        )}
         <Fact {...nextBillingFact(subscription, plans)} />
       </Column>
       {children}

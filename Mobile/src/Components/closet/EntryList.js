@@ -90,7 +90,7 @@ function useMoveById(entries) {
   return useCallback((itemId, steps) => latest.current(itemId, steps), []);
 }
 
-export function EntryList({ onEdit, children }) {
+export function EntryList({ onEdit, header, children }) {
   const { entries, edit, query } = useCloset();
   const rows = useRowsSoFar(entries);
   const onMove = useMoveById(entries);
@@ -117,6 +117,7 @@ export function EntryList({ onEdit, children }) {
         refreshControl={usePullToRefresh(query)}
         contentContainerStyle={[styles.content, useEndRoom()]}
       >
+        {header}
         <Sortable.Grid
           key={gridKey}
           customHandle

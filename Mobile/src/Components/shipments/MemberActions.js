@@ -29,10 +29,13 @@ function useStep(send, confirmation, onClose) {
 }
 
 function CancelSheet({ shipment, onClose }) {
+  const outcome = shipment.wasOwed
+    ? 'we’ll still owe you this box'
+    : 'it won’t count as your shipment';
   return (
     <ConfirmSheet
       title="Cancel this box?"
-      message="Its pieces go back to your closet, and it won’t count as your shipment."
+      message={`Its pieces go back to your closet, and ${outcome}.`}
       action="Yes, cancel it"
       kind="danger"
       change={useStep(() => shipmentsApi.cancel(shipment.id), 'Box canceled', onClose)}

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { OwedBoxNote } from '../../Components/billing/OwedBoxNote';
 import { EntryList } from '../../Components/closet/EntryList';
 import { EntrySheet } from '../../Components/closet/EntrySheet';
 import { FavoritesGrid } from '../../Components/closet/FavoritesGrid';
@@ -16,7 +17,7 @@ import { useCloset } from '../../Context/ClosetContext';
 const VIEWS = { closet: 'Closet', favorites: 'Favorites' };
 
 export function ClosetScreen({ navigation, route }) {
-  const { query, entries, gate } = useCloset();
+  const { query, entries, gate, standing } = useCloset();
   const [editingId, setEditingId] = useState(null);
   // The confirm sheet keeps the pieces as she saw them, whatever happens to the closet meanwhile.
   const [piecesToShip, setPiecesToShip] = useState(null);
@@ -35,13 +36,15 @@ export function ClosetScreen({ navigation, route }) {
     navigation.navigate('ShipmentDetail', { shipmentId: id });
   }
 
+  const owedNote = <OwedBoxNote subscription={standing?.subscription} />;
   const renderCloset = () =>
     entries.length > 0 ? (
-      <EntryList onEdit={setEditingId}>
+      <EntryList onEdit={setEditingId} header={owedNote}>
         <PushInvitation reason="Want to hear if one of these sells out or comes back?" />
       </EntryList>
     ) : (
       <Scroll query={query}>
+        {owedNote}
         <EmptyState
           icon="wardrobe-outline"
           message="Your closet is empty. Add the pieces you want in your next box."
