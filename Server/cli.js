@@ -21,7 +21,7 @@ Settings are environment variables:
   HOST, PORT     Where to listen
   DATABASE_URL   PostgreSQL. Without it, the data is in DATA_DIR
   DATA_DIR       ${DEFAULT_DATA_DIR} unless set
-  DEMO=false     Leaves out the sample styles and accounts
+  DEMO=false     Starts an empty database without the samples
 The others are in ${path.join(PROJECT_ROOT, 'docs/operations.md')}`;
 }
 

@@ -1,7 +1,7 @@
 import { readSettings } from './config/settings.js';
 import { runCommand } from './config/startupProblem.js';
 import { checkGatewayIsNamed, checkGatewayIsNotForgotten } from './gateways/choice.js';
-import { openNamedContext } from './scripts/withContext.js';
+import { demoAdvice, openNamedContext } from './scripts/withContext.js';
 import { startServer, stopOnSignal } from './server.js';
 
 await runCommand(async () => {
@@ -11,8 +11,9 @@ await runCommand(async () => {
   await checkGatewayIsNotForgotten(context);
   const demo = settings.loadsDemo && (await import('./demo/index.js'));
   const signIns = demo && (await demo.ensureDemo(context));
+  const advice = await demoAdvice(context);
   const server = await startServer(context);
   stopOnSignal(server);
-  const greeting = [`Clothing Rental is running at ${server.url}`, signIns];
+  const greeting = [`Clothing Rental is running at ${server.url}`, signIns, advice];
   console.log(greeting.filter(Boolean).join('\n'));
 });

@@ -73,6 +73,17 @@ test('it explains itself, and refuses what it does not know', async () => {
   assert.ok(!existsSync(path.join(home.path, '.clothing-rental')));
 });
 
+test('it starts with the demo, and then removes it', async () => {
+  server = await installed.start();
+  const password = readFileSync(path.join(home.path, '.clothing-rental/demo-password'), 'utf8');
+  const member = await signIn('member@example.com', password.trim());
+  assert.ok((await member.get('/items/for-you')).items.length > 0);
+  await server.stop();
+
+  assert.match((await installed.run('audit')).stdout, /run: clothing-rental remove-samples/);
+  assert.match((await installed.run('remove-samples')).stdout, /Samples removed: 96 styles/);
+});
+
 test('it adds staff and imports a catalog', async () => {
   const details = ['--email', 'sam@example.com', '--name', 'Sam', '--role', 'ops'];
   [, staffPassword] = /shown once: (\S+)/.exec((await installed.run('staff', ...details)).stdout);
@@ -82,7 +93,7 @@ test('it adds staff and imports a catalog', async () => {
   assert.match((await installed.run('import', 'spring/catalog.csv')).stdout, /1 added/);
 });
 
-test('it serves the whole web build, the demo and what was imported', async () => {
+test('it serves the whole web build and what was imported', async () => {
   server = await installed.start();
   assert.match(await (await fetch(`${server.url}/closet`)).text(), /<div id="root">/);
 
@@ -95,9 +106,6 @@ test('it serves the whole web build, the demo and what was imported', async () =
     await response.arrayBuffer();
   }
 
-  const password = readFileSync(path.join(home.path, '.clothing-rental/demo-password'), 'utf8');
-  const member = await signIn('member@example.com', password.trim());
-  assert.ok((await member.get('/items/for-you')).items.length > 0);
   assert.deepEqual(await server.stop(), [0, null]);
 });
 

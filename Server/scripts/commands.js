@@ -31,12 +31,22 @@ export const COMMANDS = {
     parameters: '--paying MEMBER_ID --declining MEMBER_ID',
     summary: 'Tests PAYMENT_GATEWAY with a few charges of $1. Point it at a sandbox.',
   },
+  'remove-samples': {
+    file: 'scripts/removeSamples.js',
+    npmScript: 'samples:remove',
+    summary: 'Removes the demo’s styles and accounts for good, and nothing real.',
+  },
 };
 
-export function usageOf(name) {
-  const { npmScript, parameters } = COMMANDS[name];
+/** How to run a command here: installed, or in a checkout. */
+export function commandLine(name, parameters = COMMANDS[name].parameters) {
+  const { npmScript } = COMMANDS[name];
   const words = IS_INSTALLED
     ? ['clothing-rental', name, parameters]
     : ['npm run', npmScript, parameters && `-- ${parameters}`];
-  return `Usage: ${words.filter(Boolean).join(' ')}`;
+  return words.filter(Boolean).join(' ');
+}
+
+export function usageOf(name) {
+  return `Usage: ${commandLine(name)}`;
 }

@@ -1,5 +1,7 @@
 import { openContext } from '../context.js';
 import { describeDatabase } from '../database/location.js';
+import { holdsDemo } from '../demo/presence.js';
+import { commandLine } from './commands.js';
 
 /** Names the database before opening it, so that a command that fails has named it too. */
 export function openNamedContext(settings) {
@@ -7,11 +9,20 @@ export function openNamedContext(settings) {
   return openContext(settings);
 }
 
+/** What to tell someone whose database holds the demo, or null. */
+export async function demoAdvice(context) {
+  if (!(await holdsDemo(context))) return null;
+  return `This database holds the demo. Before real use, run: ${commandLine('remove-samples')}`;
+}
+
 /** Opens the database for one command's `work(context)`, and closes it whatever happens. */
 export async function withContext(settings, work) {
   const context = await openNamedContext(settings);
   try {
-    return await work(context);
+    const result = await work(context);
+    const advice = await demoAdvice(context);
+    if (advice) console.log(advice);
+    return result;
   } finally {
     await context.db.close();
   }

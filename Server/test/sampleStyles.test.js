@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { drawGarment, drawOutfit } from '../demo/garments/drawGarment.js';
@@ -14,6 +15,12 @@ test('the catalog has 96 styles with their own codes and names', () => {
   assert.equal(sampleStyles.length, 96);
   assert.equal(countDistinct(sampleStyles.map((style) => style.styleCode)), 96);
   assert.equal(countDistinct(sampleStyles.map((style) => style.name)), 96);
+});
+
+test('codes, brands and names are as released, since remove-samples knows samples by them', () => {
+  const identities = sampleStyles.map(({ styleCode, brand, name }) => [styleCode, brand, name]);
+  const digest = createHash('sha256').update(JSON.stringify(identities)).digest('hex');
+  assert.equal(digest.slice(0, 16), '763ed703bb5419e6');
 });
 
 test('members pay 40 to 60 percent of retail, in whole cents', () => {

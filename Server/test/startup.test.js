@@ -58,7 +58,7 @@ describe('the commands, then the real server', () => {
     folder.write('spring/catalog.csv', csvOf([{ Photos: 'front.png' }]));
     const first = await runImport('spring/catalog.csv');
     assert.match(first.stderr, /Styles: 1 of 1/);
-    assert.match(first.stdout, /1 added.*3 garments.*1 new of 1/s);
+    assert.match(first.stdout, /^Database: .*1 added.*3 garments.*1 new of 1/s);
 
     folder.write('spring/catalog.csv', csvOf([{ Stock: '8' }]));
     const second = await runImport('spring/catalog.csv', '--set-stock');
@@ -66,8 +66,8 @@ describe('the commands, then the real server', () => {
     assertRefusedInOneLine(await runImport(), /^Usage/);
   });
 
-  test('the server has what the commands stored, and no demo', async () => {
-    server = await startProcess(settings);
+  test('the server has what the commands stored, and loads no demo beside it', async () => {
+    server = await startProcess({ ...settings, DEMO: 'true' });
     const ops = await server.signIn('sam@example.com', staffPassword);
     const { items } = await ops.get('/staff/items');
     assert.deepEqual(
@@ -76,6 +76,7 @@ describe('the commands, then the real server', () => {
     );
     assert.deepEqual((await ops.get('/staff/members')).members, []);
     assert.doesNotMatch(server.greeting, /demo/i);
+    assert.match(server.greeting, /^Database: /);
   });
 
   test('a second start on its data folder is refused', onEmbedded, async () => {

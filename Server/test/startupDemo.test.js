@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { createLog } from '../config/log.js';
+import { openDatabase } from '../database/index.js';
 import { sampleStyles } from '../demo/sampleStyles.js';
 import { scratchFolder } from './catalogImport/fixtures.js';
 import { onEmbedded, runScript, startProcess } from './startupProcesses.js';
@@ -117,5 +119,33 @@ describe('the demo', onEmbedded, () => {
     const { status, stdout } = await runScript('scripts/audit.js', { DATA_DIR: folder.path });
     assert.equal(status, 0, stdout);
     assert.match(stdout, /^garments: clean/m);
+  });
+
+  test('a command points to its removal', async () => {
+    const { stdout } = await runScript('scripts/staff.js', { DATA_DIR: folder.path }, ['list']);
+    assert.match(stdout, /holds the demo. Before real use, run: npm run samples:remove/);
+  });
+
+  test('once removed it leaves nothing, and does not load again', async () => {
+    const { stdout } = await runScript('scripts/removeSamples.js', { DATA_DIR: folder.path });
+    assert.match(stdout, /^Samples removed: 96 styles, 11 accounts, .*\nNo manager can sign in/m);
+    server = await startProcess({ DATA_DIR: folder.path });
+    assert.doesNotMatch(server.greeting, /demo/i);
+    await assert.rejects(server.signIn('ops@example.com', password), { status: 401 });
+    await server.stop();
+
+    const db = await openDatabase({ dataDir: folder.path }, createLog('silent'));
+    const filled = [];
+    for (const { name } of await db.rows('select relname as name from pg_stat_user_tables')) {
+      if (await db.one(`select true from ${name} limit 1`)) filled.push(name);
+    }
+    await db.close();
+    assert.deepEqual(filled.sort(), [
+      'migrations',
+      'plan_prices',
+      'plans',
+      'rate_limits',
+      'sample_removal',
+    ]);
   });
 });
