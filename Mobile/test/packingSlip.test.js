@@ -1,25 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Buffer } from 'node:buffer';
-import { pressText, resumeAs, type, world } from './support/app';
-
-const mockFiles = new Map();
+import { press, pressText, resumeAs, type, world } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    create() {}
-    write(bytes) {
-      mockFiles.set(this.uri, bytes);
-    }
-  },
-}));
 
-test('a packing slip reaches the share sheet as a whole PDF', async () => {
+test('a packing slip reaches the share sheet as a whole PDF, and goes at sign-out', async () => {
   const member = await world.member({ name: `Slip ${Date.now()}` });
   await world.box(member, { status: 'packing' });
   await resumeAs(world.ops);
@@ -30,5 +17,11 @@ test('a packing slip reaches the share sheet as a whole PDF', async () => {
 
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [[uri]] = shareAsync.mock.calls;
-  expect(Buffer.from(mockFiles.get(uri)).toString('latin1')).toMatch(/^%PDF.*%%EOF\s*$/s);
+  const slip = new File(uri);
+  expect(Buffer.from(slip.bytesSync()).toString('latin1')).toMatch(/^%PDF.*%%EOF\s*$/s);
+
+  await press('Back');
+  await press('Account');
+  await pressText('Sign out');
+  await waitFor(() => expect(slip.exists).toBe(false));
 });

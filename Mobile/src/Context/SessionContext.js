@@ -1,20 +1,22 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { accountApi } from '../services/api/account';
 import { setSession } from '../services/api/client';
 import { watchConnection } from '../services/connection';
-import { setCrashReportMember } from '../services/device/crashReports';
+import { clearCachedFiles } from '../services/device/cachedFiles';
+import { reportCrash, setCrashReportMember } from '../services/device/crashReports';
+import { keychain } from '../services/device/keychain';
 import { storage } from '../services/device/storage';
-import { tokenStore } from '../services/device/tokenStore';
 import { forgetEdits } from '../services/editQueue';
 import { createAccountCache } from '../services/queryCache';
+import { SignOutQueue } from '../services/signOutQueue';
 
+const TOKEN_KEY = 'sessionToken';
 const MEMBER_KEY = 'member';
 
 const SessionContext = createContext(null);
 
-function createSessionActions(setAccount, setFarewell) {
+function createSessionActions(setAccount, setFarewell, signOuts) {
   let current = null;
 
   function show(account) {
@@ -28,20 +30,35 @@ function createSessionActions(setAccount, setFarewell) {
     show({ token, member, isNew, cache: createAccountCache(member.id) });
   }
 
-  /** @param farewell what Welcome tells her */
-  async function leave(farewell) {
-    const cache = current?.cache;
+  /** The token goes last, so that the next launch finishes a sign-out that was cut short. */
+  async function forgetToken(token, { isAlive }) {
+    // Another tab of the browser may have signed someone else in.
+    const isStored = (await keychain.read(TOKEN_KEY).catch(() => token)) === token;
+    // Storage that fails must not leave the account open.
+    if (isStored) await storage.remove(MEMBER_KEY).catch(reportCrash);
+    if (isAlive) await signOuts.add(token);
+    if (isStored) await keychain.remove(TOKEN_KEY);
+  }
+
+  /**
+   * @param farewell what Welcome tells her
+   * @param isAlive whether the server has yet to end the session
+   */
+  async function leave(farewell, { isAlive = false } = {}) {
     setFarewell(farewell);
+    if (!current) return;
+    const { token, cache } = current;
     setSession(null);
     setCrashReportMember(null);
     show(null);
-    await Promise.all([tokenStore.clear(), storage.remove(MEMBER_KEY), cache?.discard()]);
-    // Members' photos are for signed-in eyes only.
-    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    await Promise.all([forgetToken(token, { isAlive }), cache.discard(), clearCachedFiles()]);
   }
 
   async function begin(reply) {
-    await Promise.all([tokenStore.write(reply.token), storage.write(MEMBER_KEY, reply.member)]);
+    await Promise.all([
+      keychain.write(TOKEN_KEY, reply.token),
+      storage.write(MEMBER_KEY, reply.member),
+    ]);
     enter(reply);
   }
 
@@ -54,21 +71,21 @@ function createSessionActions(setAccount, setFarewell) {
   }
 
   return {
-    // On iOS the token outlives a reinstall and the member record does not, so both are needed.
     async restore() {
-      const [token, member] = await Promise.all([tokenStore.read(), storage.read(MEMBER_KEY)]);
-      if (token && member) enter({ token, member });
-      else show(null);
+      const [token, member] = await Promise.all([
+        keychain.read(TOKEN_KEY),
+        storage.read(MEMBER_KEY),
+      ]);
+      if (token && member) return enter({ token, member });
+      // A token without its member has outlived a sign-out that was cut short, or an iOS reinstall.
+      if (token) await Promise.all([forgetToken(token, { isAlive: true }), clearCachedFiles()]);
+      show(null);
     },
     signUp: (account) =>
       accountApi.signUp(account).then((reply) => begin({ ...reply, isNew: true })),
     signIn: (credentials) => accountApi.signIn(credentials).then(begin),
     resetPassword: (reset) => accountApi.resetPassword(reset).then(begin),
-    // She does not wait for the server: offline too, the token leaves the device.
-    signOut() {
-      accountApi.signOut().catch(() => {});
-      return leave('You are signed out.');
-    },
+    signOut: () => leave('You are signed out.', { isAlive: true }),
     async deleteAccount() {
       const { member } = await accountApi.remove();
       await Promise.all([leave('Your account has been deleted.'), forgetEdits(member.id)]);
@@ -85,7 +102,13 @@ function createSessionActions(setAccount, setFarewell) {
 export function SessionProvider({ children }) {
   const [account, setAccount] = useState(undefined);
   const [farewell, setFarewell] = useState(null);
-  const [actions] = useState(() => createSessionActions(setAccount, setFarewell));
+  const [signOuts] = useState(() => new SignOutQueue());
+  const [actions] = useState(() => createSessionActions(setAccount, setFarewell, signOuts));
+
+  useEffect(() => {
+    signOuts.start();
+    return () => signOuts.stop();
+  }, [signOuts]);
 
   useEffect(() => {
     actions.restore().catch(() => setAccount(null));

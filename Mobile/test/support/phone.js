@@ -28,15 +28,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => keychain.set(key, value)),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => require('./keychain'));
 
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 

@@ -1,11 +1,11 @@
-import { http } from './client';
+import { authHeaders, http } from './client';
 
 const memberOf = (reply) => reply.member;
 
 export const accountApi = {
   signUp: (account) => http.post('/auth/signup', account),
   signIn: (credentials) => http.post('/auth/login', credentials),
-  signOut: () => http.post('/auth/logout'),
+  signOut: (token) => http.post('/auth/logout', undefined, { headers: authHeaders(token) }),
   mailResetCode: (request) => http.post('/auth/reset-code', request),
   resetPassword: (reset) => http.post('/auth/reset-password', reset),
   changePassword: (passwords) => http.put('/members/me/password', passwords),

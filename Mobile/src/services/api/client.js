@@ -21,8 +21,8 @@ export function setSession(session) {
   unanswered = null;
 }
 
-export function authHeaders() {
-  return signedIn ? { Authorization: `Bearer ${signedIn.token}` } : {};
+export function authHeaders(token = signedIn?.token) {
+  return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
 /** Whether the server may or may not have acted, so that the request should be sent again. */
@@ -49,7 +49,8 @@ function toRefusal(error) {
 
 http.interceptors.request.use(
   (config) => {
-    config.headers.set(authHeaders());
+    // A request that names its own session keeps it.
+    if (!config.headers.has('Authorization')) config.headers.set(authHeaders());
     return config;
   },
   null,
