@@ -18,9 +18,6 @@ const StaffNavigator = staffScreens.component('StaffNavigator');
 
 const DOCUMENT_TITLE = { formatter: () => 'Clothing Rental' };
 
-// The link that launched a phone's app is not for whoever signs in after a sign-out.
-const NO_LAUNCH_LINK = { getInitialURL: () => null };
-
 const ONBOARDING = { routes: [{ name: 'FitProfile' }] };
 
 function Navigation({ links, initialState, hasTopBar, children }) {
@@ -42,7 +39,7 @@ function AfterRestore({ children }) {
   return useIsRestoring() ? null : children;
 }
 
-export function RootNavigator() {
+export function RootNavigator({ incomingLinks }) {
   const { token, member, cache, isNew, farewell } = useSession();
   if (!member) {
     // The link that brought her stays in the address bar, and opens once she has signed in.
@@ -53,7 +50,7 @@ export function RootNavigator() {
     );
   }
 
-  const links = LINKS_OF_ROLE[member.role];
+  const links = { ...LINKS_OF_ROLE[member.role], ...incomingLinks };
   const isStaff = member.role !== 'member';
   return (
     // The key gives each sign-in its own data, socket and screens.
@@ -66,11 +63,7 @@ export function RootNavigator() {
       <AfterRestore>
         <MessagesProvider>
           <LiveProvider>
-            <Navigation
-              links={farewell ? { ...links, ...NO_LAUNCH_LINK } : links}
-              initialState={isNew ? ONBOARDING : undefined}
-              hasTopBar
-            >
+            <Navigation links={links} initialState={isNew ? ONBOARDING : undefined} hasTopBar>
               {isStaff ? <StaffNavigator /> : <MemberNavigator />}
             </Navigation>
           </LiveProvider>
