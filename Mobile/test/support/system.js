@@ -1,6 +1,8 @@
 /* What the phone's system does to the app: layout, the keyboard and Android's back button. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import STYLE_ATTRIBUTES from 'react-native/Libraries/Components/View/ReactNativeStyleAttributes';
+import { create as createPayload } from 'react-native/Libraries/ReactNative/ReactFabricPublicInstance/ReactNativeAttributePayload';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 export const SCREEN = { width: 390, height: 844 };
@@ -8,6 +10,12 @@ export const INSETS = initialWindowMetrics.insets;
 export const KEYBOARD_HEIGHT = 300;
 
 export const styleOf = (element) => StyleSheet.flatten(element.props.style);
+
+/** What the renderer sends to a component's native view. It can differ from `styleOf`. */
+export function nativeStyleOf(component) {
+  const { style } = component.find(({ type }) => typeof type === 'string').props;
+  return createPayload({ style }, { style: STYLE_ATTRIBUTES });
+}
 
 export function closest(element, isWanted) {
   return isWanted(element) ? element : closest(element.parent, isWanted);

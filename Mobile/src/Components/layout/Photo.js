@@ -29,6 +29,8 @@ function Layer({ uri, isPrivate, label = '', fit, onError }) {
       // A recycled cell must go blank, not keep the last item's photo while it loads.
       key={uri}
       source={source}
+      // VoiceOver passes over a label without this.
+      accessible={label !== ''}
       accessibilityLabel={label}
       contentFit={fit}
       cachePolicy="memory-disk"
@@ -42,16 +44,19 @@ function Layer({ uri, isPrivate, label = '', fit, onError }) {
 /**
  * @param url a photo on the server; `isPrivate` if it is a member's
  * @param localUri a photo on this device, shown instead
+ * @param grow to fill the room that it is given, in place of keeping a photo's shape
  */
-export function Photo({ url, localUri, size = 'card', fit, isPrivate, label, style }) {
+export function Photo({ url, localUri, size = 'card', fit, isPrivate, label, grow, style }) {
   const uri = localUri ?? (url && sizedUri(url, size));
   const [hasFailed, fail] = useFailure(uri);
   const isShown = Boolean(uri) && !hasFailed;
   // The grid has cached this size, so it shows at once, and offline.
   const hasCardBeneath = size === 'full' && Boolean(url) && !isPrivate;
+  // On a phone, a later `aspectRatio: 'auto'` would not undo a ratio.
+  const shape = grow ? styles.grown : styles.portrait;
 
   return (
-    <View style={[styles.frame, { backgroundColor: useColors().quiet }, style]}>
+    <View style={[styles.frame, shape, { backgroundColor: useColors().quiet }, style]}>
       {!isShown && <Icon name="hanger" size={size === 'thumbnail' ? 22 : 48} tone="outline" />}
       {hasCardBeneath && <Layer uri={sizedUri(url, 'card')} fit={fit} />}
       {isShown && (
@@ -73,12 +78,9 @@ export function Thumbnail({ item, width = 54, isDimmed }) {
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    aspectRatio: PHOTO_RATIO,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  portrait: { aspectRatio: PHOTO_RATIO },
+  grown: { flex: 1 },
   thumbnail: { borderRadius: 6 },
   dimmed: { opacity: 0.45 },
 });

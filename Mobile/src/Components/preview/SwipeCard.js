@@ -17,6 +17,7 @@ export function PreviewFace({ item, style }) {
         url={item.photoUrls[0]}
         size="full"
         fit="contain"
+        grow
         label={item.name}
         style={styles.photo}
       />
@@ -69,8 +70,6 @@ export function SwipeCard({ item, onSwipe }) {
 const styles = StyleSheet.create({
   face: { flex: 1, padding: 0, gap: 0 },
   photo: {
-    flex: 1,
-    aspectRatio: 'auto',
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
