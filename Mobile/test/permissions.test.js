@@ -6,15 +6,21 @@ import { picker } from './support/camera';
 
 const SCRIPTED = { id: '1', kind: 'billing', title: 'A scripted push', body: 'Hello', data: {} };
 
-const deny = (request) => () => request.mockResolvedValueOnce({ granted: false });
+const DENIED = { granted: false, status: 'denied' };
+
+const denyCamera = () => picker.requestCameraPermissionsAsync.mockResolvedValueOnce(DENIED);
+function denyLibrary() {
+  picker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('Could not read the photo'));
+  picker.getMediaLibraryPermissionsAsync.mockResolvedValueOnce(DENIED);
+}
 const denyStorage = () =>
   picker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
 afterEach(() => PushService.playDeniedPermission(false));
 
 test.each([
-  ['camera', 'Camera', deny(picker.requestCameraPermissionsAsync), /^Camera access is off/],
-  ['photo', 'Library', deny(picker.requestMediaLibraryPermissionsAsync), /^Photo access is off/],
+  ['camera', 'Camera', denyCamera, /^Camera access is off/],
+  ['photo', 'Library', denyLibrary, /^Photo access is off/],
   ['storage', 'Camera', denyStorage, /^Camera access is off/],
 ])(
   'denied %s access is explained, with a link to settings',
@@ -30,6 +36,20 @@ test.each([
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   },
 );
+
+test('the library opens with no question, and its own failure is not called a refusal', async () => {
+  picker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('Could not read the photo'));
+  await launchAs(await world.member());
+  await press('Feed');
+  await press('New Look');
+  await press('Library');
+  await screen.findByText(/^We couldn’t open that as a photo/);
+  expect(screen.queryByLabelText('Open Settings')).toBeNull();
+
+  await press('Library');
+  await screen.findByText(/^Photos \(2 of/);
+  expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
 
 test('with notifications denied, Account says that they are off and no banner shows', async () => {
   await PushService.setEnabled(true);

@@ -6,12 +6,15 @@ const PICTURES = ['icon.png', 'icon-dark.png'].map(
   (file) => pathToFileURL(path.join(path.dirname(module.filename), '../../assets', file)).href,
 );
 
-const granted = async () => ({ granted: true });
+const granted = async () => ({ granted: true, status: 'granted' });
+const neverAsked = async () => ({ granted: false, status: 'undetermined' });
 const chosen = (uris) => ({ assets: uris.map((uri) => ({ uri, width: 3024, height: 4032 })) });
 
 export const picker = {
   requestCameraPermissionsAsync: jest.fn(granted),
   requestMediaLibraryPermissionsAsync: jest.fn(granted),
+  getCameraPermissionsAsync: jest.fn(granted),
+  getMediaLibraryPermissionsAsync: jest.fn(neverAsked),
   launchCameraAsync: jest.fn(async () => chosen(PICTURES.slice(0, 1))),
   launchImageLibraryAsync: jest.fn(async ({ selectionLimit }) =>
     chosen(PICTURES.slice(0, selectionLimit)),

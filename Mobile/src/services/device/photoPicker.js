@@ -8,12 +8,14 @@ const NOT_A_PHOTO = 'We couldn’t open that as a photo. Please try another.';
 const SOURCES = {
   camera: {
     askPermission: ImagePicker.requestCameraPermissionsAsync,
+    readPermission: ImagePicker.getCameraPermissionsAsync,
     open: ImagePicker.launchCameraAsync,
     denied: 'Camera access is off, so we can’t take a photo. You can allow it in Settings.',
     failed: 'We couldn’t open the camera. You can choose a photo from your library instead.',
   },
+  // The system's picker hands over only what is chosen, so there is nothing to ask first.
   library: {
-    askPermission: ImagePicker.requestMediaLibraryPermissionsAsync,
+    readPermission: ImagePicker.getMediaLibraryPermissionsAsync,
     open: ImagePicker.launchImageLibraryAsync,
     denied: 'Photo access is off, so we can’t open your library. You can allow it in Settings.',
     failed: NOT_A_PHOTO,
@@ -34,14 +36,19 @@ async function toSmallJpeg({ uri, width, height }) {
   return saved.uri;
 }
 
+async function isRefusedAccess(source, error) {
+  // Before Android 10, the camera also asks for storage as it opens.
+  if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return true;
+  return (await source.readPermission()).status === 'denied';
+}
+
 async function choose(source, options) {
   const denied = new Refusal('permission_denied', source.denied);
-  if (!(await source.askPermission()).granted) throw denied;
+  if (source.askPermission && !(await source.askPermission()).granted) throw denied;
   try {
     return (await source.open({ mediaTypes: ['images'], ...options })).assets ?? [];
   } catch (error) {
-    // Before Android 10, the camera also asks for storage as it opens.
-    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') throw denied;
+    if (await isRefusedAccess(source, error)) throw denied;
     throw new Refusal('not_a_photo', source.failed);
   }
 }
