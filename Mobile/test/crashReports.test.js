@@ -1,3 +1,5 @@
+import settings from '../firebase.json';
+
 const FIREBASE = '@react-native-firebase/crashlytics';
 
 function startWith(firebase) {
@@ -44,4 +46,29 @@ test('a release reports a rejection that nothing handled, unless it is a refusal
   onUnhandled(1, new Refusal('not_found', 'Her own words'));
   onUnhandled(2, fault);
   expect(firebase.recordError.mock.calls.map(([, error]) => error)).toEqual([fault]);
+});
+
+test('with our settings, Crashlytics’ own handler reports an uncaught error once', async () => {
+  jest.doMock('@react-native-firebase/app', () => ({}));
+  const { setGlobalErrorHandler } = require(
+    require.resolve(FIREBASE).replace(/index(?=\.\w+$)/, 'handlers'),
+  );
+  const reports = [];
+  const report = (kind) => async () => reports.push(kind);
+  const { ErrorUtils } = globalThis;
+  const ownHandler = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler(report('native crash'));
+
+  const handle = setGlobalErrorHandler({
+    isCrashlyticsCollectionEnabled: true,
+    isErrorGenerationOnJSCrashEnabled: true,
+    isCrashlyticsJavascriptExceptionHandlerChainingEnabled:
+      settings['react-native'].crashlytics_javascript_exception_handler_chaining_enabled ?? true,
+    setAttribute() {},
+    recordErrorPromise: report('error'),
+    crashWithStackPromise: report('error, then exit'),
+  });
+  ErrorUtils.setGlobalHandler(ownHandler);
+  await handle(new Error('A fault'), true);
+  expect(reports).toEqual(['error, then exit']);
 });

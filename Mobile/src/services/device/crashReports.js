@@ -12,7 +12,10 @@ function reportUnhandledRejections() {
   });
 }
 
-/** Crashlytics installs its own handler for thrown errors when it starts. */
+/**
+ * Crashlytics installs its own handler for thrown errors when it starts. firebase.json stops it
+ * from passing them on to React Native, whose native crash would be a second report.
+ */
 export function startCrashReports() {
   try {
     // Importing it throws in a build without Firebase's native module, such as Expo Go.
