@@ -10,12 +10,13 @@ const MARK = './assets/mark.png';
 const firebasePlugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    // As frameworks, these two cannot see the headers of React Native's prebuilt core.
-    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-  ],
 ];
+
+const firebasePods = {
+  useFrameworks: 'static',
+  // As frameworks, these two cannot see the headers of React Native's prebuilt core.
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
 
 module.exports = {
   name: 'Clothing Rental',
@@ -67,6 +68,12 @@ module.exports = {
         cameraPermission: 'Take photos for your Looks, your reviews and your profile.',
         microphonePermission: false,
       },
+    ],
+    // Built with Xcode 27, an app without scenes stops at launch. Plugins run from last to first,
+    // and Firebase's looks for lines of the app delegate that this one removes.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(firebaseFiles && firebasePods) } },
     ],
     ...(firebaseFiles ? firebasePlugins : []),
   ],

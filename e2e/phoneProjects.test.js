@@ -27,6 +27,7 @@ const INPUTS = [
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const INFO_PLIST = 'ios/ClothingRental/Info.plist';
+const APP_DELEGATE = 'ios/ClothingRental/AppDelegate.swift';
 
 const PLACEHOLDERS = {
   'google-services.json': '{ "project_info": { "project_id": "placeholder" } }',
@@ -60,19 +61,40 @@ async function prebuild(context, extraFiles = {}) {
 
 const allOf = (pattern, text) => [...text.matchAll(pattern)].map(([, found]) => found).sort();
 
+// Built with Xcode 27, an app that makes its own window stops at launch.
+function assertStartsInScene(read) {
+  assert.match(read(INFO_PLIST), /UIApplicationSceneManifest/);
+  assert.match(
+    read(INFO_PLIST),
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  );
+  assert.match(read(APP_DELEGATE), /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(read(APP_DELEGATE), /UIWindow\(|startReactNative/);
+}
+
+test('the project takes the versions of Node that React Native takes', () => {
+  const enginesOf = (folder) => JSON.parse(readFileSync(path.join(folder, 'package.json'))).engines;
+  assert.equal(enginesOf(ROOT).node, enginesOf(path.join(ROOT, 'node_modules/react-native')).node);
+});
+
+test('the steps for Expo Go include the sign-in that an iPhone needs', () => {
+  const guide = readFileSync(path.join(ROOT, 'docs/phone.md'), 'utf8');
+  const [steps] = guide.match(/^## Expo Go$.*?^## /ms);
+  assert.match(steps, /npx expo login/);
+  assert.match(steps, /same\s+account/);
+});
+
 test('without Firebase’s files, the projects', async (context) => {
   const { has, read, linkedFirebase } = await prebuild(context);
 
   await context.test('leave Firebase out', async () => {
     assert.deepEqual([await linkedFirebase('ios'), await linkedFirebase('android')], [[], []]);
-    for (const file of [
-      'android/app/build.gradle',
-      'ios/Podfile',
-      'ios/ClothingRental/AppDelegate.swift',
-    ]) {
+    for (const file of ['android/app/build.gradle', 'ios/Podfile', APP_DELEGATE]) {
       assert.doesNotMatch(read(file), /firebase|google-services/i);
     }
   });
+
+  await context.test('start in a scene on iOS', () => assertStartsInScene(read));
 
   await context.test('ask for no permission that the app does not use', () => {
     const kept = /android\.permission\.(\w+)"(?! tools:node="remove")/g;
@@ -123,7 +145,8 @@ test('with Firebase’s files, both projects link and start Crashlytics', async 
 
   assert.deepEqual(await linkedFirebase('ios'), packages);
   assert.ok(has('ios/ClothingRental/GoogleService-Info.plist'));
-  assert.match(read('ios/ClothingRental/AppDelegate.swift'), /FirebaseApp\.configure\(\)/);
+  assert.match(read(APP_DELEGATE), /FirebaseApp\.configure\(\)/);
   assert.match(read('ios/Podfile'), /\$RNFirebaseDisableSPM = true/);
   assert.equal(JSON.parse(read('ios/Podfile.properties.json'))['ios.useFrameworks'], 'static');
+  assertStartsInScene(read);
 });
