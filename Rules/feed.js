@@ -19,5 +19,9 @@ export function mayPostToFeed(subscription) {
   return STATUSES_THAT_MAY_POST.includes(subscription?.status);
 }
 
+export function mayDeleteComment(member, { writerId, lookAuthorId }) {
+  return member.role === 'ops' || member.id === writerId || member.id === lookAuthorId;
+}
+
 export const REPORTS_TO_HIDE = 3;
 export const TRENDING_DAYS = 7;

@@ -1,5 +1,5 @@
 import { audienceOf, readComment } from '../services/feed/comments.js';
-import { NOTIFICATION_COLUMNS } from '../services/notifications/updates.js';
+import { noticeShownTo, NOTIFICATION_COLUMNS } from '../services/notifications/updates.js';
 import { readMessage } from '../services/stylist/chat.js';
 import { SIGNED_OUT } from './conversation.js';
 
@@ -22,7 +22,7 @@ const DELIVERIES = {
          select s.id from sessions s
          where s.member_id = n.member_id and s.push_token is not null and s.expires_at > now()
        )) as session_ids
-       from notifications n where n.id = any($1)`,
+       from notifications n where n.id = any($1) and ${noticeShownTo('n.member_id')}`,
       [connected.map((memberId) => event.ids[memberId])],
     );
     for (const { memberId, sessionIds, ...notification } of rows) {

@@ -257,6 +257,8 @@ export const look = named('Look', {
   createdAt: time,
 });
 
+const postStatus = z.enum(['visible', 'reported']);
+
 export const comment = named('Comment', {
   id: serial,
   lookId: id,
@@ -266,6 +268,14 @@ export const comment = named('Comment', {
   quickAnswer: z.enum(Object.keys(QUICK_ANSWERS)).nullable(),
   createdAt: time,
 });
+
+export const reportedComment = comment.and(
+  z.object({
+    status: postStatus,
+    reportCount: count,
+    look: z.object({ id, author: person, photoUrls: z.array(text), caption: text, status: text }),
+  }),
+);
 
 export const fit = z.enum(Object.keys(FITS));
 
@@ -279,6 +289,7 @@ export const review = named('Review', {
   text,
   stars: count.nullable(),
   photoUrls: z.array(text),
+  status: postStatus,
   createdAt: time,
 });
 

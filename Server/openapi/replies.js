@@ -146,6 +146,7 @@ const FEED = {
   'GET /looks/:lookId/comments': page('comments', records.comment),
   'POST /looks/:lookId/comments': once(json({ comment: records.comment })),
   'DELETE /looks/:lookId/comments/:commentId': NOTHING,
+  'POST /looks/:lookId/comments/:commentId/reports': NOTHING,
   'GET /blocks': page('members', records.person),
   'PUT /blocks/:memberId': NOTHING,
   'DELETE /blocks/:memberId': NOTHING,
@@ -161,6 +162,7 @@ const REVIEWS = {
     sizeRented: size.nullable(),
   }),
   'DELETE /items/:itemId/reviews/mine': NOTHING,
+  'POST /reviews/:reviewId/reports': NOTHING,
   'GET /members/me/unreviewed-items': ITEMS,
   'GET /members/me/pieces': page('pieces', heldPiece),
 };
@@ -269,6 +271,12 @@ const OPS = {
   ),
   'GET /staff/looks': page('looks', plus(records.look, { reportCount: count }), { total: count }),
   'PATCH /staff/looks/:lookId': NOTHING,
+  'GET /staff/comments': page('comments', records.reportedComment, { total: count }),
+  'PATCH /staff/comments/:commentId': NOTHING,
+  'GET /staff/reviews': page('reviews', plus(records.review, { item, reportCount: count }), {
+    total: count,
+  }),
+  'PATCH /staff/reviews/:reviewId': NOTHING,
 };
 
 const SUBJECTS = {

@@ -4,16 +4,17 @@ import { z } from 'zod';
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
-import { BAD_CURSOR, idOf, pageQuery, queryFlag, serialNumber } from '../middleware/input.js';
+import { BAD_CURSOR, pageQuery, queryFlag } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import { block, listBlocked, unblock } from '../services/feed/blocks.js';
-import { deleteComment, listComments, postComment } from '../services/feed/comments.js';
+import { listComments, postComment } from '../services/feed/comments.js';
 import { like, unlike } from '../services/feed/likes.js';
 import { listNewest, readLook } from '../services/feed/looks.js';
 import { reportLook } from '../services/feed/moderation.js';
 import { deleteLook, listRentedItems, postLook } from '../services/feed/posting.js';
 import { listTrending, RANKED_LIMIT } from '../services/feed/trending.js';
-import { lookIdOf, memberIdOf } from './ids.js';
+import { deleteComment, reportComment } from '../services/moderation/comments.js';
+import { commentIdOf, lookIdOf, memberIdOf } from './ids.js';
 
 const SORTS = { newest: listNewest, trending: listTrending };
 
@@ -105,10 +106,19 @@ function commentRoutes(api, context, postingLimit) {
 
   api.delete(
     '/looks/:lookId/comments/:commentId',
-    described('Delete her own comment'),
+    described('Delete a comment, as its writer, its Look’s author or ops'),
     async (request, response) => {
-      const commentId = idOf(request, 'commentId', 'comment', serialNumber);
-      await deleteComment(context, request.member.id, lookIdOf(request), commentId);
+      await deleteComment(context, request.member, lookIdOf(request), commentIdOf(request));
+      response.json({});
+    },
+  );
+
+  api.post(
+    '/looks/:lookId/comments/:commentId/reports',
+    membersOnly,
+    described('Report a comment'),
+    async (request, response) => {
+      await reportComment(context, request.member, lookIdOf(request), commentIdOf(request));
       response.json({});
     },
   );

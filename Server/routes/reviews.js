@@ -5,14 +5,14 @@ import { replyOnce } from '../middleware/idempotency.js';
 import { pageQuery } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import { findItem } from '../services/catalog/memory/snapshot.js';
+import { deleteReview, reportReview } from '../services/moderation/reviews.js';
 import {
-  deleteReview,
   listReviews,
   listUnreviewed,
   readHerReview,
   saveReview,
 } from '../services/reviews/reviews.js';
-import { itemIdOf } from './ids.js';
+import { itemIdOf, reviewIdOf } from './ids.js';
 
 export function reviewRoutes(api, context) {
   api.get(
@@ -51,6 +51,16 @@ export function reviewRoutes(api, context) {
     described('Delete her review'),
     async (request, response) => {
       await deleteReview(context, request.member.id, itemIdOf(request));
+      response.json({});
+    },
+  );
+
+  api.post(
+    '/reviews/:reviewId/reports',
+    membersOnly,
+    described('Report a review'),
+    async (request, response) => {
+      await reportReview(context, request.member, reviewIdOf(request));
       response.json({});
     },
   );

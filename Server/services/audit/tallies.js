@@ -3,7 +3,8 @@ const ratingsAddUp = `
     id, rating_sum, rating_count, coalesce(stars, 0), coalesce(ratings, 0)) as problem
   from items left join (
     select item_id, sum(stars) as stars, count(stars) as ratings from (
-      select item_id, stars from preview_ratings union all select item_id, stars from reviews
+      select item_id, stars from preview_ratings
+      union all select item_id, stars from reviews where status = 'visible'
     ) given group by item_id
   ) counted on counted.item_id = items.id
   where (rating_sum, rating_count) <> (coalesce(stars, 0), coalesce(ratings, 0))`;
@@ -19,12 +20,12 @@ const lookCounts = (column, rows) => `
 
 const RECENT_REACTIONS = `(
   select look_id from look_likes where is_recent
-  union all select look_id from comments where is_recent
+  union all select look_id from comments where is_recent and status = 'visible'
 )`;
 
 export const TALLY_CHECKS = [
   ratingsAddUp,
   lookCounts('like_count', 'look_likes'),
-  lookCounts('comment_count', 'comments'),
+  lookCounts('comment_count', `(select look_id from comments where status = 'visible')`),
   lookCounts('recent_activity', RECENT_REACTIONS),
 ];

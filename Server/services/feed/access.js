@@ -18,6 +18,24 @@ export function visibleTo(viewerId) {
   return `l.status = 'visible' and ${notBlocked('l.author_id', viewerId)}`;
 }
 
+/** SQL that is true if this member has blocked anyone, or been blocked. */
+export function hasBlocks(memberId) {
+  return `(exists (select from blocks where blocker_id = ${memberId})
+    or exists (select from blocks where blocked_id = ${memberId}))`;
+}
+
+/** SQL that is true if the comment `c` may be shown to a viewer of its Look. */
+export function commentShownTo(viewerId) {
+  return `c.status = 'visible' and ${notBlocked('c.author_id', viewerId)}
+    and not exists (select from comment_reports where comment_id = c.id and member_id = ${viewerId})`;
+}
+
+/** SQL that is true if the review `r` may be shown to this viewer. */
+export function reviewShownTo(viewerId) {
+  return `r.status = 'visible' and ${notBlocked('r.member_id', viewerId)}
+    and not exists (select from review_reports where review_id = r.id and member_id = ${viewerId})`;
+}
+
 const lookUpSubscription = sharedLookup(
   'uuid',
   'select status from subscriptions where member_id = wanted.key',

@@ -1,23 +1,41 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { transaction } from '../../database/transaction.js';
+import { publish } from '../../live/events.js';
 
-export async function block({ db }, blockerId, blockedId) {
+/** Has her devices fetch other members' posts again. It doesn't say why: a block is not announced. */
+export function refreshFeedOf(context, memberId) {
+  return publish(context, { type: 'changed', subject: 'feed', memberId });
+}
+
+/** @param sql returns a row if it changed anything */
+function changeBlock(outside, memberIds, sql) {
+  return transaction(outside, async (context) => {
+    if (!(await context.db.one(sql, memberIds))) return;
+    for (const memberId of memberIds) await refreshFeedOf(context, memberId);
+  });
+}
+
+export async function block(context, blockerId, blockedId) {
   if (blockerId === blockedId) throw invalid({ memberId: 'You can’t block yourself.' });
-  const blocked = await db.one(`select id from members where id = $1 and role = 'member'`, [
+  const blocked = await context.db.one(`select id from members where id = $1 and role = 'member'`, [
     blockedId,
   ]);
   if (!blocked) throw notFound('member');
-  await db.rows(
-    'insert into blocks (blocker_id, blocked_id) values ($1, $2) on conflict do nothing',
+  await changeBlock(
+    context,
     [blockerId, blockedId],
+    `insert into blocks (blocker_id, blocked_id) values ($1, $2)
+     on conflict do nothing returning seq`,
   );
 }
 
-export async function unblock({ db }, blockerId, blockedId) {
-  await db.rows('delete from blocks where blocker_id = $1 and blocked_id = $2', [
-    blockerId,
-    blockedId,
-  ]);
+export function unblock(context, blockerId, blockedId) {
+  return changeBlock(
+    context,
+    [blockerId, blockedId],
+    'delete from blocks where blocker_id = $1 and blocked_id = $2 returning seq',
+  );
 }
 
 export async function listBlocked({ db }, blockerId, { cursor, limit }) {

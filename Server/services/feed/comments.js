@@ -1,21 +1,21 @@
-import { notFound } from '@clothing-rental/rules/refusal';
 import { pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { publish } from '../../live/events.js';
 import { notify } from '../notifications/notify.js';
-import { withdrawNotices } from '../notifications/updates.js';
 import {
   AUTHOR,
   checkMayPost,
   checkMaySee,
+  commentShownTo,
   lockVisibleLook,
-  notBlocked,
   visibleTo,
 } from './access.js';
 
-const COMMENTS = `
-  select c.id, c.look_id, c.author_id, c.text, c.quick_answer, c.created_at, ${AUTHOR} as author
-  from comments c join members m on m.id = c.author_id`;
+/** SQL for the comment `c` by the member `m`. */
+export const COMMENT_COLUMNS = `c.id, c.look_id, c.author_id, c.text, c.quick_answer, c.created_at,
+  ${AUTHOR} as author`;
+
+const COMMENTS = `select ${COMMENT_COLUMNS} from comments c join members m on m.id = c.author_id`;
 
 export function readComment({ db }, commentId) {
   return db.one(`${COMMENTS} where c.id = $1`, [commentId]);
@@ -25,7 +25,7 @@ export function readComment({ db }, commentId) {
 export async function listComments(context, viewer, lookId, { cursor = 0, limit }) {
   await checkMaySee(context, viewer, lookId);
   const rows = await context.db.rows(
-    `${COMMENTS} where c.look_id = $1 and c.id > $2 and ${notBlocked('c.author_id', '$3')}
+    `${COMMENTS} where c.look_id = $1 and c.id > $2 and ${commentShownTo('$3')}
      order by c.id limit $4`,
     [lookId, cursor, viewer.id, limit + 1],
   );
@@ -56,30 +56,13 @@ export function postComment(outside, author, lookId, { text, quickAnswer = null 
   });
 }
 
-export function deleteComment(outside, authorId, lookId, commentId) {
-  return transaction(outside, async (context) => {
-    const look = await context.db.one(
-      'select author_id from looks where id = $1 for no key update',
-      [lookId],
-    );
-    const deleted = await context.db.one(
-      'delete from comments where id = $1 and look_id = $2 and author_id = $3 returning id',
-      [commentId, lookId, authorId],
-    );
-    if (!deleted) throw notFound('comment');
-
-    // The notice quotes the comment, so it goes too.
-    await withdrawNotices(context, look.authorId, 'look_comment', { commentId: deleted.id });
-    await publish(context, { type: 'commentDeleted', lookId, commentId: deleted.id });
-  });
-}
-
 /** Which of these members may see this comment now. */
 export async function audienceOf({ db }, comment, memberIds) {
   const rows = await db.rows(
-    `select viewer.id from unnest($1::uuid[]) as viewer (id), looks l
-     where l.id = $2 and ${visibleTo('viewer.id')} and ${notBlocked('viewer.id', '$3')}`,
-    [memberIds, comment.lookId, comment.authorId],
+    `select viewer.id from unnest($1::uuid[]) as viewer (id),
+       comments c join looks l on l.id = c.look_id
+     where c.id = $2 and ${visibleTo('viewer.id')} and ${commentShownTo('viewer.id')}`,
+    [memberIds, comment.id],
   );
   return new Set(rows.map((row) => row.id));
 }

@@ -2,19 +2,19 @@ import { notFound } from '@clothing-rental/rules/refusal';
 import { sizesMatching } from '@clothing-rental/rules/sizes';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { isoTime } from '../../database/queries.js';
-import { AUTHOR, checkMayRead, visibleTo } from './access.js';
+import { AUTHOR, checkMayRead, commentShownTo, hasBlocks, visibleTo } from './access.js';
 
 const LIMIT_STEP = 25;
 
 const LOOK_FIELDS = `'id', l.id, 'seq', l.seq::text, 'authorId', l.author_id,
   'photoUrls', l.photo_urls, 'caption', l.caption, 'taggedItemIds', l.tagged_item_ids,
   'feedbackSize', l.feedback_size, 'askFeedback', l.feedback_size is not null,
-  'likeCount', l.like_count, 'commentCount', l.comment_count, 'status', l.status,
+  'likeCount', l.like_count, 'status', l.status,
   'createdAt', ${isoTime('l.created_at')}, 'author', ${AUTHOR}`;
 
 /**
  * Looks, read as one JSON value, which costs the server far less than a row for each.
- * @param extraFields more names and values for `json_build_object`
+ * @param extraFields more names and values for `json_build_object`, with a `commentCount`
  * @param clauses SQL from `where` on, over the Look `l` and its author `m`
  */
 export async function selectLooks({ db }, extraFields, clauses, values) {
@@ -30,9 +30,16 @@ export async function selectLooks({ db }, extraFields, clauses, values) {
 
 const IS_LIKED = `'isLiked', exists (select from look_likes where look_id = l.id and member_id = $1)`;
 
+// The stored count is right for most viewers, and the condition is worked out once for the page.
+const COMMENTS_SHOWN = `'commentCount', case
+  when ${hasBlocks('$1')} or exists (select from comment_reports where member_id = $1)
+  then (select count(*) from comments c where c.look_id = l.id and ${commentShownTo('$1')})
+  else l.comment_count end`;
+
 /** @param values the first is the viewer's id */
 function selectVisible(context, clauses, values) {
-  return selectLooks(context, IS_LIKED, `where ${visibleTo('$1')} and ${clauses}`, values);
+  const fields = `${IS_LIKED}, ${COMMENTS_SHOWN}`;
+  return selectLooks(context, fields, `where ${visibleTo('$1')} and ${clauses}`, values);
 }
 
 export async function withTaggedItems(context, looks) {

@@ -60,7 +60,7 @@ export function reportLook(outside, member, lookId) {
 export async function listReported(context, { cursor = 0, limit }) {
   const rows = await selectLooks(
     context,
-    `'reportCount', ${REPORT_COUNT}`,
+    `'commentCount', l.comment_count, 'reportCount', ${REPORT_COUNT}`,
     `where l.status = 'reported' and l.seq > $1 order by l.seq limit $2`,
     [cursor, limit + 1],
   );

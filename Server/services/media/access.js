@@ -1,5 +1,5 @@
 import { notFound } from '@clothing-rental/rules/refusal';
-import { checkMaySee, notBlocked } from '../feed/access.js';
+import { checkMaySee, reviewShownTo } from '../feed/access.js';
 
 const CHECKS = {
   upload(_context, viewer, photo) {
@@ -11,10 +11,13 @@ const CHECKS = {
     if (viewer.role !== 'ops') await checkMaySee(context, viewer, photo.lookId);
   },
   async review({ db }, viewer, photo) {
-    const allowed = await db.one(`select true where ${notBlocked('$1', '$2')}`, [
-      viewer.id,
-      photo.ownerId,
-    ]);
+    // Its writer can still edit a hidden review.
+    if (viewer.role === 'ops' || viewer.id === photo.ownerId) return;
+    const allowed = await db.one(
+      `select r.id from media join reviews r on r.id = media.review_id
+       where media.id = $1 and ${reviewShownTo('$2')}`,
+      [photo.id, viewer.id],
+    );
     if (!allowed) throw notFound('photo');
   },
 };

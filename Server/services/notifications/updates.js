@@ -1,13 +1,32 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { publish } from '../../live/events.js';
+import { commentShownTo, hasBlocks, notBlocked } from '../feed/access.js';
 
 export const NOTIFICATION_COLUMNS =
   'n.id, n.kind, n.title, n.body, n.data, n.read_at, n.created_at';
 
+/**
+ * SQL that is false while the notice `n` is about a comment or a Look that is kept from its member.
+ * It is worked out on reading, so that unblocking or restoring brings the notice back.
+ */
+export function noticeShownTo(memberId) {
+  return `case
+    when n.kind = 'look_comment' then not exists (
+      select from comments c
+      where c.id = (n.data ->> 'commentId')::bigint and not (${commentShownTo(memberId)})
+    )
+    when n.kind = 'fit_feedback' and ${hasBlocks(memberId)} then not exists (
+      select from looks l
+      where l.id = (n.data ->> 'lookId')::uuid and not (${notBlocked('l.author_id', memberId)})
+    )
+    else true end`;
+}
+
 function countUnread({ db }, memberId) {
   return db.one(
-    'select count(*)::int as unread from notifications where member_id = $1 and read_at is null',
+    `select count(*)::int as unread from notifications n
+     where member_id = $1 and read_at is null and ${noticeShownTo('$1')}`,
     [memberId],
   );
 }
@@ -15,14 +34,14 @@ function countUnread({ db }, memberId) {
 export async function listUpdates(context, memberId, { cursor, limit }) {
   const rows = await context.db.rows(
     `select ${NOTIFICATION_COLUMNS} from notifications n
-     where member_id = $1 and id < $2 order by id desc limit $3`,
+     where member_id = $1 and id < $2 and ${noticeShownTo('$1')} order by id desc limit $3`,
     [memberId, cursor ?? BEFORE_ALL, limit + 1],
   );
   const { rows: notifications, nextCursor } = pageOf(rows, limit, 'id');
   return { notifications, nextCursor, ...(await countUnread(context, memberId)) };
 }
 
-function tellHerDevices(context, memberId) {
+export function tellHerDevices(context, memberId) {
   return publish(context, { type: 'changed', subject: 'updates', memberId });
 }
 

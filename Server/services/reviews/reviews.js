@@ -1,20 +1,23 @@
-import { notFound, Refusal } from '@clothing-rental/rules/refusal';
+import { Refusal } from '@clothing-rental/rules/refusal';
 import { REVIEWABLE_STATES } from '@clothing-rental/rules/reviews';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { AUTHOR, notBlocked } from '../feed/access.js';
+import { AUTHOR, reviewShownTo } from '../feed/access.js';
 import { lockItemOrGiveUp } from '../inventory/items.js';
 import { claimForReview } from '../media/photos.js';
 import { HER_PIECES, listHerItems } from '../shipping/rentedItems.js';
 
-const REVIEWS = `select r.*, ${AUTHOR} as author from reviews r join members m on m.id = r.member_id`;
+/** SQL for the review `r` by the member `m`. */
+export const REVIEW_COLUMNS = `r.*, ${AUTHOR} as author`;
+
+const REVIEWS = `select ${REVIEW_COLUMNS} from reviews r join members m on m.id = r.member_id`;
 
 const IS_REVIEWABLE = `piece.state in (${REVIEWABLE_STATES.map((state) => `'${state}'`)})`;
 
-/** Newest first, with how many of all the item's reviews chose each fit. */
+/** Newest first, with how many of all that she can see chose each fit. */
 export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
   const rows = await db.rows(
-    `${REVIEWS} where r.item_id = $1 and r.seq < $2 and ${notBlocked('r.member_id', '$3')}
+    `${REVIEWS} where r.item_id = $1 and r.seq < $2 and ${reviewShownTo('$3')}
      order by r.seq desc limit $4`,
     [itemId, cursor ?? BEFORE_ALL, viewer.id, limit + 1],
   );
@@ -22,8 +25,8 @@ export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
     `select count(*) filter (where fit = 'small')::int as small,
        count(*) filter (where fit = 'true')::int as "true",
        count(*) filter (where fit = 'large')::int as large
-     from reviews where item_id = $1`,
-    [itemId],
+     from reviews r where item_id = $1 and ${reviewShownTo('$2')}`,
+    [itemId, viewer.id],
   );
   const { rows: reviews, nextCursor } = pageOf(rows, limit);
   return { reviews, nextCursor, fitCounts };
@@ -56,7 +59,7 @@ export function listUnreviewed(context, memberId, page) {
   return listHerItems(context, memberId, condition, page);
 }
 
-/** She has one review of an item, so writing again replaces it. */
+/** She has one review of an item, so writing again replaces it. Its reports stay with it. */
 export function saveReview(outside, memberId, itemId, { fit, sizeWorn, text, stars, photoUrls }) {
   return transaction(outside, async (context) => {
     await lockItemOrGiveUp(context, itemId);
@@ -73,16 +76,5 @@ export function saveReview(outside, memberId, itemId, { fit, sizeWorn, text, sta
     );
     await claimForReview(context, photoUrls, memberId, id);
     return findReview(context, memberId, itemId);
-  });
-}
-
-export function deleteReview(outside, memberId, itemId) {
-  return transaction(outside, async (context) => {
-    await lockItemOrGiveUp(context, itemId);
-    const deleted = await context.db.one(
-      'delete from reviews where member_id = $1 and item_id = $2 returning id',
-      [memberId, itemId],
-    );
-    if (!deleted) throw notFound('review');
   });
 }

@@ -188,7 +188,7 @@ describe('a Look', () => {
     assert.equal((await updatesOf(adviser, 'fit_feedback')).length, 1);
   });
 
-  test('is deleted by its author alone, with its photos and the notices that quote it', async () => {
+  test('is deleted by its writer and not by a passer-by, with its photos and the notices that quote it', async () => {
     const tagged = await taggedLook();
     const { author, look } = tagged;
     const other = await world.member();
@@ -242,7 +242,7 @@ describe('a comment', () => {
     const [author, her] = [await world.member(), await world.member()];
     const look = await postLook(author);
     const path = `/looks/${look.id}/comments/${(await comment(her, look)).id}`;
-    await assert.rejects(author.delete(path), { status: 404 });
+    await assert.rejects((await world.member()).delete(path), { status: 404 });
     await her.delete(path);
     await assert.rejects(her.delete(path), { status: 404 });
     assert.equal(await commentCount(her, look), 0);

@@ -111,7 +111,8 @@ export const EXPECTED_ACCESS = {
   'POST /looks/:lookId/reports': MEMBERS,
   'GET /looks/:lookId/comments': SHARED,
   'POST /looks/:lookId/comments': membersOnly(ALLOWED),
-  'DELETE /looks/:lookId/comments/:commentId': HERS_ALONE,
+  'DELETE /looks/:lookId/comments/:commentId': HERS_AND_OPS,
+  'POST /looks/:lookId/comments/:commentId/reports': MEMBERS,
   'GET /blocks': PERSONAL,
   'PUT /blocks/:memberId': MEMBERS,
   'DELETE /blocks/:memberId': PERSONAL,
@@ -120,6 +121,7 @@ export const EXPECTED_ACCESS = {
   'POST /items/:itemId/reviews': membersOnly('409 not_reviewable'),
   'GET /items/:itemId/reviews/mine': MEMBERS,
   'DELETE /items/:itemId/reviews/mine': membersOnly(MISSING),
+  'POST /reviews/:reviewId/reports': MEMBERS,
   'GET /members/me/unreviewed-items': MEMBERS,
   'GET /members/me/pieces': MEMBERS,
 
@@ -159,6 +161,10 @@ export const EXPECTED_ACCESS = {
   'POST /staff/announcements': OPS,
   'GET /staff/looks': OPS,
   'PATCH /staff/looks/:lookId': OPS,
+  'GET /staff/comments': OPS,
+  'PATCH /staff/comments/:commentId': OPS,
+  'GET /staff/reviews': OPS,
+  'PATCH /staff/reviews/:reviewId': OPS,
 };
 
 /** Which of her secrets each kind of caller may ever be shown. */

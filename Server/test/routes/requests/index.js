@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { ACCOUNT_REQUESTS } from './account.js';
 import { CATALOG_REQUESTS } from './catalog.js';
 import { COMMUNITY_REQUESTS } from './community.js';
+import { MODERATION_REQUESTS } from './moderation.js';
 import { RENTAL_REQUESTS } from './rentals.js';
 import { STAFF_REQUESTS } from './staff.js';
 
@@ -15,6 +16,7 @@ export const VALID_REQUESTS = {
   ...CATALOG_REQUESTS,
   ...RENTAL_REQUESTS,
   ...COMMUNITY_REQUESTS,
+  ...MODERATION_REQUESTS,
   ...STAFF_REQUESTS,
 };
 
