@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { DEFAULT_SERVICE_NAME } from '@clothing-rental/rules/service';
 import { z } from 'zod';
 import { DEFAULT_DATA_DIR, WEB_ROOT } from './places.js';
 import { StartupProblem } from './startupProblem.js';
@@ -26,7 +27,7 @@ const environmentSchema = z
       .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
       .optional(),
     MAIL_FROM: z.string().optional(),
-    SERVICE_NAME: z.string().trim().min(1, 'must not be blank').default('Clothing Rental'),
+    SERVICE_NAME: z.string().trim().min(1, 'must not be blank').default(DEFAULT_SERVICE_NAME),
     SUPPORT_EMAIL: z.email('must be an email address').optional(),
     PRIVACY_URL: webAddress.optional(),
     TERMS_URL: webAddress.optional(),

@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import APP_ICON from '../../assets/icon.png';
 import { CredentialsForm } from '../Components/account/CredentialsForm';
 import { ResetSteps } from '../Components/account/ResetSteps';
+import { ServiceLinks } from '../Components/account/ServiceLinks';
 import { Segments } from '../Components/controls/Segments';
 import { Column } from '../Components/layout/Boxes';
 import { Text } from '../Components/layout/Text';
+import { Wordmark } from '../Components/layout/Wordmark';
 import { Note } from '../Components/status/Notes';
 import { useColors } from '../Context/AppearanceContext';
 import { useSession } from '../Context/SessionContext';
@@ -45,9 +47,7 @@ export function WelcomeScreen() {
       >
         <Column style={styles.mark}>
           <Image source={APP_ICON} accessibilityLabel="" style={styles.icon} />
-          <Text variant="wordmark" tone="accent" role="heading" center style={styles.wordmark}>
-            CLOTHING RENTAL
-          </Text>
+          <Wordmark tone="accent" center style={styles.wordmark} />
           <Text variant="name" center>
             Designer pieces, chosen for you. Wear them, send them back, or keep the ones you love.
           </Text>
@@ -72,6 +72,7 @@ export function WelcomeScreen() {
             </>
           )}
         </Column>
+        <ServiceLinks />
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -82,6 +83,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: 28, paddingHorizontal: GUTTER },
   mark: { alignItems: 'center', paddingHorizontal: 12 },
   icon: { width: 88, height: 88, borderRadius: RADIUS.sheet },
-  wordmark: { fontSize: 24, lineHeight: 32 },
+  wordmark: { maxWidth: '100%', fontSize: 24, lineHeight: 32 },
   panel: { padding: 20, borderRadius: RADIUS.sheet },
 });

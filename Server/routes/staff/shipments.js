@@ -66,7 +66,7 @@ export function staffShipmentRoutes(api, context) {
     async (request, response) => {
       const shipment = await shipmentOf(request);
       await pipeline(
-        packingSlip(shipment),
+        packingSlip(shipment, context.settings.service.name),
         response.attachment(`packing-slip-${shipment.seq}.pdf`),
       );
     },

@@ -34,11 +34,11 @@ function pieceRow(pdf, typesetter, { item, size }) {
 }
 
 /** A readable stream of the PDF. */
-export function packingSlip(shipment) {
+export function packingSlip(shipment, serviceName) {
   const title = `Packing slip for box #${shipment.seq}`;
   const pdf = new PDFDocument({ size: 'LETTER', margin: MARGIN, info: { Title: title } });
   const typesetter = new Typesetter(pdf);
-  pdf.font(BOLD).fontSize(20).text('CLOTHING RENTAL', { characterSpacing: 3 });
+  typesetter.print(serviceName.toUpperCase(), { font: BOLD, size: 20 });
   typesetter.print(`${title}, ordered ${formatDay(shipment.createdAt, 'UTC')}`);
   if (shipment.trackingCode) typesetter.print(`Tracking code: ${shipment.trackingCode}`);
 

@@ -9,14 +9,16 @@ const RIGHT_MARGIN = 612 - 54;
 const ITEM = { name: 'Sample Piece', brand: 'Sample House', colors: ['navy'], styleCode: 'A-1' };
 
 /** The slip's lines, each with its words as they stand on the paper from left to right. */
-async function printedLines({ address, item }) {
+async function printedLines({ address, item, serviceName = 'Clothing Rental' }) {
   const shipment = {
     seq: 1,
     createdAt: new Date(),
     address: { ...ADDRESS, ...address },
     items: [{ size: 'M', item: { ...ITEM, ...item } }],
   };
-  const pdf = await getDocumentProxy(new Uint8Array(await buffer(packingSlip(shipment))));
+  const pdf = await getDocumentProxy(
+    new Uint8Array(await buffer(packingSlip(shipment, serviceName))),
+  );
   const { items } = await (await pdf.getPage(1)).getTextContent();
   const lines = new Map();
   for (const { str, transform, width } of items) {
@@ -85,4 +87,10 @@ test('a letter that no font has is shown as its code, and the slip says so', asy
   assert.deepEqual(await printedName('Ann कि \uE000'), ['Ann', '[U+0915][U+093F]', '[U+E000]']);
   assert.equal(warns(await printedLines({ address: { name: 'कि' } })), true);
   assert.equal(warns(await printedLines({ address: { name: '👩🏽‍💻 ❤️ \u200Fשרה' } })), false);
+});
+
+test('the service’s name heads the slip, and a long one wraps', async () => {
+  const serviceName = 'Łódź and Москва Neighborhood Wardrobe Lending Cooperative';
+  const [first, second] = await printedLines({ serviceName });
+  assert.equal([...first, ...second].join(' '), serviceName.toUpperCase());
 });

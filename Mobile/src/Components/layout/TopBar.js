@@ -5,26 +5,31 @@ import { useColors } from '../../Context/AppearanceContext';
 import { IconButton } from '../controls/IconButton';
 import { Row } from './Boxes';
 import { Text } from './Text';
+import { Wordmark } from './Wordmark';
 
 export function TopBar({ title, isWordmark, hasBack, actions }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const heading = {
+    tone: 'onHeader',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+    style: [styles.title, !hasBack && styles.firstTitle],
+  };
+
   return (
     <View style={{ backgroundColor: useColors().header, paddingTop: top }}>
       <Row gap={0} style={styles.bar}>
         {hasBack && (
           <IconButton icon="arrow-left" label="Back" tone="onHeader" onPress={navigation.goBack} />
         )}
-        <Text
-          variant={isWordmark ? 'wordmark' : 'title'}
-          tone="onHeader"
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.title, !hasBack && styles.firstTitle]}
-        >
-          {title}
-        </Text>
+        {isWordmark ? (
+          <Wordmark {...heading} />
+        ) : (
+          <Text variant="title" role="heading" {...heading}>
+            {title}
+          </Text>
+        )}
         {actions}
       </Row>
     </View>

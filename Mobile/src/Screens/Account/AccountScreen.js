@@ -1,4 +1,5 @@
 import { AppearanceChoice, IdentityCard, SignInRows } from '../../Components/account/AccountParts';
+import { ServiceRows } from '../../Components/account/ServiceLinks';
 import {
   nextBillingFact,
   STATUS_PILLS,
@@ -86,6 +87,7 @@ export function AccountScreen({ navigation }) {
             onPress={open('DeleteAccount')}
           />
         </SignInRows>
+        <ServiceRows />
       </Scroll>
     </MemberTab>
   );

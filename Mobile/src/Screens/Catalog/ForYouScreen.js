@@ -30,7 +30,7 @@ export function ForYouScreen({ navigation }) {
   );
 
   return (
-    <MemberTab title="CLOTHING RENTAL" isWordmark>
+    <MemberTab isWordmark>
       <ItemGrid
         list={list}
         rows={rows}

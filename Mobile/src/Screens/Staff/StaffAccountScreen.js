@@ -1,4 +1,5 @@
 import { AppearanceChoice, IdentityCard, SignInRows } from '../../Components/account/AccountParts';
+import { ServiceRows } from '../../Components/account/ServiceLinks';
 import { MenuCard, MenuRow } from '../../Components/controls/MenuRows';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { useMember } from '../../Context/SessionContext';
@@ -20,6 +21,7 @@ export function StaffAccountScreen({ navigation }) {
         )}
         <AppearanceChoice />
         <SignInRows />
+        <ServiceRows />
       </Scroll>
     </Page>
   );
