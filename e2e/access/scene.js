@@ -7,12 +7,12 @@ async function boxAt(stage, status) {
   return { member, box: await stage.box(member, { status }) };
 }
 
-async function addCommunity(stage, { member, worn, unmatched }) {
+async function addCommunity(stage, { member, worn, unmatched, review }) {
   const other = await stage.member({ name: 'Sample Other' });
   const photoUrls = [await upload(member), await upload(member)];
   const look = await postLook(member, { photoUrls, caption: 'Hers', taggedItemIds: [worn.id] });
   const otherLook = await postLook(other, { caption: 'Too long?', askFeedback: true });
-  await other.post(`/looks/${look.id}/comments`, { text: 'Lovely' });
+  const { comment } = await other.post(`/looks/${look.id}/comments`, { text: 'Lovely' });
   await member.post(`/looks/${otherLook.id}/comments`, {
     text: 'Size down',
     quickAnswer: 'size_down',
@@ -26,6 +26,8 @@ async function addCommunity(stage, { member, worn, unmatched }) {
   for (const reporter of [member, other, await stage.member()]) {
     await reporter.post(`/looks/${reported.id}/reports`);
   }
+  await blocked.post(`/looks/${look.id}/comments/${comment.id}/reports`);
+  await blocked.post(`/reviews/${review.id}/reports`);
   await member.put(`/blocks/${blocked.id}`);
 
   const stylist = await stage.anotherDevice(STYLIST);
@@ -43,7 +45,7 @@ export async function setScene(stage) {
   const photoUrls = [await upload(stage.ops), await upload(stage.ops)];
   await stage.ops.patch(`/staff/items/${worn.id}`, { photoUrls });
   const { purchase } = await member.post('/purchases', { shipmentId: box.id, itemId: worn.id });
-  await member.post(`/items/${worn.id}/reviews`, {
+  const { review } = await member.post(`/items/${worn.id}/reviews`, {
     fit: 'small',
     sizeWorn: 'M',
     text: 'Snug.',
@@ -71,7 +73,7 @@ export async function setScene(stage) {
   await stage.fillCloset(ready, await stage.items(4));
 
   return {
-    ...(await addCommunity(stage, { member, worn, unmatched })),
+    ...(await addCommunity(stage, { member, worn, unmatched, review })),
     member,
     box,
     worn,

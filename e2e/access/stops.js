@@ -37,7 +37,11 @@ function member(scene) {
     ],
     Shipments: { shows: 'pieces to wear' },
     LookDetail: [
-      { params: { lookId: look.id }, shows: 'In this Look', sheets: ['Delete Look'] },
+      {
+        params: { lookId: look.id },
+        shows: 'In this Look',
+        sheets: ['Delete Look', 'Options: Comment by Sample Other'],
+      },
       { params: { lookId: otherLook.id }, shows: 'Size down · 1', sheets: ['Report Look'] },
     ],
     FitProfile: { shows: 'Your sizes', sheets: [/^Tops size/, 'Add to never send'] },
@@ -78,7 +82,10 @@ function member(scene) {
 
 const ops = (scene) => ({
   ...everyone(scene),
-  Inbox: { shows: 'Start packing', views: { 'Reported Looks · 1': 'In dispute' } },
+  Inbox: {
+    shows: 'Start packing',
+    views: { 'Reported · 3': 'In dispute', 'Comments · 1': 'Lovely', 'Reviews · 1': 'Snug.' },
+  },
   Stock: { shows: 'Sample Piece' },
   Members: { shows: 'Sample Other' },
   LookDetail: { ...everyone(scene).LookDetail, sheets: ['Remove Look'] },

@@ -140,7 +140,7 @@ test('a third report hides a Look, until ops restores it or removes it for good'
   await reader.seeGone('In dispute');
 
   const ops = await stage.opsDevice();
-  await ops.tap('Reported Looks · 1', 'radio');
+  await ops.tap('Reported · 1', 'radio');
   await ops.see('3 reports');
   await ops.tap('Restore');
   await ops.see('No Look is waiting.');
@@ -155,6 +155,52 @@ test('a third report hides a Look, until ops restores it or removes it for good'
   assert.deepEqual(await looksBy(author), []);
   const [notice] = (await author.get('/notifications')).notifications;
   assert.equal(notice.title, 'We removed one of your Looks');
+});
+
+test('a Look’s author deletes one comment and reports another, which ops removes', async () => {
+  const [author, writer] = [await stage.member(), await stage.member({ name: 'Sample Rude' })];
+  const look = await postLook(author, { caption: 'My best dress' });
+  for (const text of ['Unkind words', 'More of them']) {
+    await writer.post(`/looks/${look.id}/comments`, { text });
+  }
+  const device = await stage.deviceOf(author, { path: `/looks/${look.id}` });
+  await device.tap('Options: Comment by Sample Rude');
+  await device.confirm('Delete comment');
+  await device.seeGone('More of them');
+  await device.tap('Options: Comment by Sample Rude');
+  await device.confirm('Report comment');
+  await device.see('No comments yet.');
+
+  const ops = await stage.opsDevice();
+  await ops.tap('Reported · 1', 'radio');
+  await ops.see('Unkind words');
+  await ops.see('My best dress');
+  await ops.tap('Remove');
+  await ops.confirm('Remove comment');
+  await ops.see('No comment is waiting.');
+  assert.deepEqual((await writer.get(`/looks/${look.id}/comments`)).comments, []);
+});
+
+test('a block closes the Look on both members’ screens, and unblocking opens it', async () => {
+  const [blocker, blocked] = [await stage.member(), await stage.member()];
+  const refusals = [[404, '/looks/']];
+  async function watching(viewer, author) {
+    const { id } = await postLook(author, { caption: 'Left open' });
+    const device = await stage.deviceOf(viewer, { path: `/looks/${id}`, refusals });
+    await device.see('No comments yet.');
+    return device;
+  }
+  const devices = [await watching(blocker, blocked), await watching(blocked, blocker)];
+  const polling = await watching(blocked, blocker);
+  await polling.setNetwork({ isSocketDown: true });
+
+  await blocker.put(`/blocks/${blocked.id}`);
+  for (const device of [...devices, polling]) {
+    await device.seeAlert("We couldn't find that Look.");
+    await device.seeGone('Left open');
+  }
+  await blocker.delete(`/blocks/${blocked.id}`);
+  for (const device of [...devices, polling]) await device.see('Left open');
 });
 
 test('blocking an author takes her Looks out of the feed until she is unblocked', async () => {

@@ -58,6 +58,30 @@ test('she writes, edits and deletes a review, and the summary follows', async ()
   );
 });
 
+test('a reported review leaves her screen; ops keeps it, and later removes it', async () => {
+  const item = await stage.item({ name: 'Disputed Dress' });
+  const writer = await memberWhoReturned(item);
+  await writer.post(`/items/${item.id}/reviews`, { fit: 'small', sizeWorn: 'M', text: 'Spam.' });
+  const device = await stage.deviceOf(await stage.member(), { path: `/items/${item.id}` });
+  await device.tap('Options: Review by Sample Member');
+  await device.confirm('Report review');
+  await device.seeGone('Spam.');
+  await device.seeGone('Runs small');
+
+  const ops = await stage.opsDevice();
+  await ops.tap('Reported · 1', 'radio');
+  await ops.see('Disputed Dress');
+  await ops.tap('Keep');
+  await ops.see('No review is waiting.');
+
+  await ops.visit(`/stock/${item.id}`);
+  await ops.tap('Reviews', 'radio');
+  await ops.tap('Remove review');
+  await ops.confirm('Remove review');
+  await ops.see('Nobody has reviewed this style yet.');
+  assert.equal((await writer.get(`/items/${item.id}/reviews/mine`)).review, null);
+});
+
 test('a piece that she has not worn cannot be reviewed, even by its address', async () => {
   const item = await stage.item();
   const device = await stage.deviceOf(await stage.member(), { path: `/items/${item.id}/review` });

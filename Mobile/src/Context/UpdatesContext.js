@@ -24,10 +24,13 @@ const SUBJECTS = [
   'unreviewedItems',
 ];
 
+// What a block or a report may hide.
+const POSTS = ['looks', 'look', 'comments', 'reviews', 'blocked'];
+
 const KINDS_THAT_MOVE_STOCK = ['box_ready', 'closet_back_in_stock', 'preview_live'];
 
-function refreshSubjects(client) {
-  for (const key of SUBJECTS) client.invalidateQueries({ queryKey: [key] });
+function refreshSubjects(client, subjects = SUBJECTS) {
+  for (const key of subjects) client.invalidateQueries({ queryKey: [key] });
 }
 
 const UpdatesContext = createContext(null);
@@ -73,7 +76,8 @@ export function UpdatesProvider({ children }) {
       if (type === 'changed' && subject === 'member') refreshMember();
       // These come in place of a notice that she has turned off.
       if (type === 'changed' && ['shipments', 'stylist'].includes(subject)) refreshSubjects(client);
-      if (type === 'changed' && subject === 'updates') {
+      if (type === 'changed' && subject === 'feed') refreshSubjects(client, POSTS);
+      if (type === 'changed' && ['updates', 'feed'].includes(subject)) {
         fetchAfresh(client, LATEST);
         client.invalidateQueries({ queryKey: ['updates'] });
       }

@@ -1,9 +1,11 @@
 import { QUICK_ANSWERS } from '@clothing-rental/rules/feed';
+import { useMember } from '../../Context/SessionContext';
 import { Card, Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
 import { Byline } from './Byline';
-import { CommentAction } from './PostActions';
+import { BylineActions } from './PostActions';
+import { commentChoices } from './postChoices';
 
 /** Each member's latest quick answer counts once. */
 export function AnswerTally({ comments }) {
@@ -22,12 +24,13 @@ export function AnswerTally({ comments }) {
   );
 }
 
-export function CommentCard({ comment }) {
+export function CommentCard({ comment, look }) {
+  const choices = commentChoices(useMember(), comment, look);
   return (
     <Card>
       <Column gap={6}>
         <Byline post={comment}>
-          <CommentAction comment={comment} />
+          <BylineActions title={`Comment by ${comment.author.displayName}`} choices={choices} />
         </Byline>
         <Text>{comment.text}</Text>
       </Column>

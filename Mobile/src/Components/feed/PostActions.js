@@ -2,100 +2,106 @@ import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
 import { useMember } from '../../Context/SessionContext';
 import { useChange } from '../../hooks/data/useServerData';
-import { feedApi } from '../../services/api/feed';
-import { staffApi } from '../../services/api/staff';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { Column } from '../layout/Boxes';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
+import { Sheet } from '../layout/Sheet';
+import { Text } from '../layout/Text';
+import { ErrorNote } from '../status/Notes';
+import { lookChoices } from './postChoices';
 
-const deleting = (what, send) => ({
-  icon: 'trash-can-outline',
-  action: `Delete ${what}`,
-  message: 'This can’t be undone.',
-  done: 'Deleted',
-  send,
-});
-
-const blocking = (author) => ({
-  icon: 'account-cancel-outline',
-  action: `Block ${author.displayName}`,
-  message:
-    'You won’t see each other’s Looks, comments or reviews. She isn’t told, and you can undo it in Account.',
-  done: 'Blocked',
-  send: () => feedApi.block(author.id),
-});
-
-const reporting = (look) => ({
-  icon: 'flag-outline',
-  action: 'Report Look',
-  message:
-    'Report a Look that is unkind, unsafe or spam. Its author isn’t told who did. After three reports it is hidden until our staff have looked at it.',
-  done: 'Reported. Thank you',
-  send: () => feedApi.report(look.id),
-});
-
-export const removing = (look) => ({
-  icon: 'eye-off-outline',
-  action: 'Remove Look',
-  message: 'It leaves the feed, its photos are deleted, and she is told. This can’t be undone.',
-  done: 'Look removed',
-  send: () => staffApi.moderate(look.id, 'removed'),
-});
-
-/** Asks before acting on a post. It is an icon, unless `buttonLabel` makes it a button. */
-export function PostAction({ icon, tone, buttonLabel, send, done, onDone, ...wording }) {
+/** The state of a sheet that asks before one of `postChoices`, and the `change` that takes it. */
+function useChoiceSheet(onDone) {
   const { confirm } = useMessages();
   const [isOpen, setIsOpen] = useState(false);
-  const open = () => setIsOpen(true);
-  const change = useChange(send, {
+  const change = useChange((choice) => choice.send(), {
     refreshes: ['looks', 'comments', 'reviews', 'staff'],
-    onSuccess() {
+    onSuccess(_reply, choice) {
       setIsOpen(false);
-      confirm(done);
+      confirm(choice.done);
       onDone?.();
     },
   });
 
+  function close() {
+    change.reset();
+    setIsOpen(false);
+  }
+  return { isOpen, open: () => setIsOpen(true), close, change };
+}
+
+/** Asks before acting on a post. It is an icon, unless `buttonLabel` makes it a button. */
+export function PostAction({ choice, tone, buttonLabel, onDone }) {
+  const { isOpen, open, close, change } = useChoiceSheet(onDone);
+  const { icon, action, message } = choice;
   return (
     <>
       {buttonLabel ? (
         <Button kind="danger" small grow label={buttonLabel} onPress={open} />
       ) : (
-        <IconButton icon={icon} size={20} tone={tone} label={wording.action} onPress={open} />
+        <IconButton icon={icon} size={20} tone={tone} label={action} onPress={open} />
       )}
       {isOpen && (
         <ConfirmSheet
-          {...wording}
-          title={`${wording.action}?`}
+          title={`${action}?`}
+          message={message}
+          action={action}
           kind="danger"
           change={change}
-          onClose={() => setIsOpen(false)}
+          input={choice}
+          onClose={close}
         />
       )}
     </>
   );
 }
 
-function choicesFor(look, viewer) {
-  if (viewer.role === 'stylist') return [];
-  if (viewer.role === 'ops') return [removing(look)];
-  if (look.author.id === viewer.id) return [deleting('Look', () => feedApi.deleteLook(look.id))];
-  return [reporting(look), blocking(look.author)];
+function ChoiceMenu({ title, choices }) {
+  const { isOpen, open, close, change } = useChoiceSheet();
+  return (
+    <>
+      <IconButton icon="dots-horizontal" size={20} label={`Options: ${title}`} onPress={open} />
+      {isOpen && (
+        <Sheet
+          title={title}
+          isBusy={change.isPending}
+          onClose={close}
+          footer={change.error && <ErrorNote error={change.error} />}
+        >
+          {choices.map((choice) => {
+            const isSending = change.isPending && change.variables.icon === choice.icon;
+            return (
+              <Column key={choice.icon} gap={6}>
+                <Button
+                  kind="danger"
+                  icon={choice.icon}
+                  label={choice.action}
+                  isBusy={isSending}
+                  disabled={change.isPending && !isSending}
+                  onPress={() => change.mutate(choice)}
+                />
+                <Text variant="small" tone="secondary">
+                  {choice.message}
+                </Text>
+              </Column>
+            );
+          })}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** A byline has room for one icon, so several choices share a sheet. */
+export function BylineActions({ title, choices }) {
+  if (choices.length === 0) return null;
+  if (choices.length === 1) return <PostAction choice={choices[0]} />;
+  return <ChoiceMenu title={title} choices={choices} />;
 }
 
 export function LookActions({ look, onDone }) {
-  return choicesFor(look, useMember()).map((choice) => (
-    <PostAction key={choice.icon} tone="onHeader" onDone={onDone} {...choice} />
+  return lookChoices(useMember(), look).map((choice) => (
+    <PostAction key={choice.icon} choice={choice} tone="onHeader" onDone={onDone} />
   ));
-}
-
-export function CommentAction({ comment }) {
-  const viewer = useMember();
-  if (viewer.role !== 'member') return null;
-  if (comment.author.id !== viewer.id) return <BlockAction author={comment.author} />;
-  return <PostAction {...deleting('comment', () => feedApi.deleteComment(comment))} />;
-}
-
-export function BlockAction({ author }) {
-  return <PostAction {...blocking(author)} />;
 }

@@ -5,6 +5,7 @@ import { Button } from '../controls/Button';
 import { Column, Row, Section } from '../layout/Boxes';
 import { Icon } from '../layout/Icon';
 import { Text } from '../layout/Text';
+import { Note } from '../status/Notes';
 import { ReviewCard } from './ReviewCard';
 
 const REVIEWS_SHOWN = 3;
@@ -36,6 +37,13 @@ function WriteButton({ itemId }) {
   );
 }
 
+function HiddenReviewNote({ itemId }) {
+  if (useHerReview(itemId).data?.review?.status !== 'reported') return null;
+  return (
+    <Note text="Members reported your review. It is hidden until our staff have looked at it." />
+  );
+}
+
 export function ItemReviews({ itemId }) {
   const navigation = useNavigation();
   const { data, rows } = useReviews(itemId);
@@ -43,6 +51,7 @@ export function ItemReviews({ itemId }) {
 
   return (
     <Section title="Fit reviews" action={<WriteButton itemId={itemId} />}>
+      <HiddenReviewNote itemId={itemId} />
       {rows.length === 0 && (
         <Text variant="small" tone="secondary">
           Nobody has reviewed this piece yet.

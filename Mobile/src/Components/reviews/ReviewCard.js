@@ -5,7 +5,8 @@ import { useMember } from '../../Context/SessionContext';
 import { RADIUS } from '../../theme/metrics';
 import { Strip } from '../controls/Chips';
 import { Byline } from '../feed/Byline';
-import { BlockAction } from '../feed/PostActions';
+import { BylineActions } from '../feed/PostActions';
+import { reviewChoices } from '../feed/postChoices';
 import { Card, Row } from '../layout/Boxes';
 import { Icon } from '../layout/Icon';
 import { Photo } from '../layout/Photo';
@@ -22,12 +23,10 @@ function StarRow({ stars }) {
   );
 }
 
-export function ReviewCard({ review }) {
+export function ReviewContent({ review }) {
   const { author, fit, sizeWorn, stars, text, photoUrls } = review;
-  const isHers = author.id === useMember().id;
   return (
-    <Card style={styles.card}>
-      <Byline post={review}>{!isHers && <BlockAction author={author} />}</Byline>
+    <>
       <Row wrap gap={8}>
         <Pill tone={fit === 'true' ? 'success' : 'warning'} label={FITS[fit]} />
         <Pill label={`Wore ${sizeWorn}`} />
@@ -47,6 +46,18 @@ export function ReviewCard({ review }) {
           ))}
         </Strip>
       )}
+    </>
+  );
+}
+
+export function ReviewCard({ review }) {
+  const choices = reviewChoices(useMember(), review);
+  return (
+    <Card style={styles.card}>
+      <Byline post={review}>
+        <BylineActions title={`Review by ${review.author.displayName}`} choices={choices} />
+      </Byline>
+      <ReviewContent review={review} />
     </Card>
   );
 }

@@ -53,8 +53,10 @@ function LookHeader({ look, comments }) {
 function LookDetail({ lookId, onGone }) {
   const member = useMember();
   const mayComment = useMayPost();
-  const query = useRecord(['look', lookId], () => feedApi.look(lookId));
+  const record = useRecord(['look', lookId], () => feedApi.look(lookId));
   const comments = useComments(lookId);
+  // With the socket down only the comments are polled, and their refusal closes the Look too.
+  const query = isWithheld(comments) ? comments : record;
   const list = useRef(null);
   const look = !isWithheld(query) && query.data;
 
@@ -91,7 +93,7 @@ function LookDetail({ lookId, onGone }) {
             ref={list}
             list={comments}
             header={<LookHeader look={look} comments={comments.rows} />}
-            renderRow={(comment) => <CommentCard key={comment.id} comment={comment} />}
+            renderRow={(comment) => <CommentCard key={comment.id} comment={comment} look={look} />}
             empty={<Text tone="secondary">No comments yet.</Text>}
           />
         )}

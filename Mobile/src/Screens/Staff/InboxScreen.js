@@ -1,26 +1,52 @@
-import { ViewSwitch } from '../../Components/controls/ViewSwitch';
-import { Page } from '../../Components/layout/Page';
+import { Segments } from '../../Components/controls/Segments';
+import { Page, Toolbar } from '../../Components/layout/Page';
 import { BoxQueues } from '../../Components/staff/BoxQueues';
-import { ReportedLooks } from '../../Components/staff/ReportedLooks';
-import { useReportedLooks } from '../../hooks/data/useStaffData';
+import { REPORT_KINDS, Reports } from '../../Components/staff/Reports';
+import { useReported } from '../../hooks/data/useStaffData';
+
+const KINDS = Object.keys(REPORT_KINDS);
+
+const withCount = (label, count) => (count ? `${label} · ${count}` : label);
 
 export function InboxScreen({ navigation, route }) {
-  const view = route.params?.view === 'reports' ? 'reports' : 'shipments';
-  const show = (next) => navigation.setParams({ view: next });
-  const reported = useReportedLooks();
-  const count = reported.firstPage?.total;
-  const views = {
-    shipments: 'Shipments',
-    reports: count ? `Reported Looks · ${count}` : 'Reported Looks',
+  const lists = {
+    looks: useReported('looks'),
+    comments: useReported('comments'),
+    reviews: useReported('reviews'),
   };
+  const waiting = (kind) => lists[kind].firstPage?.total ?? 0;
+  const total = KINDS.reduce((sum, kind) => sum + waiting(kind), 0);
+  const view = route.params?.view === 'reports' ? 'reports' : 'shipments';
+  const kind = KINDS.includes(route.params?.kind) ? route.params.kind : KINDS[0];
+  const show = (next) => navigation.setParams({ view: next, kind: KINDS.find(waiting) });
+
+  const views = { shipments: 'Shipments', reports: withCount('Reported', total) };
+  const kinds = Object.fromEntries(
+    KINDS.map((name) => [name, withCount(REPORT_KINDS[name].label, waiting(name))]),
+  );
 
   return (
     <Page title="Inbox">
-      <ViewSwitch options={views} value={view} onChange={show} />
+      <Toolbar>
+        <Segments label="Show" options={views} value={view} onChange={show} />
+        {view === 'reports' && (
+          <Segments
+            label="Reported"
+            options={kinds}
+            value={kind}
+            onChange={(next) => navigation.setParams({ kind: next })}
+          />
+        )}
+      </Toolbar>
       {view === 'shipments' ? (
         <BoxQueues />
       ) : (
-        <ReportedLooks list={reported} onSeeShipments={() => show('shipments')} />
+        <Reports
+          key={kind}
+          kind={kind}
+          list={lists[kind]}
+          onSeeShipments={() => show('shipments')}
+        />
       )}
     </Page>
   );

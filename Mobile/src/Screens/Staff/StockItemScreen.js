@@ -7,6 +7,7 @@ import { Card, Column, Row } from '../../Components/layout/Boxes';
 import { Page } from '../../Components/layout/Page';
 import { PagedList } from '../../Components/layout/PagedList';
 import { Text } from '../../Components/layout/Text';
+import { ReviewCard } from '../../Components/reviews/ReviewCard';
 import { ItemStatusMoves, ItemStatusPill } from '../../Components/staff/ItemStatus';
 import { conditionLabel } from '../../Components/staff/PieceCheck';
 import { PreviewRatings } from '../../Components/staff/PreviewRatings';
@@ -14,6 +15,7 @@ import { StockCounts } from '../../Components/staff/StockCounts';
 import { Loaded } from '../../Components/status/Loaded';
 import { usePages } from '../../hooks/data/useServerData';
 import { useStaffItem } from '../../hooks/data/useStaffData';
+import { reviewsApi } from '../../services/api/reviews';
 import { staffApi } from '../../services/api/staff';
 import { formatMoment } from '../../services/timeFormats';
 
@@ -43,6 +45,7 @@ function HistoryCard({ title, details, figure }) {
 
 const HISTORIES = {
   ledger: {
+    pagesOf: staffApi.ledger,
     field: 'entries',
     none: 'No stock has moved yet.',
     renderRow: ({ reason, size, change, stockAfter, actorName, createdAt }) => (
@@ -54,6 +57,7 @@ const HISTORIES = {
     ),
   },
   damage: {
+    pagesOf: staffApi.damage,
     field: 'flags',
     none: 'No damage has been flagged.',
     renderRow: ({ condition, size, retired, receivedAt }) => (
@@ -63,14 +67,20 @@ const HISTORIES = {
       />
     ),
   },
+  reviews: {
+    pagesOf: reviewsApi.list,
+    field: 'reviews',
+    none: 'Nobody has reviewed this style yet.',
+    renderRow: (review) => <ReviewCard key={review.id} review={review} />,
+  },
 };
 
 export function StockItemScreen({ navigation, route }) {
   const { itemId } = route.params;
   const query = useStaffItem(itemId);
   const [view, setView] = useState('ledger');
-  const { field, none, renderRow } = HISTORIES[view];
-  const history = usePages(['staff', view, itemId], staffApi[view](itemId), field);
+  const { pagesOf, field, none, renderRow } = HISTORIES[view];
+  const history = usePages(['staff', view, itemId], pagesOf(itemId), field);
 
   const renderHeader = (item) => (
     <>
@@ -85,7 +95,7 @@ export function StockItemScreen({ navigation, route }) {
       <StockCounts item={item} />
       <Segments
         label="History"
-        options={{ ledger: 'Ledger', damage: 'Damage flags' }}
+        options={{ ledger: 'Ledger', damage: 'Damage flags', reviews: 'Reviews' }}
         value={view}
         onChange={setView}
       />

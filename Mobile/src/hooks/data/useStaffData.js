@@ -13,8 +13,8 @@ export function useWorkCounts() {
   return useRecord(['staff', 'counts'], staffApi.counts, KEPT_CURRENT);
 }
 
-export function useReportedLooks() {
-  return usePages(['staff', 'reportedLooks'], staffApi.reportedLooks, 'looks', KEPT_CURRENT);
+export function useReported(kind) {
+  return usePages(['staff', 'reported', kind], staffApi.reported(kind), kind, KEPT_CURRENT);
 }
 
 export function useTeam() {

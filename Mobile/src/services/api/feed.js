@@ -13,6 +13,7 @@ export const feedApi = {
   postComment: (lookId, comment) =>
     sendOnce('post', `/looks/${lookId}/comments`, comment).then((reply) => reply.comment),
   deleteComment: ({ lookId, id }) => http.delete(`/looks/${lookId}/comments/${id}`),
+  reportComment: ({ lookId, id }) => http.post(`/looks/${lookId}/comments/${id}/reports`),
 
   blocked: pagesOf('/blocks'),
   block: (memberId) => http.put(`/blocks/${memberId}`),

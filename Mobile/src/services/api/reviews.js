@@ -5,5 +5,6 @@ export const reviewsApi = {
   hers: (itemId) => http.get(`/items/${itemId}/reviews/mine`),
   save: (itemId, review) => http.post(`/items/${itemId}/reviews`, review),
   remove: (itemId) => http.delete(`/items/${itemId}/reviews/mine`),
+  report: (reviewId) => http.post(`/reviews/${reviewId}/reports`),
   unreviewedItems: pagesOf('/members/me/unreviewed-items', { limit: 3 }),
 };

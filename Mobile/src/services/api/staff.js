@@ -21,8 +21,9 @@ export const staffApi = {
   ledger: (itemId) => pagesOf(`/staff/items/${itemId}/ledger`),
   damage: (itemId) => pagesOf(`/staff/items/${itemId}/damage`),
 
-  reportedLooks: pagesOf('/staff/looks'),
-  moderate: (lookId, status) => http.patch(`/staff/looks/${lookId}`, { status }),
+  /** @param kind 'looks', 'comments' or 'reviews' */
+  reported: (kind) => pagesOf(`/staff/${kind}`),
+  moderate: (kind, id, status) => http.patch(`/staff/${kind}/${id}`, { status }),
 
   members: (params) => pagesOf('/staff/members', params),
   member: (memberId) => http.get(`/staff/members/${memberId}`),
