@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { useService } from '../../hooks/useService';
-import { Button } from '../controls/Button';
+import { TOUCH_TARGET } from '../../theme/metrics';
 import { MenuGroup, MenuRow } from '../controls/MenuRows';
+import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { ErrorNote } from '../status/Notes';
@@ -38,9 +39,11 @@ export function ServiceLinks() {
     <Column>
       <Row wrap gap={0} style={styles.links}>
         {links.map((link) => (
-          <Column key={link.title} style={styles.link}>
-            <Button kind="text" label={link.address ?? link.title} onPress={() => open(link)} />
-          </Column>
+          <Touchable key={link.title} style={styles.link} onPress={() => open(link)}>
+            <Text variant="label" tone="accent" center>
+              {link.address ?? link.title}
+            </Text>
+          </Touchable>
         ))}
       </Row>
       <ErrorNote error={error} />
@@ -77,5 +80,10 @@ export function ServiceRows() {
 
 const styles = StyleSheet.create({
   links: { justifyContent: 'center' },
-  link: { maxWidth: '100%', paddingHorizontal: 4 },
+  link: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+  },
 });
