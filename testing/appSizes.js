@@ -31,16 +31,19 @@ export function firstLoadBytes() {
   return sum(scripts.map(([, file]) => gzipSync(read(file)).length));
 }
 
-/** The size of Android's Hermes bytecode and every asset that it uses. */
-export async function androidBytes() {
-  const folder = mkdtempSync(path.join(os.tmpdir(), 'android-export-'));
+/** Exports the app for a phone. Resolves to the size of its bundle and every asset that it uses. */
+export async function exportedBytes(platform, { bytecode }) {
+  const folder = mkdtempSync(path.join(os.tmpdir(), `${platform}-export-`));
+  const options = ['--platform', platform, '--output-dir', folder];
   try {
-    await runExpo(['export', '--platform', 'android', '--output-dir', folder]);
+    await runExpo(['export', ...options, ...(bytecode ? [] : ['--no-bytecode'])]);
     const metadata = JSON.parse(readFileSync(path.join(folder, 'metadata.json')));
-    const { bundle, assets } = metadata.fileMetadata.android;
+    const { bundle, assets } = metadata.fileMetadata[platform];
     const files = [bundle, ...assets.map((asset) => asset.path)];
     return sum(files.map((file) => statSync(path.join(folder, file)).size));
   } finally {
     rmSync(folder, { recursive: true });
   }
 }
+
+export const androidBytes = () => exportedBytes('android', { bytecode: true });

@@ -2,11 +2,13 @@ import { chromium } from 'playwright-core';
 import which from 'which';
 
 export const NO_CHROMIUM =
-  'Chromium was not found. Install it (Debian: apt-get install chromium) or set CHROMIUM to its path.';
+  'Chromium was not found. Install it (Debian: apt-get install chromium-headless-shell) or set CHROMIUM to its path.';
+
+// The headless shell draws no toolbar around each page, and so takes about half the time.
+const PROGRAMS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium() {
-  const names = [process.env.CHROMIUM, 'chromium', 'chromium-browser', 'google-chrome'];
-  return names
+  return [process.env.CHROMIUM, ...PROGRAMS]
     .filter(Boolean)
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fold } from '@clothing-rental/rules/text';
 import fc from 'fast-check';
+import { runs } from '../../../testing/properties.js';
 import { InventoryIndex } from '../../services/catalog/memory/inventoryIndex.js';
 
 const STATUSES = ['incoming', 'live', 'retired'];
@@ -33,5 +34,6 @@ test('the inventory index finds what reading every item would', () => {
       assert.deepEqual(items, listed.sort((one, other) => other.seq - one.seq).slice(0, 5));
       for (const name of STATUSES) assert.equal(counts[name], withStatus(name).length);
     }),
+    runs(100),
   );
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { runs } from '../../../testing/properties.js';
 import { startWorld } from '../../../testing/server.js';
 import { emptyCatalog, setStatus, setStock } from '../shipping/helpers.js';
 import { forYou, rate } from './helpers.js';
@@ -99,6 +100,6 @@ async function compare({ styles, profiles, limits, restocks }) {
 }
 
 test('the served ranking equals a naive score-and-sort, across all pages', async () => {
-  const options = { seed: 1, numRuns: 8, endOnFailure: true };
+  const options = { ...runs(8), endOnFailure: true };
   await fc.assert(fc.asyncProperty(fc.noBias(scene), compare), options);
 });
