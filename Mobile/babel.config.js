@@ -1,9 +1,11 @@
+// Loads only the Paper components that the app uses.
+const PAPER = 'react-native-paper/babel';
+
 module.exports = {
   presets: ['babel-preset-expo'],
   env: {
-    // Bundles only the Paper components that the app uses.
-    production: { plugins: ['react-native-paper/babel'] },
+    production: { plugins: [PAPER] },
     // Jest runs CommonJS, which has no import().
-    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    test: { plugins: [PAPER, '@babel/plugin-transform-dynamic-import'] },
   },
 };
