@@ -1,28 +1,14 @@
-import { promisify } from 'node:util';
-import { invalid } from '@clothing-rental/rules/refusal';
 import { wholeNumber } from '@clothing-rental/rules/schemas/fields';
-import multer from 'multer';
 import { z } from 'zod';
 import { identify } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
-import { unreadable } from '../middleware/errors.js';
 import { idOf } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
+import { FILE_FIELD, receiveUpload } from '../middleware/uploads.js';
 import { checkMayView } from '../services/media/access.js';
-import { PHOTO_BYTES_LIMIT, photoTooLarge } from '../services/media/encode.js';
-import { findPhoto, readPhoto, storeUpload } from '../services/media/photos.js';
+import { findPhoto, readPhoto, storeUploadInTurn } from '../services/media/photos.js';
 
 const photoQuery = z.object({ w: z.preprocess(Number, wholeNumber('w', 1, 10_000)).optional() });
-
-const FILE_FIELD = 'file';
-
-const receiveFile = promisify(
-  multer({ limits: { fileSize: PHOTO_BYTES_LIMIT + 1, parts: 10, fieldSize: 1024 } }).single(
-    FILE_FIELD,
-  ),
-);
-
-const NO_FILE = 'Send one photo, as multipart form data in the field “file”.';
 
 /** Catalog photos are public. A member's are checked on every request, even a cached one. */
 export function photoRoutes(api, context) {
@@ -55,15 +41,8 @@ export function uploadRoutes(api, context) {
     rateLimit(context, 'uploads'),
     described('Upload a photo', { file: FILE_FIELD, status: 201 }),
     async (request, response) => {
-      await receiveFile(request, response).catch((error) => {
-        if (error.code === 'LIMIT_FILE_SIZE') throw photoTooLarge();
-        throw error instanceof multer.MulterError
-          ? invalid({ file: NO_FILE })
-          : unreadable(NO_FILE);
-      });
-      if (!request.file) throw invalid({ file: NO_FILE });
-      const url = await storeUpload(context, request.member.id, request.file.buffer);
-      response.json({ url });
+      const store = (upload) => storeUploadInTurn(context, request.member.id, upload);
+      response.json({ url: await receiveUpload(request, response, store) });
     },
   );
 }

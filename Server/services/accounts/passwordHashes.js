@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import bcrypt from 'bcrypt';
+import { queueHash } from '../threadPool.js';
 
 // bcrypt ignores bytes after the 72nd, so it is given a digest of the whole password.
 function digest(password) {
@@ -7,9 +8,9 @@ function digest(password) {
 }
 
 export function hashPassword({ settings }, password) {
-  return bcrypt.hash(digest(password), settings.passwordCost);
+  return queueHash(() => bcrypt.hash(digest(password), settings.passwordCost));
 }
 
 export function passwordMatches(password, passwordHash) {
-  return bcrypt.compare(digest(password), passwordHash);
+  return queueHash(() => bcrypt.compare(digest(password), passwordHash));
 }

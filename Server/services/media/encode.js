@@ -13,6 +13,9 @@ sharp.unblock({
   operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
 });
 
+// No photo is decoded twice, and the cache would keep the last ones' pixels.
+sharp.cache(false);
+
 export function photoTooLarge() {
   return new Refusal('too_large', 'A photo can be at most 15 MB and 60 megapixels.', {
     status: 413,

@@ -1,5 +1,6 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { id } from '@clothing-rental/rules/schemas/fields';
+import { queueThumbnail, queueUpload } from '../threadPool.js';
 import { encodePhoto, encodeVersion, VERSION_WIDTHS } from './encode.js';
 
 const URL_PREFIX = '/api/media/';
@@ -14,6 +15,11 @@ export async function storeUpload({ db }, ownerId, bytes) {
     [ownerId, await encodePhoto(bytes)],
   );
   return photoUrl(media.id);
+}
+
+/** Reads the file only in its turn. Small ones, such as the app sends, go first. */
+export function storeUploadInTurn(context, ownerId, { size, read }) {
+  return queueUpload(async () => storeUpload(context, ownerId, await read()), { priority: -size });
 }
 
 /** @param jpeg from `encodePhoto`; `sourceHash` names the file that it was made from */
@@ -113,7 +119,9 @@ export async function readPhoto(context, mediaId, wantedWidth = Infinity) {
   );
   if (version) return { type: 'webp', bytes: version.webp };
 
-  const bytes = await encodeVersion(await storedJpeg(context, mediaId), width);
+  const bytes = await queueThumbnail(async () =>
+    encodeVersion(await storedJpeg(context, mediaId), width),
+  );
   await context.db.rows(
     `insert into media_versions (media_id, width, webp)
      select id, $2, $3 from media where id = $1 for key share on conflict do nothing`,
