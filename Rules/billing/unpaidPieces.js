@@ -25,13 +25,15 @@ export function returnWithdrawalBlock(subscription) {
 
 /** What to ask of a member, in a sentence for each place that her pieces are. Empty if nothing. */
 export function piecesRequest(status, standing) {
-  const { itemsOut, piecesNotSentBack, piecesAtHome, piecesMissing } = standing;
+  const { itemsOut, piecesNotSentBack, piecesInTransit, piecesAtHome, piecesMissing } = standing;
   const inUse = piecesAtHome - piecesMissing;
   const returning = itemsOut - piecesNotSentBack;
   const please = status === 'past_due' ? 'If you don’t renew, please' : 'Please';
   const sentences = [
     returning > 0 &&
       `We’re still expecting your return of ${counted(returning, 'piece')}. Please mail it if you haven’t yet.`,
+    piecesInTransit > 0 &&
+      `We sent you ${counted(piecesInTransit, 'piece')}. ${please} start a return under Shipments once the box has arrived.`,
     inUse > 0 && `${please} send back or buy the ${counted(inUse, 'piece')} you still have.`,
     piecesMissing > 0 &&
       `We didn’t find ${counted(piecesMissing, 'piece')} in an earlier return. Please look at home, and send back what you find.`,

@@ -233,6 +233,9 @@ const account = z.object({
   planName: text.nullable(),
   itemsOut: count,
   piecesNotSentBack: count,
+  overdueReasons: z.array(
+    z.enum(['at_home', 'missing', 'return_late', 'returning', 'undelivered']),
+  ),
 });
 
 const OPS = {

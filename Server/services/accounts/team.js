@@ -21,7 +21,8 @@ export function listStaff({ db }) {
 
 /** Generated, so that nobody chooses a colleague's password, and none sits in a shell's history. */
 export function generatePassword() {
-  return randomBytes(15).toString('base64url');
+  // Hex has no letters that look alike, which matters when it is read out.
+  return randomBytes(10).toString('hex');
 }
 
 /** Runs `work(context, staffMember, team)` in a transaction. */

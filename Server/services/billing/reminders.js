@@ -38,7 +38,7 @@ const MEMBERS_TO_REMIND = `
   where ${HAS_NO_PAID_PERIOD} and coalesce(s.next_retry_at > $1, true)
     and coalesce(last.created_at <= $2, true)
     and exists (
-      select from ${PIECES_OUT} and box.member_id = s.member_id and box.delivered_at is not null
+      select from ${PIECES_OUT} and box.member_id = s.member_id and box.shipped_at is not null
     )`;
 
 async function remindOfUnpaidPieces(context) {

@@ -37,10 +37,11 @@ const STANDING = `
     lateral (
       select count(*)::int as items_out,
         count(*) filter (where not is_sent_back)::int as pieces_not_sent_back,
+        count(*) filter (where status = 'shipped')::int as pieces_in_transit,
         count(*) filter (where not is_sent_back and is_delivered)::int as pieces_at_home,
         count(*) filter (where not is_sent_back and state = 'kept')::int as pieces_missing
       from (
-        select piece.state, box.delivered_at is not null as is_delivered,
+        select piece.state, box.status, box.delivered_at is not null as is_delivered,
           ${IS_SENT_BACK} as is_sent_back
         from ${PIECES_OUT} and ${IS_HERS}
         offset 0 -- Keeps the planner from looking for each piece's return three times.
@@ -54,6 +55,7 @@ const standingRows = rowsByKey('uuid', STANDING);
 const NOTHING_OUT = {
   itemsOut: 0,
   piecesNotSentBack: 0,
+  piecesInTransit: 0,
   piecesAtHome: 0,
   piecesMissing: 0,
   returnPending: false,

@@ -4,7 +4,7 @@ import { onPostgres } from '../../../testing/server.js';
 import { sendBillingReminders } from '../../services/billing/reminders.js';
 import { withdrawReturn } from '../../services/shipping/returns.js';
 import { at, MAY_1, setCard, startQuietWorld, subscriber, updatesOf } from '../billing/support.js';
-import { checkIn, conflict, idsOf, moveTo, reread, startReturn } from './helpers.js';
+import { checkIn, conflict, idsOf, reread, startReturn } from './helpers.js';
 
 const world = await startQuietWorld();
 const { ops } = world;
@@ -127,15 +127,16 @@ describe('reminders', () => {
     ]);
   });
 
-  test('wait for a box to be delivered, and stop when she resumes', async () => {
-    const { member, box } = await aboutToLapse('canceled', { returning: 0, boxStatus: 'shipped' });
+  test('wait for a box to leave us but not for her to confirm it, and stop when she resumes', async () => {
+    const { member, box } = await aboutToLapse('canceled', { returning: 0, boxStatus: 'packing' });
     await world.clock(MAY_1);
     await world.clock(at('2027-05-10'));
     assert.deepEqual(await remindersOf(member), []);
     assert.doesNotMatch((await member.get('/closet')).ship.message, /send back/);
 
-    await moveTo(ops, box, 'delivered');
+    await ops.patch(`/staff/shipments/${box.id}`, { status: 'shipped', trackingCode: 'TRACK' });
     await world.clock();
+    assert.match(JSON.stringify(await remindersOf(member)), /We sent you 4 pieces/);
     await member.post('/subscription/resume');
     await world.clock(at('2027-05-25'));
     assert.deepEqual(await reminderDaysOf(member), ['05-10']);

@@ -31,11 +31,11 @@ function Membership({ subscription, plans, navigation }) {
             <Button label="Pay now" onPress={() => setOpenSheet('pay')} />
           </>
         )}
-        {isStopped && subscription.piecesNotSentBack > 0 && (
+        {isStopped && subscription.piecesAtHome > 0 && (
           <Note
             tone="warning"
             icon="keyboard-return"
-            text={`Please send back or buy the ${counted(subscription.piecesNotSentBack, 'piece')} you have, under Shipments.`}
+            text={`Please send back or buy the ${counted(subscription.piecesAtHome, 'piece')} you have, under Shipments.`}
           />
         )}
         {isStopped && <Button label="Resume membership" onPress={() => setOpenSheet('resume')} />}
