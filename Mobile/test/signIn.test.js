@@ -16,6 +16,7 @@ test('signing up leads through the fit profile, with its errors inline, to three
     await press(new RegExp(`^${label} size`));
     await press('M');
   }
+  await press('Centimeters');
   await type('Height', '167,5');
   await type('Waist (optional)', '-5');
   await press('Save and see plans');

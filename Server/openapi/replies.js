@@ -48,6 +48,7 @@ const ACCOUNT = {
       supportEmail: z.string().nullable(),
       privacyUrl: z.string().nullable(),
       termsUrl: z.string().nullable(),
+      sendsMail: flag,
     }),
   }),
   'POST /auth/signup': SIGNED_IN,

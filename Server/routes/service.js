@@ -1,4 +1,5 @@
 import { described } from '../middleware/described.js';
+import { isMailSetUp } from '../services/mail.js';
 
 export function serviceRoutes(api, context) {
   api.get(
@@ -7,7 +8,7 @@ export function serviceRoutes(api, context) {
       isPublic: true,
     }),
     (_request, response) => {
-      response.json({ service: context.settings.service });
+      response.json({ service: { ...context.settings.service, sendsMail: isMailSetUp(context) } });
     },
   );
 }

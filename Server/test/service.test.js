@@ -44,6 +44,7 @@ test('a visitor can read what the operator set', async (t) => {
       supportEmail: 'help@example.com',
       privacyUrl: 'https://example.com/privacy',
       termsUrl: 'https://example.com/terms',
+      sendsMail: false,
     },
   });
 });

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { accountApi } from '../services/api/account';
 import { setSession } from '../services/api/client';
+import { confirmedFigures } from '../services/confirmedFigures';
 import { watchConnection } from '../services/connection';
 import { clearCachedFiles } from '../services/device/cachedFiles';
 import { reportCrash, setCrashReportMember } from '../services/device/crashReports';
@@ -88,7 +89,11 @@ function createSessionActions(setAccount, setFarewell, signOuts) {
     signOut: () => leave('You are signed out.', { isAlive: true }),
     async deleteAccount() {
       const { member } = await accountApi.remove();
-      await Promise.all([leave('Your account has been deleted.'), forgetEdits(member.id)]);
+      await Promise.all([
+        leave('Your account has been deleted.'),
+        forgetEdits(member.id),
+        confirmedFigures.forget(member.id),
+      ]);
     },
     refreshMember: () => accountApi.read().then(keepMember, () => {}),
     updateMember: (changes) => accountApi.update(changes).then(keepMember),

@@ -33,7 +33,7 @@ function refresh() {
     });
 }
 
-/** The service's `name`, `supportEmail`, `privacyUrl` and `termsUrl`, as last seen. */
+/** The service's `name`, `supportEmail`, `privacyUrl`, `termsUrl` and `sendsMail`, as last seen. */
 export function useService() {
   const isOnline = useOnline();
   useEffect(refresh, [isOnline]);

@@ -10,6 +10,7 @@ const KEPT_OFFLINE = {
   lookDraft: 1,
   chatDraft: 50,
   commentDraft: 20,
+  emailInvitation: 1,
   picks: 1,
   heldPieces: 1,
   closet: 1,

@@ -2,6 +2,7 @@ import { addressToConfirm } from '@clothing-rental/rules/account';
 import { useNavigation } from '@react-navigation/native';
 import { useAppearance } from '../../Context/AppearanceContext';
 import { useSession } from '../../Context/SessionContext';
+import { useService } from '../../hooks/useService';
 import { MenuGroup, MenuRow } from '../controls/MenuRows';
 import { Segments } from '../controls/Segments';
 import { Touchable } from '../controls/Touchable';
@@ -50,7 +51,7 @@ export function AppearanceChoice() {
 export function SignInRows({ children }) {
   const navigation = useNavigation();
   const { member, signOut } = useSession();
-  const awaited = addressToConfirm(member);
+  const awaited = useService().sendsMail && addressToConfirm(member);
   return (
     <MenuGroup title="Sign-in">
       <MenuRow

@@ -7,6 +7,7 @@ import { usePages } from '../../hooks/data/useServerData';
 import { useShipFix } from '../../hooks/useShipFix';
 import { useShipmentList } from '../../hooks/data/useShipments';
 import { catalogApi } from '../../services/api/catalog';
+import { EmailInvitation } from '../account/EmailInvitation';
 import { MeasurementCheck } from '../account/MeasurementCheck';
 import { SlotMeter } from '../closet/SlotMeter';
 import { Button } from '../controls/Button';
@@ -85,6 +86,7 @@ export function ForYouHeader() {
   return (
     <>
       <BoxStatus />
+      <EmailInvitation />
       <MeasurementCheck onEdit={() => navigation.navigate('FitProfile')} />
       <MenuCard>
         {!hasProfile && (

@@ -6,15 +6,20 @@ import { Button } from '../../Components/controls/Button';
 import { Card } from '../../Components/layout/Boxes';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
-import { Pill } from '../../Components/status/Notes';
+import { Note, Pill } from '../../Components/status/Notes';
 import { useMember } from '../../Context/SessionContext';
 import { useFinish } from '../../hooks/forms/useFinish';
+import { useService } from '../../hooks/useService';
+
+const CONFIRMED = { label: 'Confirmed', tone: 'success' };
+const UNCONFIRMED = { label: 'Not confirmed', tone: 'warning' };
 
 export function EmailScreen() {
   const member = useMember();
   const finish = useFinish();
   const [isChanging, setIsChanging] = useState(false);
   const awaited = addressToConfirm(member);
+  const { sendsMail } = useService();
 
   return (
     <Page title="Email">
@@ -23,7 +28,13 @@ export function EmailScreen() {
           If you forget your password, we can send a code only to an address that you have
           confirmed.
         </Text>
-        {awaited ? (
+        {sendsMail === false && (
+          <Note
+            tone="warning"
+            text="This service can’t send email yet. Its staff can correct your address, and give you a code."
+          />
+        )}
+        {awaited && sendsMail !== false ? (
           <ConfirmEmail
             key={awaited}
             address={awaited}
@@ -32,7 +43,7 @@ export function EmailScreen() {
         ) : (
           <Card>
             <Text variant="name">{member.email}</Text>
-            <Pill label="Confirmed" tone="success" />
+            <Pill {...(member.emailConfirmed ? CONFIRMED : UNCONFIRMED)} />
           </Card>
         )}
         <Button
