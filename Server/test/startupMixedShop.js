@@ -127,6 +127,10 @@ export async function playMixedShop({ url, context }, folder) {
   await comment(ada, look, 'Another sample comment');
   await sample.member.delete('/account');
   await chargeForReal(context, { status: 'failed' });
+  // As if a box of each had been lost.
+  await context.db.rows(
+    'update subscriptions set boxes_owed = 1 where member_id in (select id from members where is_sample)',
+  );
   const retired = [...used, ...edited];
   return { ops: world.ops, member, sample, password, box, look, retired, adopted, realItems };
 }
