@@ -31,7 +31,7 @@ function TopOfStack({ item, next, onSkip }) {
   return (
     <Column grow gap={6} style={styles.stack}>
       <GestureHandlerRootView style={styles.cards}>
-        {next && <PreviewFace item={next} style={styles.behind} />}
+        {next && <PreviewFace aria-hidden item={next} style={styles.behind} />}
         <SwipeCard item={item} onSwipe={(wouldRent) => finish({ ...rating, wouldRent })} />
       </GestureHandlerRootView>
       <Text variant="caption" tone={reminder ? 'danger' : 'secondary'} center aria-live="polite">

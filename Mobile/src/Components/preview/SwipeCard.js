@@ -10,9 +10,9 @@ import { Pill } from '../status/Notes';
 const SWIPE_DISTANCE = 100;
 const DEGREES_PER_POINT = 0.04;
 
-export function PreviewFace({ item, style }) {
+export function PreviewFace({ item, style, ...props }) {
   return (
-    <Card style={[styles.face, style]}>
+    <Card style={[styles.face, style]} {...props}>
       <Photo
         url={item.photoUrls[0]}
         size="full"

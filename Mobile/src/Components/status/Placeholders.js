@@ -18,7 +18,7 @@ function Pulse({ count, style, blockStyle }) {
   }, [opacity]);
 
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[style, { opacity }]}>
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[style, { opacity }]}>
       {Array.from({ length: count }, (_unused, index) => (
         <View key={index} style={[styles.block, blockStyle, { backgroundColor }]} />
       ))}
