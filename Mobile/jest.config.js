@@ -12,6 +12,7 @@ const project = (platform, leftOut = []) => ({
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testPathIgnorePatterns: leftOut.map((name) => `<rootDir>/test/${name}.test.js`),
   transformIgnorePatterns: [...transformIgnorePatterns, ...NEEDS_NO_BABEL],
+  testEnvironment: '<rootDir>/test/support/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/phone.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/network.js'],

@@ -8,6 +8,10 @@ import { network } from './network';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Under Jest a view has no native tag. Reanimated says so for each list, with a hundred-line stack.
+const { warn } = console;
+console.warn = (...parts) => /animatedRef is not initialized/.test(parts[0]) || warn(...parts);
+
 /** The helpers of `openWorld`, once the tests run. */
 export const world = {};
 
