@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT } from '../setup.js';
 
@@ -25,9 +25,18 @@ function testFilesIn(folder) {
   });
 }
 
-const suiteOf = (file) => SUITE_BY_PATH.find(([start]) => file.startsWith(start))[1];
+/** Whether a test file imports the package or the file of this name. */
+export function imports(file, name) {
+  return readFileSync(path.join(ROOT, file), 'utf8').includes(`${name}';`);
+}
 
-/** The paths of a suite's test files, from the project's root. */
-export function filesOf(suite) {
-  return testFilesIn('').filter((file) => suiteOf(file) === suite);
+function suiteOf(file) {
+  const [, suite] = SUITE_BY_PATH.find(([start]) => file.startsWith(start));
+  // Each start of a real server or command makes a database on disk, which takes seconds.
+  return suite === 'api' && imports(file, 'startupProcesses.js') ? 'commands' : suite;
+}
+
+/** The paths of these suites' test files, from the project's root. */
+export function filesOf(...suites) {
+  return testFilesIn('').filter((file) => suites.includes(suiteOf(file)));
 }

@@ -3,12 +3,11 @@
  * It may add a job to run `first`, a `note` to print, and a way to `stop` what it started.
  */
 import { randomInt } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { findChromium, NO_CHROMIUM } from '../../testing/chromium.js';
 import { findPostgres, NO_POSTGRES, startPostgres } from '../../testing/postgres.js';
 import { MOBILE, ROOT } from '../setup.js';
-import { filesOf } from './files.js';
+import { filesOf, imports } from './files.js';
 
 const BUILD_WEB_APP = { name: 'web build', args: ['scripts/build.js'] };
 const BUILD_TEMPLATE = { name: 'template database', args: ['testing/buildTemplate.js'] };
@@ -38,8 +37,6 @@ function inChromium(files) {
   return { first: BUILD_WEB_APP, jobs: nodeTests(files) };
 }
 
-const usesFastCheck = (file) => readFileSync(path.join(ROOT, file), 'utf8').includes('fast-check');
-
 // Jobs start in the order of these lists, so the long ones come first and short ones fill the end.
 
 export const QUICK = {
@@ -55,12 +52,13 @@ export const FULL = {
   android: () => ({ jobs: [jest('android')] }),
   browser: () => inChromium(filesOf('browser')),
   phones: () => ({ jobs: nodeTests(filesOf('phones')) }),
+  commands: () => ({ jobs: nodeTests(filesOf('commands')) }),
   faults: () =>
     findPostgres() ? { jobs: nodeTests(filesOf('faults')) } : { missing: NO_POSTGRES },
 
   properties() {
     const seed = process.env.TEST_SEED || String(randomInt(2 ** 31));
-    const files = [...filesOf('api'), ...filesOf('rules')].filter(usesFastCheck);
+    const files = filesOf('api', 'rules').filter((file) => imports(file, 'fast-check'));
     return {
       jobs: nodeTests(files, { TEST_SEED: seed }),
       note: `To repeat this run: TEST_SEED=${seed} npm run test:full -- properties`,
@@ -70,6 +68,6 @@ export const FULL = {
   async postgres() {
     if (!findPostgres()) return { missing: NO_POSTGRES };
     const { url, stop } = await startPostgres();
-    return { jobs: nodeTests(filesOf('api'), { TEST_DATABASE_URL: url }), stop };
+    return { jobs: nodeTests(filesOf('commands', 'api'), { TEST_DATABASE_URL: url }), stop };
   },
 };
