@@ -61,26 +61,21 @@ async function receiveInto(file, request, response) {
   if (!request.file) throw invalid({ file: NO_FILE });
 }
 
-async function uploadIn(file, response) {
-  const { size } = await file.stat();
-  async function read() {
-    if (response.closed) throw unreadable('The sender has left.');
-    return (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
-  }
-  return { size, read };
-}
-
 /**
- * Admits the request's photo and passes `store` its `{ size, read() }`. It waits on disk, so a slow
- * sender holds neither memory nor anyone's turn.
+ * Admits the request's photo and passes `store` `{ file, checkIsWanted }`. It waits on disk, so a
+ * slow sender holds neither memory nor anyone's turn.
  */
 export async function receiveUpload(request, response, store) {
+  function checkIsWanted() {
+    if (response.closed) throw unreadable('The sender has left.');
+  }
+
   admit(request);
   let file;
   try {
     file = await openTemporaryFile();
     await receiveInto(file, request, response);
-    return await store(await uploadIn(file, response));
+    return await store({ file, checkIsWanted });
   } finally {
     uploadsUnderWay.delete(request);
     await file?.close();

@@ -2,24 +2,37 @@ import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { id } from '@clothing-rental/rules/schemas/fields';
 import { queueThumbnail, queueUpload } from '../threadPool.js';
 import { encodePhoto, encodeVersion, VERSION_WIDTHS } from './encode.js';
+import { encodePhotoApart } from './encodeApart.js';
 
 const URL_PREFIX = '/api/media/';
+const SMALL_UPLOAD_BYTES = 2 * 1024 * 1024;
 
 export function photoUrl(mediaId) {
   return URL_PREFIX + mediaId;
 }
 
-export async function storeUpload({ db }, ownerId, bytes) {
+async function insertUpload({ db }, ownerId, jpeg) {
   const media = await db.one(
     `insert into media (purpose, owner_id, jpeg) values ('upload', $1, $2) returning id`,
-    [ownerId, await encodePhoto(bytes)],
+    [ownerId, jpeg],
   );
   return photoUrl(media.id);
 }
 
-/** Reads the file only in its turn. Small ones, such as the app sends, go first. */
-export function storeUploadInTurn(context, ownerId, { size, read }) {
-  return queueUpload(async () => storeUpload(context, ownerId, await read()), { priority: -size });
+export async function storeUpload(context, ownerId, bytes) {
+  return insertUpload(context, ownerId, await encodePhoto(bytes));
+}
+
+/** Reads the open `file` only in its turn. Small ones, such as the app sends, go first. */
+export async function storeUploadInTurn(context, ownerId, { file, checkIsWanted }) {
+  const { size } = await file.stat();
+  async function encode() {
+    checkIsWanted();
+    if (size > SMALL_UPLOAD_BYTES) return encodePhotoApart(file.fd);
+    const { buffer } = await file.read(Buffer.alloc(size), 0, size, 0);
+    return encodePhoto(buffer);
+  }
+  return insertUpload(context, ownerId, await queueUpload(encode, { priority: -size }));
 }
 
 /** @param jpeg from `encodePhoto`; `sourceHash` names the file that it was made from */

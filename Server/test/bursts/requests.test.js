@@ -159,3 +159,16 @@ test('while photos wait to be decoded, thumbnails pass, and a leaver’s is drop
   await untilUnderWay(0);
   assert.equal(decodes.mock.callCount(), 1);
 });
+
+test('a large file, which another process decodes, gets the answers that a small one does', async () => {
+  const member = await newMember();
+  const large = (bytes) => Buffer.concat([bytes], 3_000_000);
+  const url = await upload(member, large(photo));
+  const { data } = await member.http.get(url, { baseURL: world.url, responseType: 'arraybuffer' });
+  assert.equal((await sharp(data).metadata()).width, 300);
+  await assert.rejects(upload(member, large(Buffer.from('Dear diary'))), {
+    status: 422,
+    code: 'not_a_photo',
+    fields: { file: 'That file is not a JPEG, PNG or WebP photo.' },
+  });
+});
