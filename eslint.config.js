@@ -1,7 +1,9 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
+import { ZONES } from './scripts/floors.js';
 
 const notInHermes = (what) => ({ ...what, message: 'Hermes, the phones’ engine, lacks this.' });
 
@@ -23,6 +25,14 @@ export default defineConfig([
       eqeqeq: 'error',
       'prefer-const': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['Server/**', 'Rules/**', 'Mobile/src/**'],
+    plugins: { import: importPlugin },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: ZONES }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {

@@ -58,7 +58,7 @@ export async function openEmbedded({ dataDir, embeddedTemplate }) {
     // It lives and dies with this process, so it has no outages and no stalled sessions.
     briefBegin: 'begin',
     watch() {},
-    era: () => 0,
+    generation: () => 0,
     withClient: (work) =>
       onlyConnection.runExclusive(async () => {
         // Queries run on this thread, so an unbroken chain of them would starve every socket.

@@ -1,5 +1,7 @@
+import DataLoader from 'dataloader';
+
 // More at once would leave the server waiting on one connection while the others idle.
-const KEYS_PER_QUERY = 8;
+const BATCHING = { maxBatchSize: 8, batchScheduleFn: setImmediate, cache: false };
 
 /**
  * Makes `lookUp(db, key)`, which resolves to one row or null. Lookups asked for in the same turn of
@@ -9,24 +11,11 @@ const KEYS_PER_QUERY = 8;
  * @param keyType its SQL type. One malformed key would fail the others, so none may be raw input.
  */
 export function sharedLookup(keyType, select) {
-  const statement = rowsByKey(keyType, select);
-  const gathering = new WeakMap();
-
-  function gather(db) {
-    const keys = [];
-    const rows = new Promise(setImmediate).then(() => {
-      if (gathering.get(db)?.keys === keys) gathering.delete(db);
-      return statement(db, keys);
-    });
-    gathering.set(db, { keys, rows });
-    return { keys, rows };
-  }
-
-  return async (db, key) => {
-    const { keys, rows } = gathering.get(db) ?? gather(db);
-    const place = keys.push(key) - 1;
-    if (keys.length === KEYS_PER_QUERY) gathering.delete(db);
-    return (await rows)[place];
+  const read = rowsByKey(keyType, select);
+  const loaders = new WeakMap();
+  return (db, key) => {
+    if (!loaders.has(db)) loaders.set(db, new DataLoader((keys) => read(db, keys), BATCHING));
+    return loaders.get(db).load(key);
   };
 }
 

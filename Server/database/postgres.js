@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { StartupProblem } from '../config/startupProblem.js';
-import { createLine } from './line.js';
+import { createConnectionGroup } from './connectionGroup.js';
 import { createListener } from './listener.js';
 import { DatabaseUnavailable } from './unavailable.js';
 import { startWatchdog } from './watchdog.js';
@@ -31,10 +31,10 @@ const OUTAGE_CODES = /^(08|53|57P|25P03|25006)/;
 const LOCK_TIMEOUT = '55P03';
 
 export async function connectToPostgres(connectionString, log) {
-  const line = createLine(connectionString);
+  const connections = createConnectionGroup(connectionString);
   const broken = new WeakSet();
   let watchdog;
-  let era = 0;
+  let generation = 0;
   let knownInstance = null;
 
   // When the address moves to another cluster, the connections to the old one may live on.
@@ -49,8 +49,8 @@ export async function connectToPostgres(connectionString, log) {
   }
 
   const pool = new pg.Pool({
-    ...line.config,
-    Client: line.Client,
+    ...connections.config,
+    Client: connections.Client,
     onConnect,
   });
   // Without these, a connection that the database drops would end the process.
@@ -59,15 +59,15 @@ export async function connectToPostgres(connectionString, log) {
   await pool.query('select 1').catch((error) => {
     throw new StartupProblem(`Could not connect to the database: ${error.message || error.code}`);
   });
-  const listener = createListener(() => new line.Client(line.config), log);
+  const listener = createListener(() => new connections.Client(connections.config), log);
 
   function unavailable(error) {
-    if (!line.isCut()) log.warn({ error }, 'a database connection failed');
+    if (!connections.isCut()) log.warn({ error }, 'a database connection failed');
     return new DatabaseUnavailable(error);
   }
 
   async function withClient(work) {
-    if (line.isCut()) throw new DatabaseUnavailable();
+    if (connections.isCut()) throw new DatabaseUnavailable();
     const client = await pool.connect().catch((error) => {
       throw unavailable(error);
     });
@@ -89,13 +89,13 @@ export async function connectToPostgres(connectionString, log) {
     watchdog = startWatchdog(connectionString, {
       onLost(error) {
         log.error({ error }, 'lost the database');
-        line.cut();
+        connections.cut();
       },
       onBack() {
         log.info('the database is back');
-        era += 1;
+        generation += 1;
         knownInstance = null;
-        line.restore();
+        connections.restore();
       },
     });
   }
@@ -104,7 +104,7 @@ export async function connectToPostgres(connectionString, log) {
     watchdog?.stop();
     const ended = Promise.all([listener.close(), pool.end()]);
     await Promise.race([ended, sleep(CLOSE_WITHIN_MS, null, { ref: false })]);
-    line.cut();
+    connections.cut();
   }
 
   return {
@@ -113,7 +113,7 @@ export async function connectToPostgres(connectionString, log) {
     withClient,
     listen: listener.listen,
     watch,
-    era: () => era,
+    generation: () => generation,
     close,
   };
 }

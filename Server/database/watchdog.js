@@ -7,7 +7,7 @@ const SILENT_TICKS_LIMIT = 8;
 // A restore into the same database breaks no connection, but it drops the foreign keys first and
 // makes new ones last. A standby, as during a failover, takes connections and refuses to write.
 const PROBE = `
-  select min(oid) as edition from pg_constraint
+  select min(oid) as "constraintId" from pg_constraint
   where conrelid = to_regclass('item_sizes') and contype = 'f' and not pg_is_in_recovery()`;
 
 /**
@@ -42,9 +42,9 @@ export function startWatchdog(connectionString, { onLost, onBack }) {
   async function probe(current) {
     current.isProbing = true;
     await current.connected;
-    const [{ edition }] = (await current.client.query({ name: 'probe', text: PROBE })).rows;
-    current.edition ??= edition;
-    if (!edition || edition !== current.edition) {
+    const [{ constraintId }] = (await current.client.query({ name: 'probe', text: PROBE })).rows;
+    current.constraintId ??= constraintId;
+    if (!constraintId || constraintId !== current.constraintId) {
       throw new Error('The database is a standby, or is being restored.');
     }
     Object.assign(current, { isProbing: false, silentTicks: 0 });

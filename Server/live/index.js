@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { Mutex } from 'async-mutex';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { WebSocketServer } from 'ws';
+import { CHANNEL } from '../database/events.js';
 import { DatabaseUnavailable } from '../database/unavailable.js';
 import { Connections } from './connections.js';
 import { handleMessage, SIGNED_OUT } from './conversation.js';
 import { deliver } from './delivery.js';
-import { CHANNEL } from './events.js';
 
 const HEARTBEAT_MS = 25_000;
 const SIGN_IN_WITHIN_MS = 10_000;

@@ -43,17 +43,17 @@ async function earlierRecord({ db }, key) {
  * Resolves to what the key's first request `committed`, or to its `reply`. The key is taken last,
  * which spares a first request two round trips; a repeat finds it taken and is rolled back.
  */
-async function commitOnce(outside, key, commit) {
+async function commitOnce(context, key, commit) {
   try {
-    return await transaction(outside, async (context) => {
+    return await transaction(context, async (context) => {
       const committed = JSON.stringify((await commit(context)) ?? null);
       if (!(await takeKey(context, key, { committed }))) throw new KeyTaken();
       return { committed: JSON.parse(committed) };
     });
   } catch (error) {
-    if (error instanceof KeyTaken) return earlierRecord(outside, key);
+    if (error instanceof KeyTaken) return earlierRecord(context, key);
     const reply = replyOfRefusal(error);
-    return (await takeKey(outside, key, { reply })) ? { reply } : earlierRecord(outside, key);
+    return (await takeKey(context, key, { reply })) ? { reply } : earlierRecord(context, key);
   }
 }
 

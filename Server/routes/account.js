@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { rateLimit } from '../middleware/rateLimits.js';
-import { deleteAccount } from '../services/accounts/deletion.js';
+import { deleteAccount } from '../services/accountDeletion.js';
 import {
   beginEmailChange,
   cancelEmailChange,

@@ -10,10 +10,10 @@ import { replyOnce } from '../middleware/idempotency.js';
 import { pageQuery } from '../middleware/input.js';
 import { collectOrRefuse } from '../services/billing/collect.js';
 import { listCharges } from '../services/billing/ledger.js';
-import { chooseTestCard } from '../services/billing/testCards.js';
 import { bringUpToDate } from '../services/billing/renewals.js';
 import { listPlans } from '../services/billing/subscriptionRecord.js';
 import { beginPlanChange, quotePlan, readSubscription } from '../services/billing/subscriptions.js';
+import { chooseTestCard } from '../services/billing/testCards.js';
 
 const quoteQuery = planChoiceSchema.omit({ expectedAmount: true });
 
@@ -34,8 +34,8 @@ export function billingRoutes(api, context) {
       const decideForInput = (account) => decide(account, input.planId, input.when);
       await bringUpToDate(context, request.member.id);
       await replyOnce(context, request, response, {
-        commit: (inside) =>
-          beginPlanChange(inside, request.member.id, decideForInput, input.expectedAmount),
+        commit: (context) =>
+          beginPlanChange(context, request.member.id, decideForInput, input.expectedAmount),
         async present(chargeId) {
           if (chargeId) await collectOrRefuse(context, chargeId);
           return shown(request);

@@ -21,7 +21,7 @@ export function closetRoutes(api, context) {
     const present = (entry) => ({ entry: entry ? { memberId, ...entry } : null });
     return replyOnce(context, request, response, {
       input: edit,
-      commit: async (inside) => entryIn(await editCloset(inside, memberId, { ...edit, item })),
+      commit: async (context) => entryIn(await editCloset(context, memberId, { ...edit, item })),
       present,
       async draft() {
         const { entries, store } = await draftEdit(context, memberId, { ...edit, item });
@@ -39,8 +39,8 @@ export function closetRoutes(api, context) {
     }
     return replyOnce(context, request, response, {
       input: edit,
-      async commit(inside) {
-        await editCloset(inside, memberId, edit);
+      async commit(context) {
+        await editCloset(context, memberId, edit);
       },
       present: () => readCloset(context, memberId),
       // A draft stores only the closet, and a move changes Favorites too.

@@ -10,10 +10,10 @@ import { block, listBlocked, unblock } from '../services/feed/blocks.js';
 import { listComments, postComment } from '../services/feed/comments.js';
 import { like, unlike } from '../services/feed/likes.js';
 import { listNewest, readLook } from '../services/feed/looks.js';
-import { reportLook } from '../services/feed/moderation.js';
 import { deleteLook, listRentedItems, postLook } from '../services/feed/posting.js';
 import { listTrending, RANKED_LIMIT } from '../services/feed/trending.js';
 import { deleteComment, reportComment } from '../services/moderation/comments.js';
+import { reportLook } from '../services/moderation/looks.js';
 import { commentIdOf, lookIdOf, memberIdOf } from './ids.js';
 
 const SORTS = { newest: listNewest, trending: listTrending };
@@ -51,7 +51,7 @@ function lookRoutes(api, context, postingLimit) {
     async (request, response) => {
       const { member, input } = request;
       await replyOnce(context, request, response, {
-        commit: (inside) => postLook(inside, member, input),
+        commit: (context) => postLook(context, member, input),
         present: async (lookId) => ({ look: await readLook(context, member, lookId) }),
       });
       if (input.askFeedback) context.jobs.wake('broadcasts');
@@ -99,7 +99,7 @@ function commentRoutes(api, context, postingLimit) {
     described('Comment on a Look', { body: commentSchema, status: 201 }),
     (request, response) =>
       replyOnce(context, request, response, {
-        commit: (inside) => postComment(inside, request.member, lookIdOf(request), request.input),
+        commit: (context) => postComment(context, request.member, lookIdOf(request), request.input),
         present: (comment) => ({ comment }),
       }),
   );

@@ -5,7 +5,7 @@ import { described } from '../middleware/described.js';
 import { idOf } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import { FILE_FIELD, receiveUpload } from '../middleware/uploads.js';
-import { checkMayView } from '../services/media/access.js';
+import { checkMayView } from '../services/feed/photoAccess.js';
 import { findPhoto, readPhoto, storeUploadInTurn } from '../services/media/photos.js';
 
 const photoQuery = z.object({ w: z.preprocess(Number, wholeNumber('w', 1, 10_000)).optional() });

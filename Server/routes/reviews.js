@@ -9,7 +9,7 @@ import { deleteReview, reportReview } from '../services/moderation/reviews.js';
 import {
   listReviews,
   listUnreviewed,
-  readHerReview,
+  readOwnReview,
   saveReview,
 } from '../services/reviews/reviews.js';
 import { itemIdOf, reviewIdOf } from './ids.js';
@@ -31,7 +31,8 @@ export function reviewRoutes(api, context) {
     described('Write or replace her review', { body: reviewSchema, status: 201 }),
     (request, response) =>
       replyOnce(context, request, response, {
-        commit: (inside) => saveReview(inside, request.member.id, itemIdOf(request), request.input),
+        commit: (context) =>
+          saveReview(context, request.member.id, itemIdOf(request), request.input),
         present: (review) => ({ review }),
       }),
   );
@@ -41,7 +42,7 @@ export function reviewRoutes(api, context) {
     membersOnly,
     described('Read her review, and the size that she rented'),
     async (request, response) => {
-      response.json(await readHerReview(context, request.member.id, itemIdOf(request)));
+      response.json(await readOwnReview(context, request.member.id, itemIdOf(request)));
     },
   );
 

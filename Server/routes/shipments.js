@@ -12,9 +12,9 @@ import { bringUpToDate } from '../services/billing/renewals.js';
 import { moveShipment } from '../services/shipping/delivery.js';
 import { beginPurchase, readPurchase } from '../services/shipping/purchases.js';
 import { listShipments, readShipment } from '../services/shipping/records.js';
-import { listHeldPieces } from '../services/shipping/rentedItems.js';
 import { startReturn, withdrawReturn } from '../services/shipping/returns.js';
 import { ship } from '../services/shipping/ship.js';
+import { listHeldPieces } from '../services/standing/standing.js';
 import { returnIdOf, shipmentIdOf } from './ids.js';
 
 const shipmentsQuery = pageQuery.extend({ current: queryFlag.optional() });
@@ -36,7 +36,7 @@ export function shipmentRoutes(api, context) {
     async (request, response) => {
       await bringUpToDate(context, request.member.id);
       await replyOnce(context, request, response, {
-        commit: (inside) => ship(inside, request.member.id, request.input.items),
+        commit: (context) => ship(context, request.member.id, request.input.items),
         present: (shipmentId) => shown(request, shipmentId),
       });
     },
@@ -77,7 +77,7 @@ export function shipmentRoutes(api, context) {
     (request, response) => {
       const { member, input } = request;
       return replyOnce(context, request, response, {
-        commit: (inside) => startReturn(inside, member, shipmentIdOf(request), input.itemIds),
+        commit: (context) => startReturn(context, member, shipmentIdOf(request), input.itemIds),
         present: (started) => ({ return: started }),
       });
     },
@@ -101,7 +101,7 @@ export function shipmentRoutes(api, context) {
     (request, response) => {
       const { member, input } = request;
       return replyOnce(context, request, response, {
-        commit: (inside) => beginPurchase(inside, member, input),
+        commit: (context) => beginPurchase(context, member, input),
         async present({ chargeId, purchaseId }) {
           await collectOrRefuse(context, chargeId);
           return { purchase: await readPurchase(context, member.id, purchaseId) };

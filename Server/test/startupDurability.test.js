@@ -50,7 +50,7 @@ test('a power cut loses no commit of a new embedded database', onEmbedded, async
   // The log's next file is renamed into place, which only a sync of its folder makes last.
   const logFolder = path.join(source, 'data/database/pg_wal');
   disk.delete(logFolder);
-  await db.transaction((inside) => inside.rows(`insert into notes values ('only in the log')`));
+  await db.transaction(({ rows }) => rows(`insert into notes values ('only in the log')`));
   assert.ok(disk.has(logFolder));
 
   mock.reset();

@@ -8,13 +8,9 @@ import { described } from '../../middleware/described.js';
 import { replyOnce } from '../../middleware/idempotency.js';
 import { pageQuery, searchPageQuery } from '../../middleware/input.js';
 import { findItem } from '../../services/catalog/memory/snapshot.js';
-import {
-  damageFlags,
-  garmentsAway,
-  listInventory,
-  stockLedger,
-} from '../../services/inventory/reports.js';
+import { damageFlags, garmentsAway, stockLedger } from '../../services/inventory/history.js';
 import { countOneSize, createItem, updateItem } from '../../services/inventory/items.js';
+import { listInventory } from '../../services/inventory/search.js';
 import { previewSummary } from '../../services/reviews/previewSummary.js';
 import { itemIdOf } from '../ids.js';
 
@@ -46,7 +42,7 @@ export function staffItemRoutes(api, context) {
     (request, response) => {
       const { member, input } = request;
       return replyOnce(context, request, response, {
-        commit: (inside) => createItem(inside, member.id, input),
+        commit: (context) => createItem(context, member.id, input),
         present: shown,
       });
     },

@@ -2,10 +2,10 @@ import { announcementSchema } from '@clothing-rental/rules/schemas/feed';
 import { described } from '../../middleware/described.js';
 import { replyOnce } from '../../middleware/idempotency.js';
 import { pageQuery, queryFlag, searchPageQuery } from '../../middleware/input.js';
-import { listMembers, memberSummary } from '../../services/accounts/directory.js';
 import { listCharges } from '../../services/billing/ledger.js';
 import { readSubscription } from '../../services/billing/subscriptions.js';
 import { queueBroadcast } from '../../services/notifications/broadcasts.js';
+import { listMembers, memberSummary } from '../../services/support/directory.js';
 import { memberIdOf } from '../ids.js';
 
 const membersQuery = searchPageQuery.extend({ overdue: queryFlag.optional() });
@@ -44,7 +44,7 @@ export function staffMemberRoutes(api, context) {
     async (request, response) => {
       const { input } = request;
       await replyOnce(context, request, response, {
-        commit: (inside) => queueBroadcast(inside, input),
+        commit: (context) => queueBroadcast(context, input),
         present: () => ({ announcement: input }),
       });
       context.jobs.wake('broadcasts');

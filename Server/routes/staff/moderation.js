@@ -1,8 +1,8 @@
 import { moderationSchema } from '@clothing-rental/rules/schemas/feed';
 import { described } from '../../middleware/described.js';
 import { pageQuery } from '../../middleware/input.js';
-import { listReported, moderateLook } from '../../services/feed/moderation.js';
 import { listReportedComments, moderateComment } from '../../services/moderation/comments.js';
+import { listReported, moderateLook } from '../../services/moderation/looks.js';
 import { listReportedReviews, moderateReview } from '../../services/moderation/reviews.js';
 import { commentIdOf, lookIdOf, reviewIdOf } from '../ids.js';
 

@@ -3,8 +3,8 @@ import { described } from '../../middleware/described.js';
 import { pageQuery } from '../../middleware/input.js';
 import { liftSignInLimits } from '../../middleware/rateLimits.js';
 import { listAccountEvents } from '../../services/accounts/accountEvents.js';
-import { memberSummary } from '../../services/accounts/directory.js';
 import { readSubscription } from '../../services/billing/subscriptions.js';
+import { memberSummary } from '../../services/support/directory.js';
 import {
   cancelPlan,
   correctEmail,

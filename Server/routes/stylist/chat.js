@@ -28,7 +28,8 @@ export function chatRoutes(api, context) {
     described('Send a message', { body: messageSchema, status: 201, roles }),
     (request, response) =>
       replyOnce(context, request, response, {
-        commit: (inside) => sendMessage(inside, request.member, threadIdOf(request), request.input),
+        commit: (context) =>
+          sendMessage(context, request.member, threadIdOf(request), request.input),
         present: async (messageId) => ({ message: await readMessage(context, messageId) }),
       }),
   );

@@ -3,7 +3,7 @@ import { described } from '../../middleware/described.js';
 import { pageQuery } from '../../middleware/input.js';
 import { findItem, withItems } from '../../services/catalog/memory/snapshot.js';
 import { readEntries } from '../../services/closet/entries.js';
-import { listHeldPieces } from '../../services/shipping/rentedItems.js';
+import { listHeldPieces } from '../../services/standing/standing.js';
 import { findClient, listChats } from '../../services/stylist/clients.js';
 import { addPick, listPicks, removePick } from '../../services/stylist/picks.js';
 import { itemIdOf, memberIdOf } from '../ids.js';

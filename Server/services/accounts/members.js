@@ -1,9 +1,9 @@
 import { NEVER_SEND_LIMIT } from '@clothing-rental/rules/catalog';
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { fold } from '@clothing-rental/rules/text';
+import { publish } from '../../database/events.js';
 import { columnName } from '../../database/queries.js';
 import { transaction } from '../../database/transaction.js';
-import { publish } from '../../live/events.js';
 import { claimForAvatar } from '../media/photos.js';
 
 const EDITABLE_FIELDS = [
@@ -64,8 +64,8 @@ function withoutRepeats(entries) {
   return [...new Map(entries.map((entry) => [fold(entry), entry])).values()];
 }
 
-function saveChanges(outside, memberId, changesTo) {
-  return transaction(outside, async (context) => {
+function saveChanges(context, memberId, changesTo) {
+  return transaction(context, async (context) => {
     const before = await lockMember(context, memberId);
     const changes = changesTo(before);
     const sizes = { ...before.sizes, ...changes.sizes };

@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { publish } from '../../database/events.js';
 import { sharedLookup } from '../../database/lookups.js';
 import { transaction } from '../../database/transaction.js';
-import { publish } from '../../live/events.js';
 import { MEMBER_COLUMNS } from './members.js';
 
 const NEW_EXPIRY = `now() + interval '90 days'`;
@@ -43,8 +43,8 @@ export async function findSession({ db }, token, columns = MEMBER_COLUMNS) {
   return { id: sessionId, member };
 }
 
-export function endSession(outside, sessionId) {
-  return transaction(outside, async (context) => {
+export function endSession(context, sessionId) {
+  return transaction(context, async (context) => {
     await context.db.rows('delete from sessions where id = $1', [sessionId]);
     await publish(context, { type: 'signedOut', sessionId });
   });
@@ -60,8 +60,8 @@ export async function endSessionsOf(context, memberId, keptSessionId = null) {
 }
 
 /** A token names a device, so claiming it takes it from whoever was signed in there before. */
-export function setPushToken(outside, sessionId, pushToken) {
-  return transaction(outside, async ({ db }) => {
+export function setPushToken(context, sessionId, pushToken) {
+  return transaction(context, async ({ db }) => {
     await db.rows('select pg_advisory_xact_lock(hashtext($1))', [pushToken]);
     await db.rows('update sessions set push_token = null where push_token = $1', [pushToken]);
     await db.rows('update sessions set push_token = $2 where id = $1', [sessionId, pushToken]);

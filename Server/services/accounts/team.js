@@ -9,14 +9,11 @@ import { endSessionsOf } from './sessions.js';
 
 /* Staff accounts. An `actor` must be a manager, or null for the staff command. */
 
-const STAFF = `
-  select id, display_name, email, role, is_manager as manager, is_active as active
-  from members where role in ('stylist', 'ops')`;
-
 const isActiveManager = ({ manager, active }) => manager && active;
 
 export function listStaff({ db }) {
-  return db.rows(`${STAFF} order by is_active desc, lower(display_name), seq`);
+  return db.rows(`select id, display_name, email, role, is_manager as manager, is_active as active
+     from members where role in ('stylist', 'ops') order by is_active desc, lower(display_name), seq`);
 }
 
 /** Generated, so that nobody chooses a colleague's password, and none sits in a shell's history. */

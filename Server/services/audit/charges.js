@@ -42,7 +42,7 @@ const noPeriodIsPaidTwice = `
   from (
     select id, member_id, period_start,
       lag(period_end) over (partition by member_id order by seq) as paid_until
-    from (${PAID_FOR} and kind <> 'proration') paid
+    from (${PAID_FOR}) paid where kind <> 'proration'
   ) paid
   where period_start < paid_until`;
 

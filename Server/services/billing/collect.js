@@ -1,7 +1,6 @@
 import { paymentFailure } from '@clothing-rental/rules/billing/paymentFailure';
 import pMap, { pMapSkip } from 'p-map';
-import { settlePurchase } from '../shipping/purchases.js';
-import { changeStandings } from '../shipping/standing.js';
+import { changeStandings } from '../standing/locks.js';
 import { announceScheduledChanges } from './billingNotices.js';
 import { saveSubscriptions } from './subscriptionRecord.js';
 
@@ -32,15 +31,15 @@ async function recordOutcomes({ db }, answers) {
  * Writes the gateway's answers and their effects together. Whoever comes second changes nothing.
  * @param answers each a `charge` with its `outcome`, and no two of one member's
  */
-function settle(outside, answers) {
+function settle(context, answers) {
   const memberIds = answers.map(({ charge }) => charge.memberId);
-  return changeStandings(outside, memberIds, async (context, standings) => {
+  return changeStandings(context, memberIds, async (context, standings) => {
     const settledIds = await recordOutcomes(context, answers);
     const planChanges = [];
     for (const [index, { charge, outcome }] of answers.entries()) {
       if (!settledIds.has(charge.id)) continue;
       const isPaid = outcome === 'paid';
-      if (charge.kind === 'purchase') await settlePurchase(context, charge, isPaid);
+      await context.settleSteps[charge.kind]?.(context, charge, isPaid);
       const changes = isPaid ? charge.effect.changes : charge.effect.onFailure;
       if (!changes) continue;
       planChanges.push({ memberId: charge.memberId, standing: standings[index], changes, charge });

@@ -1,17 +1,15 @@
 import { DAY_MS } from '@clothing-rental/rules/billing/periods';
 import { piecesReminder, REMINDER_EVERY_DAYS } from '@clothing-rental/rules/billing/unpaidPieces';
 import { notify } from '../notifications/notify.js';
-import { HAS_NO_PAID_PERIOD } from '../shipping/overdue.js';
-import { PIECES_NOT_SENT_BACK, PIECES_OUT, readStanding } from '../shipping/standing.js';
+import { readStanding } from '../standing/standing.js';
 
 const PAUSE_WARNING_MS = 3 * DAY_MS;
-
-const HAS_PIECES = `exists (select from ${PIECES_NOT_SENT_BACK} and box.member_id = s.member_id)`;
 
 async function warnOfBlockedPauses(context) {
   const subscriptions = await context.db.rows(
     `select member_id, current_period_end from subscriptions s
-     where pending_status = 'paused' and current_period_end <= $1 and ${HAS_PIECES}`,
+     where pending_status = 'paused' and current_period_end <= $1
+       and member_id in (select member_id from pieces_out where location <> 'returning')`,
     [new Date(context.now().getTime() + PAUSE_WARNING_MS)],
   );
   for (const { memberId, currentPeriodEnd } of subscriptions) {
@@ -35,11 +33,9 @@ const MEMBERS_TO_REMIND = `
       and (data ->> 'asksForPieces' = 'true' or data ->> 'status' = 'canceled')
     order by id desc limit 1
   ) last on true
-  where ${HAS_NO_PAID_PERIOD} and coalesce(s.next_retry_at > $1, true)
+  where s.status in ('past_due', 'paused', 'canceled') and coalesce(s.next_retry_at > $1, true)
     and coalesce(last.created_at <= $2, true)
-    and exists (
-      select from ${PIECES_OUT} and box.member_id = s.member_id and box.shipped_at is not null
-    )`;
+    and s.member_id in (select member_id from pieces_out where location <> 'at_warehouse')`;
 
 async function remindOfUnpaidPieces(context) {
   const now = context.now();

@@ -2,7 +2,7 @@ import { isDue, whenDue } from '@clothing-rental/rules/billing/decisions';
 import { sharedLookup } from '../../database/lookups.js';
 import { transaction } from '../../database/transaction.js';
 import { DatabaseUnavailable } from '../../database/unavailable.js';
-import { lockFreeStandings, lockStandings } from '../shipping/standing.js';
+import { lockFreeStandings, lockStandings } from '../standing/locks.js';
 import { announceScheduledChanges } from './billingNotices.js';
 import { abandonedBy, finishCharges } from './collect.js';
 import { openCharges, pendingCharges } from './ledger.js';
@@ -28,8 +28,8 @@ async function dueAmong(context, memberIds) {
 }
 
 /** Makes the changes that cost nothing, and returns the ids of the charges to finish. */
-function beginWhatIsDue(outside, memberIds, lock) {
-  return transaction(outside, async (context) => {
+function beginWhatIsDue(context, memberIds, lock) {
+  return transaction(context, async (context) => {
     // Those changes only ever stop a membership, so no box becomes ready here.
     const standings = await lock(context, memberIds);
     const plans = await listPlans(context);

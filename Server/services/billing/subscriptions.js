@@ -1,6 +1,7 @@
 import { checkAccepted, isDue } from '@clothing-rental/rules/billing/decisions';
 import { quoteFor } from '@clothing-rental/rules/billing/quote';
-import { changeStanding, readStanding } from '../shipping/standing.js';
+import { changeStanding } from '../standing/locks.js';
+import { readStanding } from '../standing/standing.js';
 import { openCharge, paymentPending, pendingCharge } from './ledger.js';
 import { listPlans, saveSubscriptions } from './subscriptionRecord.js';
 
@@ -25,8 +26,8 @@ export async function quotePlan(context, memberId, { planId, when }) {
  * Carries out `decide(account)`, one of the billing decisions.
  * Returns the id of a charge that is still to be collected, or null if none was needed.
  */
-export function beginPlanChange(outside, memberId, decide, expectedAmount) {
-  return changeStanding(outside, memberId, async (context, standing) => {
+export function beginPlanChange(context, memberId, decide, expectedAmount) {
+  return changeStanding(context, memberId, async (context, standing) => {
     const account = await accountOf(context, standing);
     if (isDue(account) || (await pendingCharge(context, memberId))) throw paymentPending();
 

@@ -8,8 +8,8 @@ const STAMPED_TABLES = `
  * A restored backup brings stamps from another cluster. Those that lie ahead of this one's
  * transactions would each pass for a change when it reached them: a whole import at once.
  */
-function restampRestoredRows(outside) {
-  return outside.transaction(async (db) => {
+function restampRestoredRows(database) {
+  return database.transaction(async (db) => {
     await db.rows(`select pg_advisory_xact_lock(hashtext('restamping'))`);
     for (const { name } of await db.rows(STAMPED_TABLES)) {
       await db.rows(
@@ -32,10 +32,10 @@ export function followCatalog(db) {
   return {
     /** As `CatalogSnapshot#refresh`. */
     async refresh() {
-      if (current?.era !== db.era()) {
-        const attempt = { era: db.era(), snapshot: begin() };
+      if (current?.generation !== db.generation()) {
+        const attempt = { generation: db.generation(), snapshot: begin() };
         attempt.snapshot.catch(() => {
-          attempt.era = null;
+          attempt.generation = null;
         });
         current = attempt;
       }

@@ -1,8 +1,8 @@
 import { Refusal } from '@clothing-rental/rules/refusal';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { itemPage } from './itemPages.js';
 import { lockItemOrGiveUp } from '../inventory/items.js';
+import { itemPage } from './itemPages.js';
 import { withItems } from './memory/snapshot.js';
 
 export async function listUnrated(context, memberId, { cursor, limit }) {
@@ -26,8 +26,8 @@ export async function listRated(context, memberId, { cursor, limit }) {
   return { ratings: await withItems(context, page.rows), nextCursor: page.nextCursor };
 }
 
-export function ratePreview(outside, memberId, itemId, { stars, wouldRent }) {
-  return transaction(outside, async (context) => {
+export function ratePreview(context, memberId, itemId, { stars, wouldRent }) {
+  return transaction(context, async (context) => {
     const item = await lockItemOrGiveUp(context, itemId);
     if (item.status !== 'incoming') {
       throw new Refusal('not_incoming', 'This piece is out of preview, so ratings are closed.');

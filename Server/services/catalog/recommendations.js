@@ -65,7 +65,7 @@ export async function itemFor(context, member, itemId) {
 }
 
 /** Her best pieces that are in stock in her size. */
-export function bestInHerSize({ catalog, taste }, member, { limit, category, exceptIds }) {
+export function bestInSize({ catalog, taste }, member, { limit, category, exceptIds }) {
   const { live } = catalog;
   const among = live
     .offeredTo(member)
@@ -79,7 +79,7 @@ export function bestInHerSize({ catalog, taste }, member, { limit, category, exc
 export async function similarItems(context, member, itemId) {
   const { catalog, taste } = await catalogAndTaste(context, member);
   const { category, styleTags } = catalog.item(itemId);
-  return bestInHerSize({ catalog, taste: { ...taste, styleTags } }, member, {
+  return bestInSize({ catalog, taste: { ...taste, styleTags } }, member, {
     limit: SIMILAR_COUNT,
     category,
     exceptIds: [itemId],

@@ -93,10 +93,10 @@ function summarize(plans) {
  * Stores what `readCatalog` read, all or nothing. Returns counts of what changed.
  * @param onProgress called with 'Photos' or 'Styles', how many are done, and their total
  */
-export function importCatalog(outside, { styles, photos }, { setsStock, onProgress } = {}) {
+export function importCatalog(context, { styles, photos }, { setsStock, onProgress } = {}) {
   const progressOf = (stage) => (done, total) => onProgress?.(stage, done, total);
 
-  return transaction(outside, async (context) => {
+  return transaction(context, async (context) => {
     await context.db.rows(`select pg_advisory_xact_lock(${IMPORT_LOCK})`);
     const { urlsByPath, added } = await storePhotos(context, photos, progressOf('Photos'));
 

@@ -7,8 +7,8 @@ const UNUSED = `purpose = 'catalog' and not exists (
 )`;
 
 /** Deletes the catalog photos that no item shows any more. Returns how many. */
-export function removeUnusedCatalogPhotos(outside) {
-  return transaction(outside, async ({ db }) => {
+export function removeUnusedCatalogPhotos(context) {
+  return transaction(context, async ({ db }) => {
     // A running import may be about to use an old photo again. The next round will do.
     const { isFree } = await db.one(`select pg_try_advisory_xact_lock(${IMPORT_LOCK}) as is_free`);
     if (!isFree) return 0;

@@ -5,7 +5,7 @@ import { transaction } from '../../database/transaction.js';
 import { lockMember } from '../accounts/members.js';
 import { addFavorites } from '../catalog/favorites.js';
 import { withItems } from '../catalog/memory/snapshot.js';
-import { readStanding } from '../shipping/standing.js';
+import { readStanding } from '../standing/standing.js';
 import { readEntries, readVersionedEntries, writeEntries } from './entries.js';
 
 /**
@@ -43,8 +43,8 @@ export async function draftEdit(context, memberId, edit) {
 }
 
 /** @param edit as `applyClosetEdit` takes it */
-export function editCloset(outside, memberId, edit) {
-  return transaction(outside, async (context) => {
+export function editCloset(context, memberId, edit) {
+  return transaction(context, async (context) => {
     await lockMember(context, memberId);
     const before = await readEntries(context, memberId);
     const after = afterEdit(before, edit);

@@ -4,9 +4,8 @@ import { boxSize } from '@clothing-rental/rules/shipGate';
 import { preferredSize } from '@clothing-rental/rules/sizes';
 import { transaction } from '../../database/transaction.js';
 import { lockMember } from '../accounts/members.js';
-import { bestInHerSize, catalogAndTaste } from '../catalog/recommendations.js';
-import { HER_PIECES } from '../shipping/rentedItems.js';
-import { readStanding } from '../shipping/standing.js';
+import { bestInSize, catalogAndTaste } from '../catalog/recommendations.js';
+import { readStanding } from '../standing/standing.js';
 import { readEntries, writeEntries } from './entries.js';
 
 const idsOf = (rows) => rows.map(({ itemId }) => itemId);
@@ -14,20 +13,20 @@ const idsOf = (rows) => rows.map(({ itemId }) => itemId);
 /** Never one that she has or owns, and one that she has worn only if nothing new is left. */
 async function choose(context, ranking, member, { limit, exceptIds }) {
   const history = await context.db.rows(
-    `select piece.item_id, piece.state = 'returned' as is_returned
-     from ${HER_PIECES} and piece.state not in ('canceled', 'written_off')`,
+    `select item_id, state = 'returned' as is_returned from pieces
+     where member_id = $1 and state not in ('canceled', 'written_off')`,
     [member.id],
   );
-  const unworn = bestInHerSize(ranking, member, {
+  const unworn = bestInSize(ranking, member, {
     limit,
     exceptIds: [...exceptIds, ...idsOf(history)],
   });
   if (unworn.length === limit) return unworn;
 
-  const withHer = history.filter(({ isReturned }) => !isReturned);
-  const worn = bestInHerSize(ranking, member, {
+  const held = history.filter(({ isReturned }) => !isReturned);
+  const worn = bestInSize(ranking, member, {
     limit: limit - unworn.length,
-    exceptIds: [...exceptIds, ...idsOf(withHer), ...unworn.map(({ id }) => id)],
+    exceptIds: [...exceptIds, ...idsOf(held), ...unworn.map(({ id }) => id)],
   });
   return [...unworn, ...worn];
 }
@@ -36,9 +35,9 @@ async function choose(context, ranking, member, { limit, exceptIds }) {
  * Adds her best-ranked pieces in her size until the box is full. Returns their ids.
  * @param exceptItemIds those that she has just turned down
  */
-export async function fillBox(outside, member, exceptItemIds = []) {
-  const ranking = await catalogAndTaste(outside, member);
-  return transaction(outside, async (context) => {
+export async function fillBox(context, member, exceptItemIds = []) {
+  const ranking = await catalogAndTaste(context, member);
+  return transaction(context, async (context) => {
     await lockMember(context, member.id);
     const standing = await readStanding(context, member.id);
     if (!standing.subscription) throw new Refusal('no_plan', 'Choose a plan to fill your box.');

@@ -1,40 +1,7 @@
 import { mayPostToFeed, mayReadFeed } from '@clothing-rental/rules/feed';
 import { forbidden, notFound } from '@clothing-rental/rules/refusal';
 import { sharedLookup } from '../../database/lookups.js';
-
-/** SQL for all that other members see of the member `m`. */
-export const AUTHOR = `json_build_object(
-  'id', m.id, 'displayName', m.display_name, 'avatarUrl', m.avatar_url, 'isSample', m.is_sample
-)`;
-
-/** SQL that is true unless either of two members has blocked the other. */
-export function notBlocked(first, second) {
-  return `not exists (select from blocks where blocker_id = ${first} and blocked_id = ${second})
-    and not exists (select from blocks where blocker_id = ${second} and blocked_id = ${first})`;
-}
-
-/** SQL that is true if the Look `l` may be shown to this viewer. */
-export function visibleTo(viewerId) {
-  return `l.status = 'visible' and ${notBlocked('l.author_id', viewerId)}`;
-}
-
-/** SQL that is true if this member has blocked anyone, or been blocked. */
-export function hasBlocks(memberId) {
-  return `(exists (select from blocks where blocker_id = ${memberId})
-    or exists (select from blocks where blocked_id = ${memberId}))`;
-}
-
-/** SQL that is true if the comment `c` may be shown to a viewer of its Look. */
-export function commentShownTo(viewerId) {
-  return `c.status = 'visible' and ${notBlocked('c.author_id', viewerId)}
-    and not exists (select from comment_reports where comment_id = c.id and member_id = ${viewerId})`;
-}
-
-/** SQL that is true if the review `r` may be shown to this viewer. */
-export function reviewShownTo(viewerId) {
-  return `r.status = 'visible' and ${notBlocked('r.member_id', viewerId)}
-    and not exists (select from review_reports where review_id = r.id and member_id = ${viewerId})`;
-}
+import { visibleTo } from '../visibility.js';
 
 const lookUpSubscription = sharedLookup(
   'uuid',

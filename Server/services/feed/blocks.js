@@ -1,7 +1,7 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
+import { publish } from '../../database/events.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { publish } from '../../live/events.js';
 
 /** Has her devices fetch other members' posts again. It doesn't say why: a block is not announced. */
 export function refreshFeedOf(context, memberId) {
@@ -9,8 +9,8 @@ export function refreshFeedOf(context, memberId) {
 }
 
 /** @param sql returns a row if it changed anything */
-function changeBlock(outside, memberIds, sql) {
-  return transaction(outside, async (context) => {
+function changeBlock(context, memberIds, sql) {
+  return transaction(context, async (context) => {
     if (!(await context.db.one(sql, memberIds))) return;
     for (const memberId of memberIds) await refreshFeedOf(context, memberId);
   });

@@ -1,15 +1,9 @@
+import { publish } from '../../database/events.js';
 import { pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { publish } from '../../live/events.js';
 import { notify } from '../notifications/notify.js';
-import {
-  AUTHOR,
-  checkMayPost,
-  checkMaySee,
-  commentShownTo,
-  lockVisibleLook,
-  visibleTo,
-} from './access.js';
+import { AUTHOR, commentShownTo, visibleTo } from '../visibility.js';
+import { checkMayPost, checkMaySee, lockVisibleLook } from './access.js';
 
 /** SQL for the comment `c` by the member `m`. */
 export const COMMENT_COLUMNS = `c.id, c.look_id, c.author_id, c.text, c.quick_answer, c.created_at,
@@ -33,8 +27,8 @@ export async function listComments(context, viewer, lookId, { cursor = 0, limit 
   return { comments, nextCursor };
 }
 
-export function postComment(outside, author, lookId, { text, quickAnswer = null }) {
-  return transaction(outside, async (context) => {
+export function postComment(context, author, lookId, { text, quickAnswer = null }) {
+  return transaction(context, async (context) => {
     await checkMayPost(context, author);
     // Locking the Look before taking an id makes its comments commit in the order of their ids.
     const look = await lockVisibleLook(context, author, lookId);

@@ -1,8 +1,8 @@
 import { transaction } from '../../database/transaction.js';
 import { checkMayPost, lockVisibleLook } from './access.js';
 
-export function like(outside, member, lookId) {
-  return transaction(outside, async (context) => {
+export function like(context, member, lookId) {
+  return transaction(context, async (context) => {
     await checkMayPost(context, member);
     await lockVisibleLook(context, member, lookId);
     await context.db.rows(
@@ -14,8 +14,8 @@ export function like(outside, member, lookId) {
 }
 
 /** Taking a like back needs no plan, as deleting a comment needs none. */
-export function unlike(outside, member, lookId) {
-  return transaction(outside, async (context) => {
+export function unlike(context, member, lookId) {
+  return transaction(context, async (context) => {
     await lockVisibleLook(context, member, lookId);
     await context.db.rows('delete from look_likes where look_id = $1 and member_id = $2', [
       lookId,

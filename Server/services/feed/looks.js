@@ -2,7 +2,8 @@ import { notFound } from '@clothing-rental/rules/refusal';
 import { sizesMatching } from '@clothing-rental/rules/sizes';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { isoTime } from '../../database/queries.js';
-import { AUTHOR, checkMayRead, commentShownTo, hasBlocks, visibleTo } from './access.js';
+import { AUTHOR, commentShownTo, hasBlocks, visibleTo } from '../visibility.js';
+import { checkMayRead } from './access.js';
 
 const LIMIT_STEP = 25;
 

@@ -1,22 +1,22 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { transaction } from '../../database/transaction.js';
+import { listItemsRented } from '../catalog/rentedItems.js';
 import { claimForLook } from '../media/photos.js';
 import { queueBroadcast } from '../notifications/broadcasts.js';
 import { withdrawNotices } from '../notifications/updates.js';
-import { HER_PIECES, listHerItems } from '../shipping/rentedItems.js';
 import { checkMayPost } from './access.js';
 
-const IS_RENTED = `box.status not in ('canceled', 'lost')`;
+const IS_RENTED = `shipment_status not in ('canceled', 'lost')`;
 
 /** The items that she may tag. */
 export function listRentedItems(context, memberId, page) {
-  return listHerItems(context, memberId, IS_RENTED, page);
+  return listItemsRented(context, memberId, IS_RENTED, page);
 }
 
 async function checkRented({ db }, memberId, itemIds) {
   if (itemIds.length === 0) return;
   const rented = await db.rows(
-    `select distinct piece.item_id from ${HER_PIECES} and ${IS_RENTED} and piece.item_id = any($2)`,
+    `select distinct item_id from pieces where member_id = $1 and item_id = any($2) and ${IS_RENTED}`,
     [memberId, itemIds],
   );
   if (rented.length < itemIds.length) {
@@ -35,8 +35,8 @@ function fitRequestNotice(size, lookId) {
 }
 
 /** Returns the Look's id. A fit request is only queued here, so posting never waits for it. */
-export function postLook(outside, author, { photoUrls, caption, taggedItemIds, askFeedback }) {
-  return transaction(outside, async (context) => {
+export function postLook(context, author, { photoUrls, caption, taggedItemIds, askFeedback }) {
+  return transaction(context, async (context) => {
     await checkMayPost(context, author);
     await checkRented(context, author.id, taggedItemIds);
     const feedbackSize = askFeedback ? author.sizes?.dress : null;
@@ -57,8 +57,8 @@ export function postLook(outside, author, { photoUrls, caption, taggedItemIds, a
 }
 
 /** Its photos, its comments, the notices that quote them and unsent fit requests go with it. */
-export function deleteLook(outside, authorId, lookId) {
-  return transaction(outside, async (context) => {
+export function deleteLook(context, authorId, lookId) {
+  return transaction(context, async (context) => {
     const deleted = await context.db.one(
       'delete from looks where id = $1 and author_id = $2 returning id',
       [lookId, authorId],

@@ -4,6 +4,7 @@ import { invalid, notFound, Refusal } from '@clothing-rental/rules/refusal';
 import { transaction } from '../../database/transaction.js';
 import { claimForCatalog } from '../media/photos.js';
 import { announceArrivals, announceRetirements } from './availabilityNotices.js';
+import { searchTextOf } from './search.js';
 import { setStock } from './stock.js';
 
 export const ITEM_COLUMNS = `id, style_code, brand, name, category, colors, occasions, style_tags,
@@ -12,8 +13,12 @@ export const ITEM_COLUMNS = `id, style_code, brand, name, category, colors, occa
 const ITEMS_FROM_JSON = `json_to_recordset($1) as given (
   id uuid, "styleCode" text, brand text, name text, category text, colors text[], occasions text[],
   "styleTags" text[], "retailPrice" integer, "purchasePrice" integer, "photoUrls" text[],
-  status text, "isSample" boolean
+  status text, "isSample" boolean, "searchText" text
 )`;
+
+function asJson(items) {
+  return JSON.stringify(items.map((item) => ({ ...item, searchText: searchTextOf(item) })));
+}
 
 export async function lockItem({ db }, itemId) {
   const item = await db.one(`select ${ITEM_COLUMNS} from items where id = $1 for no key update`, [
@@ -32,11 +37,11 @@ export async function lockItemOrGiveUp(context, itemId) {
 /** Stores items that already have their ids. Those later in the list count as newer. */
 export async function insertItems({ db }, items) {
   await db.rows(
-    `insert into items (${ITEM_COLUMNS}, is_sample)
+    `insert into items (${ITEM_COLUMNS}, is_sample, search_text)
      select id, "styleCode", brand, name, category, colors, occasions, "styleTags", "retailPrice",
-       "purchasePrice", "photoUrls", status, coalesce("isSample", false)
+       "purchasePrice", "photoUrls", status, coalesce("isSample", false), "searchText"
      from ${ITEMS_FROM_JSON}`,
-    [JSON.stringify(items)],
+    [asJson(items)],
   );
 }
 
@@ -44,11 +49,11 @@ export async function insertItems({ db }, items) {
 export async function rewriteItems(context, pairs) {
   await context.db.rows(
     `update items set (brand, name, category, colors, occasions, style_tags, retail_price,
-         purchase_price, photo_urls, status)
+         purchase_price, photo_urls, status, search_text)
        = (given.brand, given.name, given.category, given.colors, given.occasions, "styleTags",
-         "retailPrice", "purchasePrice", "photoUrls", given.status)
+         "retailPrice", "purchasePrice", "photoUrls", given.status, "searchText")
      from ${ITEMS_FROM_JSON} where items.id = given.id`,
-    [JSON.stringify(pairs.map(({ after }) => after))],
+    [asJson(pairs.map(({ after }) => after))],
   );
   const idsMoved = (from, to) =>
     pairs
@@ -70,8 +75,8 @@ function checkPrices(after, before = {}) {
   if (problem) throw invalid({ [changed]: problem });
 }
 
-export function createItem(outside, actorId, { sizes, ...fields }) {
-  return transaction(outside, async (context) => {
+export function createItem(context, actorId, { sizes, ...fields }) {
+  return transaction(context, async (context) => {
     checkPrices(fields);
     const itemId = randomUUID();
     await claimForCatalog(context, fields.photoUrls, actorId);
@@ -81,8 +86,8 @@ export function createItem(outside, actorId, { sizes, ...fields }) {
   });
 }
 
-export function updateItem(outside, actorId, itemId, { sizes = [], ...changes }) {
-  return transaction(outside, async (context) => {
+export function updateItem(context, actorId, itemId, { sizes = [], ...changes }) {
+  return transaction(context, async (context) => {
     const before = await lockItem(context, itemId);
     const after = { ...before, ...changes };
     if (isStatusBackwards(before.status, after.status)) {
@@ -96,8 +101,8 @@ export function updateItem(outside, actorId, itemId, { sizes = [], ...changes })
   });
 }
 
-export function countOneSize(outside, actorId, itemId, count) {
-  return transaction(outside, async (context) => {
+export function countOneSize(context, actorId, itemId, count) {
+  return transaction(context, async (context) => {
     await lockItem(context, itemId);
     await countSizes(context, itemId, [count], actorId);
   });

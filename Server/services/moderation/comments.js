@@ -1,11 +1,12 @@
 import { mayDeleteComment } from '@clothing-rental/rules/feed';
 import { notFound } from '@clothing-rental/rules/refusal';
+import { publish } from '../../database/events.js';
 import { pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { publish } from '../../live/events.js';
-import { AUTHOR, checkMaySee } from '../feed/access.js';
+import { checkMaySee } from '../feed/access.js';
 import { COMMENT_COLUMNS } from '../feed/comments.js';
-import { tellHerDevices, withdrawNotices } from '../notifications/updates.js';
+import { refreshUpdatesOf, withdrawNotices } from '../notifications/updates.js';
+import { AUTHOR } from '../visibility.js';
 import { awaitingOps, deletePost, moderatePost, openReportCount, reportPost } from './posts.js';
 
 const COMMENT = {
@@ -19,7 +20,7 @@ const COMMENT = {
     // The notice to the Look's author quotes the comment, and is shown only while the comment is.
     await (status === 'removed'
       ? withdrawNotices(context, lookAuthorId, 'look_comment', { commentId })
-      : tellHerDevices(context, lookAuthorId));
+      : refreshUpdatesOf(context, lookAuthorId));
   },
 };
 
@@ -39,8 +40,8 @@ async function lockComment({ db }, commentId, lookId) {
 }
 
 /** Its writer is told if ops did it, but not if the Look's author did, who may fear a quarrel. */
-export function deleteComment(outside, member, lookId, commentId) {
-  return transaction(outside, async (context) => {
+export function deleteComment(context, member, lookId, commentId) {
+  return transaction(context, async (context) => {
     const comment = await lockComment(context, commentId, lookId);
     if (!mayDeleteComment(member, comment)) throw notFound('comment');
     if (member.role === 'ops') await moderatePost(context, COMMENT, comment, 'removed');
@@ -48,22 +49,21 @@ export function deleteComment(outside, member, lookId, commentId) {
   });
 }
 
-export function reportComment(outside, member, lookId, commentId) {
-  return transaction(outside, async (context) => {
+export function reportComment(context, member, lookId, commentId) {
+  return transaction(context, async (context) => {
     await checkMaySee(context, member, lookId);
     await reportPost(context, COMMENT, await lockComment(context, commentId, lookId), member);
   });
 }
 
-export function moderateComment(outside, commentId, status) {
-  return transaction(outside, async (context) => {
+export function moderateComment(context, commentId, status) {
+  return transaction(context, async (context) => {
     await moderatePost(context, COMMENT, await lockComment(context, commentId), status);
   });
 }
 
-const WAITING = `comments c join looks l on l.id = c.look_id and l.status <> 'removed'
-  join members m on m.id = c.author_id
-  where c.id in (${awaitingOps(COMMENT)})`;
+const WAITING = `select c.* from comments c join looks l on l.id = c.look_id
+  where l.status <> 'removed' and c.id in (${awaitingOps(COMMENT)})`;
 
 const ITS_LOOK = `json_build_object(
   'id', l.id, 'caption', l.caption, 'photoUrls', l.photo_urls, 'status', l.status,
@@ -75,10 +75,11 @@ export async function listReportedComments({ db }, { cursor = 0, limit }) {
   const rows = await db.rows(
     `select ${COMMENT_COLUMNS}, c.status, ${ITS_LOOK} as look,
        ${openReportCount(COMMENT, 'c.id')} as report_count
-     from ${WAITING} and c.id > $1 order by c.id limit $2`,
+     from (${WAITING}) c join looks l on l.id = c.look_id join members m on m.id = c.author_id
+     where c.id > $1 order by c.id limit $2`,
     [cursor, limit + 1],
   );
   const { rows: comments, nextCursor } = pageOf(rows, limit, 'id');
-  const { total } = await db.one(`select count(*)::int as total from ${WAITING}`);
+  const { total } = await db.one(`select count(*)::int as total from (${WAITING}) c`);
   return { comments, nextCursor, total };
 }

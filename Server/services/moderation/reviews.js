@@ -25,37 +25,37 @@ async function lockReview(context, condition, values) {
   return { ...(await read()), itemName: item.name };
 }
 
-export function deleteReview(outside, memberId, itemId) {
-  return transaction(outside, async (context) => {
+export function deleteReview(context, memberId, itemId) {
+  return transaction(context, async (context) => {
     const review = await lockReview(context, 'member_id = $1 and item_id = $2', [memberId, itemId]);
     await deletePost(context, REVIEW, review);
   });
 }
 
-export function reportReview(outside, member, reviewId) {
-  return transaction(outside, async (context) => {
+export function reportReview(context, member, reviewId) {
+  return transaction(context, async (context) => {
     await reportPost(context, REVIEW, await lockReview(context, 'id = $1', [reviewId]), member);
   });
 }
 
-export function moderateReview(outside, reviewId, status) {
-  return transaction(outside, async (context) => {
+export function moderateReview(context, reviewId, status) {
+  return transaction(context, async (context) => {
     await moderatePost(context, REVIEW, await lockReview(context, 'id = $1', [reviewId]), status);
   });
 }
 
-const WAITING = `reviews r join members m on m.id = r.member_id
-  where r.id in (${awaitingOps(REVIEW)})`;
+const WAITING = `select * from reviews where id in (${awaitingOps(REVIEW)})`;
 
 /** Oldest first, each with its item. */
 export async function listReportedReviews(context, { cursor = 0, limit }) {
   const rows = await context.db.rows(
     `select ${REVIEW_COLUMNS}, ${openReportCount(REVIEW, 'r.id')} as report_count
-     from ${WAITING} and r.seq > $1 order by r.seq limit $2`,
+     from (${WAITING}) r join members m on m.id = r.member_id
+     where r.seq > $1 order by r.seq limit $2`,
     [cursor, limit + 1],
   );
   const page = pageOf(rows, limit);
-  const { total } = await context.db.one(`select count(*)::int as total from ${WAITING}`);
+  const { total } = await context.db.one(`select count(*)::int as total from (${WAITING}) r`);
   const catalog = await context.catalog.refresh();
   const reviews = page.rows.map((review) => ({ ...review, item: catalog.item(review.itemId) }));
   return { reviews, nextCursor: page.nextCursor, total };

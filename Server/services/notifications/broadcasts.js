@@ -2,7 +2,7 @@ import { DAY_MS } from '@clothing-rental/rules/billing/periods';
 import { STATUSES_THAT_MAY_POST } from '@clothing-rental/rules/feed';
 import { sizesMatching } from '@clothing-rental/rules/sizes';
 import { transaction } from '../../database/transaction.js';
-import { notBlocked } from '../feed/access.js';
+import { notBlocked } from '../visibility.js';
 import { notify } from './notify.js';
 
 const BATCH_SIZE = 2000;

@@ -1,5 +1,5 @@
 import { TOGGLE_OF_KIND } from '@clothing-rental/rules/notifications';
-import { CHANNEL } from '../../live/events.js';
+import { CHANNEL } from '../../database/events.js';
 
 // A NOTIFY payload must stay under 8,000 bytes.
 const IDS_PER_EVENT = 100;

@@ -1,7 +1,7 @@
 import { notFound } from '@clothing-rental/rules/refusal';
+import { publish } from '../../database/events.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
-import { publish } from '../../live/events.js';
-import { commentShownTo, hasBlocks, notBlocked } from '../feed/access.js';
+import { commentShownTo, hasBlocks, notBlocked } from '../visibility.js';
 
 export const NOTIFICATION_COLUMNS =
   'n.id, n.kind, n.title, n.body, n.data, n.read_at, n.created_at';
@@ -41,7 +41,7 @@ export async function listUpdates(context, memberId, { cursor, limit }) {
   return { notifications, nextCursor, ...(await countUnread(context, memberId)) };
 }
 
-export function tellHerDevices(context, memberId) {
+export function refreshUpdatesOf(context, memberId) {
   return publish(context, { type: 'changed', subject: 'updates', memberId });
 }
 
@@ -51,11 +51,11 @@ export async function withdrawNotices(context, memberId, kind, subject) {
     'delete from notifications where member_id = $1 and kind = $2 and data @> $3 returning id',
     [memberId, kind, subject],
   );
-  if (withdrawn) await tellHerDevices(context, memberId);
+  if (withdrawn) await refreshUpdatesOf(context, memberId);
 }
 
 async function afterReading(context, memberId) {
-  await tellHerDevices(context, memberId);
+  await refreshUpdatesOf(context, memberId);
   return countUnread(context, memberId);
 }
 

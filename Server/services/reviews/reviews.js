@@ -2,17 +2,17 @@ import { Refusal } from '@clothing-rental/rules/refusal';
 import { REVIEWABLE_STATES } from '@clothing-rental/rules/reviews';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { AUTHOR, reviewShownTo } from '../feed/access.js';
+import { listItemsRented } from '../catalog/rentedItems.js';
 import { lockItemOrGiveUp } from '../inventory/items.js';
 import { claimForReview } from '../media/photos.js';
-import { HER_PIECES, listHerItems } from '../shipping/rentedItems.js';
+import { AUTHOR, reviewShownTo } from '../visibility.js';
 
 /** SQL for the review `r` by the member `m`. */
 export const REVIEW_COLUMNS = `r.*, ${AUTHOR} as author`;
 
 const REVIEWS = `select ${REVIEW_COLUMNS} from reviews r join members m on m.id = r.member_id`;
 
-const IS_REVIEWABLE = `piece.state in (${REVIEWABLE_STATES.map((state) => `'${state}'`)})`;
+const IS_REVIEWABLE = `state in (${REVIEWABLE_STATES.map((state) => `'${state}'`)})`;
 
 /** Newest first, with how many of all that she can see chose each fit. */
 export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
@@ -34,8 +34,8 @@ export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
 
 async function sizeLastRented({ db }, memberId, itemId) {
   const piece = await db.one(
-    `select piece.size from ${HER_PIECES} and piece.item_id = $2 and ${IS_REVIEWABLE}
-     order by box.seq desc limit 1`,
+    `select size from pieces where member_id = $1 and item_id = $2 and ${IS_REVIEWABLE}
+     order by shipment_seq desc limit 1`,
     [memberId, itemId],
   );
   return piece?.size ?? null;
@@ -46,7 +46,7 @@ function findReview({ db }, memberId, itemId) {
 }
 
 /** `sizeRented` is null until she has returned or bought the item, and so may review it. */
-export async function readHerReview(context, memberId, itemId) {
+export async function readOwnReview(context, memberId, itemId) {
   return {
     review: await findReview(context, memberId, itemId),
     sizeRented: await sizeLastRented(context, memberId, itemId),
@@ -55,13 +55,13 @@ export async function readHerReview(context, memberId, itemId) {
 
 export function listUnreviewed(context, memberId, page) {
   const condition = `${IS_REVIEWABLE}
-    and not exists (select from reviews where member_id = $1 and item_id = piece.item_id)`;
-  return listHerItems(context, memberId, condition, page);
+    and not exists (select from reviews where member_id = $1 and item_id = pieces.item_id)`;
+  return listItemsRented(context, memberId, condition, page);
 }
 
 /** She has one review of an item, so writing again replaces it. Its reports stay with it. */
-export function saveReview(outside, memberId, itemId, { fit, sizeWorn, text, stars, photoUrls }) {
-  return transaction(outside, async (context) => {
+export function saveReview(context, memberId, itemId, { fit, sizeWorn, text, stars, photoUrls }) {
+  return transaction(context, async (context) => {
     await lockItemOrGiveUp(context, itemId);
     if (!(await sizeLastRented(context, memberId, itemId))) {
       throw new Refusal('not_reviewable', 'You can review a piece once it is returned or yours.');

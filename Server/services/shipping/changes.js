@@ -1,12 +1,12 @@
 import { Refusal } from '@clothing-rental/rules/refusal';
 import { notify } from '../notifications/notify.js';
+import { changeStanding } from '../standing/locks.js';
 import { findOwnerId, findShipment } from './records.js';
-import { changeStanding } from './standing.js';
 
 /** Runs `work(context, shipment, standing)` on the shipment as it is once its member is locked. */
-export async function changeShipment(outside, actor, shipmentId, work) {
-  const memberId = await findOwnerId(outside, actor, shipmentId);
-  return changeStanding(outside, memberId, async (context, standing) => {
+export async function changeShipment(context, actor, shipmentId, work) {
+  const memberId = await findOwnerId(context, actor, shipmentId);
+  return changeStanding(context, memberId, async (context, standing) => {
     const shipment = await findShipment(context, actor, shipmentId);
     return work(context, shipment, standing);
   });

@@ -26,8 +26,8 @@ function receivedNotice(missingCount) {
   return { title: 'We received your return', body };
 }
 
-export function receiveReturn(outside, actor, returnId, checked) {
-  return changeReturn(outside, actor, returnId, async (context, shipment, theReturn) => {
+export function receiveReturn(context, actor, returnId, checked) {
+  return changeReturn(context, actor, returnId, async (context, shipment, theReturn) => {
     if (theReturn.status === 'received') return theReturn;
     if (theReturn.status === 'cleaned') throw outOfOrder('This return has already been cleaned.');
     checkComplete(theReturn, checked);
@@ -56,8 +56,8 @@ export function receiveReturn(outside, actor, returnId, checked) {
   });
 }
 
-export function cleanReturn(outside, actor, returnId) {
-  return changeReturn(outside, actor, returnId, async (context, shipment, theReturn) => {
+export function cleanReturn(context, actor, returnId) {
+  return changeReturn(context, actor, returnId, async (context, shipment, theReturn) => {
     if (theReturn.status === 'cleaned') return theReturn;
     if (theReturn.status === 'started')
       throw outOfOrder('Check this return in before cleaning it.');
@@ -74,8 +74,8 @@ export function cleanReturn(outside, actor, returnId) {
 }
 
 /** @param state 'out' if she still has the piece, or 'written_off' */
-export function settleKeptPiece(outside, actor, { shipmentId, itemId, state }) {
-  return changeShipment(outside, actor, shipmentId, async (context, shipment) => {
+export function settleKeptPiece(context, actor, { shipmentId, itemId, state }) {
+  return changeShipment(context, actor, shipmentId, async (context, shipment) => {
     const piece = shipment.items.find((candidate) => candidate.itemId === itemId);
     if (!piece) throw notFound('piece');
     if (piece.state === state) return;

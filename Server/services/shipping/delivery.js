@@ -3,11 +3,11 @@ import { invalid } from '@clothing-rental/rules/refusal';
 import { canMove } from '@clothing-rental/rules/shipmentSteps';
 import { bringUpToDate } from '../billing/renewals.js';
 import { saveSubscriptions } from '../billing/subscriptionRecord.js';
-import { moveStock } from '../inventory/stock.js';
 import { restoreToCloset } from '../closet/closet.js';
+import { moveStock } from '../inventory/stock.js';
+import { readStanding } from '../standing/standing.js';
 import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } from './changes.js';
 import { findOwnerId } from './records.js';
-import { readStanding } from './standing.js';
 
 function whatWeOwe({ isSwap }) {
   return isSwap
@@ -90,11 +90,11 @@ async function correctTracking(context, shipment, actor, { status, trackingCode 
 }
 
 /** Moves a shipment one step, or corrects its tracking code. Repeating a step changes nothing. */
-export async function moveShipment(outside, actor, shipmentId, step) {
+export async function moveShipment(context, actor, shipmentId, step) {
   // A box that she cancels would be wiped by the renewal of a period that has already ended.
-  await bringUpToDate(outside, await findOwnerId(outside, actor, shipmentId));
+  await bringUpToDate(context, await findOwnerId(context, actor, shipmentId));
 
-  return changeShipment(outside, actor, shipmentId, async (context, shipment) => {
+  return changeShipment(context, actor, shipmentId, async (context, shipment) => {
     const { status = shipment.status, trackingCode = shipment.trackingCode } = step;
     const isStep = status !== shipment.status;
     const bringsFirstCode = isStep && !shipment.trackingCode;

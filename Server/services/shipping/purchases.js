@@ -5,8 +5,8 @@ import { withItems } from '../catalog/memory/snapshot.js';
 import { changeShipment, recordStep, setPieceStates } from './changes.js';
 
 /** Opens the purchase and its charge. Returns their ids; the charge is still to be collected. */
-export function beginPurchase(outside, member, { shipmentId, itemId, price }) {
-  return changeShipment(outside, member, shipmentId, async (context, shipment) => {
+export function beginPurchase(context, member, { shipmentId, itemId, price }) {
+  return changeShipment(context, member, shipmentId, async (context, shipment) => {
     const piece = shipment.items.find((candidate) => candidate.itemId === itemId);
     if (!piece) throw notFound('piece');
     if (!canBuy(shipment, piece)) {

@@ -3,7 +3,6 @@ import { isOut } from '@clothing-rental/rules/shipmentSteps';
 import { rowsByKey, sharedLookup } from '../../database/lookups.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { isoTime } from '../../database/queries.js';
-import { PIECES_OUT } from './standing.js';
 
 export const SHIPMENT_COLUMNS = `s.id, s.seq, s.member_id, m.display_name as member_name, s.status,
   s.address, s.tracking_code, s.period_start, s.is_swap, s.was_owed, s.created_at, s.shipped_at,
@@ -108,7 +107,7 @@ export async function readShipment(context, viewer, shipmentId) {
 export async function listShipments(context, member, { current, cursor, limit }) {
   const rows = await context.db.rows(
     `${SHIPMENTS} where s.member_id = $1 and s.seq < $2
-       and ($4::boolean is null or $4 = exists (select from ${PIECES_OUT} and box.id = s.id))
+       and ($4::boolean is null or $4 = exists (select from pieces_out where shipment_id = s.id))
      order by s.seq desc limit $3`,
     [member.id, cursor ?? BEFORE_ALL, limit + 1, current],
   );

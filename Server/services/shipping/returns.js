@@ -22,10 +22,10 @@ export async function afterReturnStep(context, shipment, actor, step, returnId) 
 }
 
 /** Runs `work(context, shipment, theReturn, standing)` with the return's member locked. */
-export async function changeReturn(outside, actor, returnId, work) {
-  const found = await outside.db.one('select shipment_id from returns where id = $1', [returnId]);
+export async function changeReturn(context, actor, returnId, work) {
+  const found = await context.db.one('select shipment_id from returns where id = $1', [returnId]);
   if (!found) throw notFound('return');
-  return changeShipment(outside, actor, found.shipmentId, (context, shipment, standing) => {
+  return changeShipment(context, actor, found.shipmentId, (context, shipment, standing) => {
     const theReturn = shipment.returns.find((candidate) => candidate.id === returnId);
     if (!theReturn) throw notFound('return');
     return work(context, shipment, theReturn, standing);
@@ -40,8 +40,8 @@ async function checkNoneBeingBought({ db }, shipment, itemIds) {
   if (beingBought) throw paymentPending();
 }
 
-export function startReturn(outside, member, shipmentId, chosenIds) {
-  return changeShipment(outside, member, shipmentId, async (context, shipment) => {
+export function startReturn(context, member, shipmentId, chosenIds) {
+  return changeShipment(context, member, shipmentId, async (context, shipment) => {
     if (!shipment.deliveredAt)
       throw outOfOrder('You can start a return once the box is delivered.');
     if (returnWithStatus(shipment, 'started')) {
@@ -74,8 +74,8 @@ function checkMayKeepPieces(context, { subscription }) {
 }
 
 /** Returns the shipment's id. */
-export function withdrawReturn(outside, member, returnId) {
-  return changeReturn(outside, member, returnId, async (context, shipment, theReturn, standing) => {
+export function withdrawReturn(context, member, returnId) {
+  return changeReturn(context, member, returnId, async (context, shipment, theReturn, standing) => {
     if (theReturn.status !== 'started') throw outOfOrder('We have already received this return.');
     checkMayKeepPieces(context, standing);
 

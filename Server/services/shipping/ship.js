@@ -1,10 +1,10 @@
 import { takeBox } from '@clothing-rental/rules/billing/allowance';
 import { invalid, Refusal } from '@clothing-rental/rules/refusal';
 import { shipGate, standingBlock } from '@clothing-rental/rules/shipGate';
-import { lockStock, moveLockedStock } from '../inventory/stock.js';
 import { readEntries, writeEntries } from '../closet/entries.js';
+import { lockStock, moveLockedStock } from '../inventory/stock.js';
+import { changeStanding } from '../standing/locks.js';
 import { recordStep } from './changes.js';
-import { changeStanding } from './standing.js';
 
 function closetChanged(unavailable) {
   const message =
@@ -61,8 +61,8 @@ async function insertShipment(context, member, subscription, pieces) {
 }
 
 /** Ships exactly the pieces that she saw, all or none. Returns the shipment's id. */
-export function ship(outside, memberId, seen) {
-  return changeStanding(outside, memberId, async (context, standing, member) => {
+export function ship(context, memberId, seen) {
+  return changeStanding(context, memberId, async (context, standing, member) => {
     const block = standingBlock(standing, 'UTC');
     if (block) throw new Refusal(block.reason, block.message);
 

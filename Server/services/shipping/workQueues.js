@@ -1,7 +1,7 @@
 import { fold } from '@clothing-rental/rules/text';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { containing } from '../../database/queries.js';
-import { isOverdue, returnCutoff } from './overdue.js';
+import { OVERDUE_PIECES, returnCutoff } from '../standing/overdue.js';
 import { presentShipments, SHIPMENT_COLUMNS, SHIPMENTS_WITH_MEMBERS } from './records.js';
 
 const withStatus = (status) => `select id, seq as place from shipments where status = '${status}'`;
@@ -33,7 +33,7 @@ export function countWork(context) {
   );
   return context.db.one(
     `select ${counts.join(', ')},
-       (select count(*)::int from subscriptions s where ${isOverdue('$1')}) as overdue`,
+       (select count(distinct member_id)::int from (${OVERDUE_PIECES}) overdue) as overdue`,
     [returnCutoff(context)],
   );
 }

@@ -1,11 +1,11 @@
 import { forbidden, invalid, notFound } from '@clothing-rental/rules/refusal';
 import { counted } from '@clothing-rental/rules/text';
+import { publish } from '../../database/events.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
-import { publish } from '../../live/events.js';
 import { lockMember } from '../accounts/members.js';
-import { AUTHOR } from '../feed/access.js';
 import { notify } from '../notifications/notify.js';
+import { AUTHOR } from '../visibility.js';
 import { findClient } from './clients.js';
 
 const MESSAGES = `select c.*, ${AUTHOR} as sender
@@ -70,8 +70,8 @@ async function moveInInbox({ db }, threadId, messageId, isAnswer) {
 }
 
 /** Returns the message's id. */
-export function sendMessage(outside, sender, threadId, { text, suggestedItemIds }) {
-  return transaction(outside, async (context) => {
+export function sendMessage(context, sender, threadId, { text, suggestedItemIds }) {
+  return transaction(context, async (context) => {
     await checkMayChat(context, sender, threadId);
     await checkSuggestions(context, sender, suggestedItemIds);
     // Locking her before taking an id makes the thread's messages commit in the order of their ids.

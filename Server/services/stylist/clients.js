@@ -1,6 +1,6 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
-import { AUTHOR } from '../feed/access.js';
+import { AUTHOR } from '../visibility.js';
 
 /** A member as a stylist sees her: her fit profile, without her email, address or payments. */
 export async function findClient({ db }, memberId) {

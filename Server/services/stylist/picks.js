@@ -27,8 +27,8 @@ export async function listPicks(context, member) {
 }
 
 /** A full row makes room by dropping its oldest pick. */
-export function addPick(outside, stylist, memberId, item) {
-  return transaction(outside, async (context) => {
+export function addPick(context, stylist, memberId, item) {
+  return transaction(context, async (context) => {
     await lockMember(context, memberId);
     const objection = objectionTo(item, await findClient(context, memberId));
     if (objection) throw objection;
@@ -53,8 +53,8 @@ export function addPick(outside, stylist, memberId, item) {
   });
 }
 
-export function removePick(outside, memberId, itemId) {
-  return transaction(outside, async (context) => {
+export function removePick(context, memberId, itemId) {
+  return transaction(context, async (context) => {
     await context.db.rows('delete from stylist_picks where member_id = $1 and item_id = $2', [
       memberId,
       itemId,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 import { onPostgres, startWorld } from '../../../testing/server.js';
 import { transaction } from '../../database/transaction.js';
-import { deleteAccount } from '../../services/accounts/deletion.js';
+import { deleteAccount } from '../../services/accountDeletion.js';
 import { postComment } from '../../services/feed/comments.js';
 import { like } from '../../services/feed/likes.js';
 import { ship } from '../../services/shipping/ship.js';

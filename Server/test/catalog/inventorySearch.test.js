@@ -3,37 +3,35 @@ import { test } from 'node:test';
 import { fold } from '@clothing-rental/rules/text';
 import fc from 'fast-check';
 import { runs } from '../../../testing/properties.js';
-import { InventoryIndex } from '../../services/catalog/memory/inventoryIndex.js';
+import { startQuietWorld } from '../community/support.js';
 
 const STATUSES = ['incoming', 'live', 'retired'];
 
-const words = (maxLength) => fc.string({ unit: fc.constantFrom(...'abÉe 👗'), maxLength });
+const world = await startQuietWorld();
 
-// Few enough numbers that later items often replace earlier ones, as a rename does.
-const anItem = fc.record({
-  seq: fc.integer({ min: 1, max: 40 }),
-  name: words(10),
-  brand: words(4),
-  status: fc.constantFrom(...STATUSES),
-});
+const words = (maxLength) => fc.string({ unit: fc.constantFrom(...'abÉeЖж%_ 👗'), maxLength });
+const label = words(8).map((text) => `x${text}`);
+const anItem = fc.record({ name: label, brand: label, status: fc.constantFrom(...STATUSES) });
 
-test('the inventory index finds what reading every item would', () => {
-  const status = fc.constantFrom(undefined, ...STATUSES);
-  fc.assert(
-    fc.property(fc.array(anItem, { size: 'medium' }), words(5), status, (puts, query, wanted) => {
-      const index = new InventoryIndex();
-      for (const item of puts) index.put(item);
-      const { items, counts } = index.find({ query, status: wanted, before: 30, limit: 5 });
+test('ops’ search finds what reading every item would, also after a rename', async () => {
+  const stored = [];
+  for (const { name, ...fields } of fc.sample(anItem, { ...runs(1), numRuns: 40 })) {
+    const { id } = await world.item({ ...fields, name: 'ab ée' });
+    stored.unshift((await world.ops.patch(`/staff/items/${id}`, { name })).item);
+  }
 
-      const latest = [...new Map(puts.map((item) => [item.seq, item])).values()];
-      const holds = ({ name, brand }, word) => fold(`${name} ${brand}`).includes(word);
-      const parts = fold(query).split(' ');
-      const matching = latest.filter((item) => parts.every((word) => holds(item, word)));
-      const withStatus = (name) => matching.filter((item) => !name || item.status === name);
-      const listed = withStatus(wanted).filter((item) => item.seq < 30);
-      assert.deepEqual(items, listed.sort((one, other) => other.seq - one.seq).slice(0, 5));
-      for (const name of STATUSES) assert.equal(counts[name], withStatus(name).length);
-    }),
-    runs(100),
-  );
+  async function check(q, status) {
+    const search = new URLSearchParams({ q, status, cursor: stored[9].seq, limit: 5 });
+    const { items, counts } = await world.ops.get(`/staff/items?${search}`);
+
+    const holds = ({ name, brand }, word) => fold(`${name} ${brand}`).includes(word);
+    const parts = fold(q).split(' ');
+    const matching = stored.filter((item) => parts.every((word) => holds(item, word)));
+    const withStatus = (name) => matching.filter((item) => !name || item.status === name);
+    const listed = withStatus(status).filter((item) => item.seq < stored[9].seq);
+    const idsOf = (list) => list.map(({ id }) => id);
+    assert.deepEqual(idsOf(items), idsOf(listed.slice(0, 5)));
+    for (const name of STATUSES) assert.equal(counts[name], withStatus(name).length);
+  }
+  await fc.assert(fc.asyncProperty(words(4), fc.constantFrom('', ...STATUSES), check), runs(100));
 });

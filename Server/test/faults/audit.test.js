@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { queriesOn } from '../../database/queries.js';
+import { openGateway } from '../../gateways/index.js';
 import { audit } from '../../services/audit/audit.js';
 import { rate } from '../catalog/helpers.js';
 import { comment, postLook } from '../community/support.js';
@@ -103,8 +104,9 @@ describe('the audit', () => {
       try {
         // Turns off the triggers that guard the ledger and keep the tallies.
         await client.query(`set local session_replication_role = replica; ${statement}`);
-        const db = queriesOn((query) => client.query(query));
-        return await audit({ db: { transaction: (work) => work(db) } });
+        const queries = queriesOn((query) => client.query(query));
+        const db = { ...queries, transaction: (work) => work(queries) };
+        return await audit({ db, gateway: await openGateway({ ...context, db }) });
       } finally {
         await client.query('rollback');
       }

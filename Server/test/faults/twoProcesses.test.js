@@ -23,10 +23,12 @@ test('two processes that start at once on an empty database migrate it once', as
   for (const server of await starting) {
     assert.equal((await server.visitor.get('/plans')).plans.length, 3);
   }
-  const applied = await database.sql(`select name || '.sql' as file from migrations order by id`);
+  const applied = await database.sql(`select name as file from migrations order by id`);
   assert.deepEqual(
     applied.map(({ file }) => file),
-    readdirSync(new URL('../../migrations', import.meta.url)).sort(),
+    readdirSync(new URL('../../migrations', import.meta.url))
+      .map((file) => file.replace(/\.\w+$/, ''))
+      .sort(),
   );
 });
 

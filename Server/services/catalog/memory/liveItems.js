@@ -4,7 +4,7 @@ import { sizesMatching } from '@clothing-rental/rules/sizes';
 import { fold } from '@clothing-rental/rules/text';
 import { LRUCache } from 'lru-cache';
 import { TypedFastBitSet } from 'typedfastbitset';
-import { eachNewestFirst, unionOf } from './slotSets.js';
+import { eachNewestFirst, unionOf } from './bitSets.js';
 
 // The same few labels are folded for every request and every change of stock.
 const folded = new LRUCache({ max: 10_000, memoMethod: (label) => fold(label) });
@@ -27,13 +27,13 @@ const FACETS = {
 };
 
 /**
- * Live items as sets of slots. An item's slot is its `liveOrder`, so higher means newer.
+ * Live items as bit sets. An item's index is its `liveOrder`, so higher means newer.
  * Every set that a method returns is the caller's own to change.
  */
 export class LiveItems {
   #items = [];
   #ratings = [];
-  #slotsById = new Map();
+  #indexById = new Map();
   #all = new TypedFastBitSet();
   #inStock = new TypedFastBitSet();
   #facets = Object.fromEntries(Object.keys(FACETS).map((facet) => [facet, new Map()]));
@@ -41,22 +41,22 @@ export class LiveItems {
   add(item) {
     this.#items[item.liveOrder] = item;
     this.#ratings[item.liveOrder] = ratingTerm(item);
-    this.#slotsById.set(item.id, item.liveOrder);
-    for (const slots of this.#setsHolding(item)) slots.add(item.liveOrder);
+    this.#indexById.set(item.id, item.liveOrder);
+    for (const indexes of this.#setsHolding(item)) indexes.add(item.liveOrder);
   }
 
   remove(item) {
-    this.#slotsById.delete(item.id);
-    for (const slots of this.#setsHolding(item)) slots.remove(item.liveOrder);
+    this.#indexById.delete(item.id);
+    for (const indexes of this.#setsHolding(item)) indexes.remove(item.liveOrder);
   }
 
-  at(slot) {
-    return this.#items[slot];
+  at(index) {
+    return this.#items[index];
   }
 
   /** Kept side by side, because visiting thousands of items for it is several times slower. */
-  ratingAt(slot) {
-    return this.#ratings[slot];
+  ratingAt(index) {
+    return this.#ratings[index];
   }
 
   all() {
@@ -64,13 +64,13 @@ export class LiveItems {
   }
 
   withIds(itemIds) {
-    const slots = [...itemIds].map((itemId) => this.#slotsById.get(itemId));
-    return new TypedFastBitSet(slots.filter((slot) => slot !== undefined));
+    const indexes = [...itemIds].map((itemId) => this.#indexById.get(itemId));
+    return new TypedFastBitSet(indexes.filter((index) => index !== undefined));
   }
 
   withAny(facet, labels) {
     const values = labels.map((label) => this.#facets[facet].get(folded.memo(label)));
-    return unionOf(values.filter(Boolean).map(({ slots }) => slots));
+    return unionOf(values.filter(Boolean).map(({ indexes }) => indexes));
   }
 
   /** Those in stock in a size that matches hers for their category. */
@@ -93,14 +93,14 @@ export class LiveItems {
     return offered;
   }
 
-  newest(slots, { limit, before }) {
+  newest(indexes, { limit, before }) {
     const found = [];
-    eachNewestFirst(slots, (slot) => found.push(this.#items[slot]) < limit, before);
+    eachNewestFirst(indexes, (index) => found.push(this.#items[index]) < limit, before);
     return found;
   }
 
   labelsOf(facet) {
-    const inUse = [...this.#facets[facet].values()].filter(({ slots }) => !slots.isEmpty());
+    const inUse = [...this.#facets[facet].values()].filter(({ indexes }) => !indexes.isEmpty());
     return inUse.map(({ label }) => label);
   }
 
@@ -114,8 +114,8 @@ export class LiveItems {
 
   #facetSet(facet, label) {
     const key = folded.memo(label);
-    const slots = this.#facets[facet].get(key)?.slots ?? new TypedFastBitSet();
-    this.#facets[facet].set(key, { label, slots });
-    return slots;
+    const indexes = this.#facets[facet].get(key)?.indexes ?? new TypedFastBitSet();
+    this.#facets[facet].set(key, { label, indexes });
+    return indexes;
   }
 }

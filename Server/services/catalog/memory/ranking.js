@@ -1,5 +1,5 @@
 import { scoreOf, styleTerm } from '@clothing-rental/rules/score';
-import { eachNewestFirst } from './slotSets.js';
+import { eachNewestFirst } from './bitSets.js';
 
 const EITHER = [1, 0];
 const YES_OR_NO_TERMS = EITHER.flatMap((size) =>
@@ -36,10 +36,10 @@ class Leaders {
   }
 }
 
-/** The set at each index holds those of `among` that have at least that many of her tags. */
-function sharingAtLeast(live, among, herTags) {
+/** Set number N holds those of `among` that have at least that many of her tags. */
+function sharingAtLeast(live, among, memberTags) {
   const sharing = [among];
-  for (const tag of herTags) {
+  for (const tag of memberTags) {
     const tagged = live.withAny('styleTag', [tag]);
     const sharingMore = sharing.at(-1).new_intersection(tagged);
     for (let count = sharing.length - 1; count > 0; count -= 1) {
@@ -51,10 +51,10 @@ function sharingAtLeast(live, among, herTags) {
 }
 
 /** Every combination of the terms other than the rating, with the best score that it allows. */
-function groupsFor(herTags, mostShared) {
+function groupsFor(memberTags, mostShared) {
   const groups = [];
   for (let shared = 0; shared <= mostShared; shared += 1) {
-    const style = styleTerm(herTags.slice(0, shared), herTags);
+    const style = styleTerm(memberTags.slice(0, shared), memberTags);
     for (const { size, favorite, wouldRent } of YES_OR_NO_TERMS) {
       const terms = { style, size, rating: 1, favorite, wouldRent };
       groups.push({ shared, terms, bestScore: scoreOf(terms) });
@@ -63,7 +63,7 @@ function groupsFor(herTags, mostShared) {
   return groups.sort((first, second) => second.bestScore - first.bestScore);
 }
 
-/** Returns a function that gives the slots of one group. */
+/** Returns a function that gives the indexes of one group. */
 function groupFinder(live, sharing, taste) {
   const earning = Object.entries({
     size: live.stockedFor(taste.sizes),
@@ -71,33 +71,33 @@ function groupFinder(live, sharing, taste) {
     wouldRent: live.withIds(taste.wouldRentIds),
   });
   return ({ shared, terms }) => {
-    const slots = sharing[shared].clone();
-    if (shared + 1 < sharing.length) slots.difference(sharing[shared + 1]);
+    const indexes = sharing[shared].clone();
+    if (shared + 1 < sharing.length) indexes.difference(sharing[shared + 1]);
     for (const [term, earners] of earning) {
-      if (terms[term]) slots.intersection(earners);
-      else slots.difference(earners);
+      if (terms[term]) indexes.intersection(earners);
+      else indexes.difference(earners);
     }
-    return slots;
+    return indexes;
   };
 }
 
 /**
  * The exact best items by score, without scoring them all. Items fall into a few groups within
  * which only the rating differs, and a group whose best score cannot make the page is not opened.
- * @param among the slots to choose from
+ * @param among the indexes to choose from
  * @param after the `score` and `liveOrder` of the last item of the page before
  */
 export function bestItems(live, among, taste, { limit, after }) {
   const leaders = new Leaders(limit, after);
   const sharing = sharingAtLeast(live, among, taste.styleTags);
-  const slotsOf = groupFinder(live, sharing, taste);
+  const indexesOf = groupFinder(live, sharing, taste);
   for (const group of groupsFor(taste.styleTags, sharing.length - 1)) {
     const { terms, bestScore } = group;
     if (!leaders.hasRoomFor(bestScore, Infinity)) break;
-    eachNewestFirst(slotsOf(group), (slot) => {
-      terms.rating = live.ratingAt(slot);
-      leaders.offer(scoreOf(terms), slot);
-      return leaders.hasRoomFor(bestScore, slot);
+    eachNewestFirst(indexesOf(group), (index) => {
+      terms.rating = live.ratingAt(index);
+      leaders.offer(scoreOf(terms), index);
+      return leaders.hasRoomFor(bestScore, index);
     });
   }
   return leaders.list.map(({ liveOrder }) => live.at(liveOrder));

@@ -30,7 +30,7 @@ export class SearchIndex {
     if (after) this.#words.add(after.liveOrder, newText);
   }
 
-  /** The slots of the items that match every word and filter. */
+  /** The indexes of the items that match every word and filter. */
   matching({ query, filters }, profileSizes) {
     const live = this.#live;
     const matches = live.all();
@@ -45,7 +45,7 @@ export class SearchIndex {
     const meaningful = words.filter((word) => !FILLER_WORDS.has(word));
     for (const word of new Set(meaningful.length > 0 ? meaningful : words)) {
       if (matches.isEmpty()) break;
-      matches.intersection(this.#words.slotsMatching(word));
+      matches.intersection(this.#words.indexesMatching(word));
     }
     return matches;
   }

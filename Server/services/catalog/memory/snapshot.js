@@ -1,6 +1,5 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { compareSizes } from '@clothing-rental/rules/sizes';
-import { InventoryIndex } from './inventoryIndex.js';
 import { LiveItems } from './liveItems.js';
 import { SearchIndex } from './searchIndex.js';
 import { shareParts } from './sharedParts.js';
@@ -50,7 +49,6 @@ const CHANGED_IDS = idsQuery(
 export class CatalogSnapshot {
   live = new LiveItems();
   search = new SearchIndex(this.live);
-  inventory = new InventoryIndex();
 
   #db;
   #items = new Map();
@@ -100,7 +98,6 @@ export class CatalogSnapshot {
     shareParts(item);
     const before = this.#items.get(item.id);
     this.#items.set(item.id, item);
-    this.inventory.put(item);
     const [liveBefore, liveNow] = [before, item].map((one) =>
       one?.status === 'live' ? one : null,
     );

@@ -1,6 +1,6 @@
 import { fold } from '@clothing-rental/rules/text';
-import SearchableMap from 'minisearch/SearchableMap';
 import { LRUCache } from 'lru-cache';
+import SearchableMap from 'minisearch/SearchableMap';
 import pluralize from 'pluralize';
 import { TypedFastBitSet } from 'typedfastbitset';
 
@@ -28,45 +28,45 @@ function formsIn(text) {
   return new Set(wordsOf(text).flatMap(withSingular));
 }
 
-/** Which slots hold each word, found forgivingly. Lists take a fraction of the memory of sets. */
+/** Which indexes hold each word, found forgivingly. Lists take a fraction of the memory of sets. */
 export class WordIndex {
-  #slotsByWord = new SearchableMap();
+  #indexesByWord = new SearchableMap();
 
-  add(slot, text) {
-    for (const word of formsIn(text)) this.#slotsByWord.fetch(word, () => []).push(slot);
+  add(index, text) {
+    for (const word of formsIn(text)) this.#indexesByWord.fetch(word, () => []).push(index);
   }
 
   /** @param text as it was added */
-  remove(slot, text) {
+  remove(index, text) {
     for (const word of formsIn(text)) {
-      const slots = this.#slotsByWord.get(word);
-      slots.splice(slots.indexOf(slot), 1);
-      if (slots.length === 0) this.#slotsByWord.delete(word);
+      const indexes = this.#indexesByWord.get(word);
+      indexes.splice(indexes.indexOf(index), 1);
+      if (indexes.length === 0) this.#indexesByWord.delete(word);
     }
   }
 
   /** A typo is assumed only when nothing matches the word as it stands. */
-  slotsMatching(word) {
+  indexesMatching(word) {
     const exact = this.#asTyped(word);
     const matches = new TypedFastBitSet();
-    for (const slots of new Set(exact.length > 0 ? exact : this.#withOneTypo(word))) {
-      for (const slot of slots) matches.add(slot);
+    for (const indexes of new Set(exact.length > 0 ? exact : this.#withOneTypo(word))) {
+      for (const index of indexes) matches.add(index);
     }
     return matches;
   }
 
   #lookUp(words) {
-    return words.map((word) => this.#slotsByWord.get(word)).filter(Boolean);
+    return words.map((word) => this.#indexesByWord.get(word)).filter(Boolean);
   }
 
   #asTyped(word) {
-    return [...this.#slotsByWord.atPrefix(word).values(), ...this.#lookUp(withSingular(word))];
+    return [...this.#indexesByWord.atPrefix(word).values(), ...this.#lookUp(withSingular(word))];
   }
 
   #withOneTypo(word) {
     if (word.length < SHORTEST_WORD_WITH_TYPO) return [];
     return [word, pluralize.singular(word)].flatMap((form) => {
-      const oneEditAway = this.#slotsByWord.fuzzyGet(form, 1).keys();
+      const oneEditAway = this.#indexesByWord.fuzzyGet(form, 1).keys();
       const swapped = withNeighborsSwapped(form).flatMap(withSingular);
       return this.#lookUp([...oneEditAway, ...swapped]);
     });

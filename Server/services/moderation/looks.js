@@ -2,10 +2,11 @@ import { REPORTS_TO_HIDE } from '@clothing-rental/rules/feed';
 import { notFound, Refusal } from '@clothing-rental/rules/refusal';
 import { pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
+import { checkMayRead } from '../feed/access.js';
+import { selectLooks, withTaggedItems } from '../feed/looks.js';
 import { notify } from '../notifications/notify.js';
 import { withdrawNotices } from '../notifications/updates.js';
-import { checkMayRead, notBlocked } from './access.js';
-import { selectLooks, withTaggedItems } from './looks.js';
+import { notBlocked } from '../visibility.js';
 
 const REPORT_COUNT = '(select count(*)::int from look_reports where look_id = l.id)';
 
@@ -29,8 +30,8 @@ function tellAuthor(context, authorId, status) {
 }
 
 /** Each member's report counts once. One that arrives just after the Look was hidden is kept. */
-export function reportLook(outside, member, lookId) {
-  return transaction(outside, async (context) => {
+export function reportLook(context, member, lookId) {
+  return transaction(context, async (context) => {
     await checkMayRead(context, member);
     const look = await context.db.one(
       `select author_id from looks l
@@ -77,8 +78,8 @@ async function clearAway(context, lookId, authorId) {
 }
 
 /** @param status 'visible' restores the Look and restarts its count; 'removed' is for good */
-export function moderateLook(outside, lookId, status) {
-  return transaction(outside, async (context) => {
+export function moderateLook(context, lookId, status) {
+  return transaction(context, async (context) => {
     const look = await context.db.one(
       'select author_id, status from looks where id = $1 for no key update',
       [lookId],

@@ -1,13 +1,13 @@
 import { deletionBlock } from '@clothing-rental/rules/account';
-import { transaction } from '../../database/transaction.js';
-import { publish } from '../../live/events.js';
-import { paymentPending, pendingCharge } from '../billing/ledger.js';
-import { readStanding } from '../shipping/standing.js';
-import { lockMember } from './members.js';
-import { endSessionsOf } from './sessions.js';
+import { publish } from '../database/events.js';
+import { transaction } from '../database/transaction.js';
+import { lockMember } from './accounts/members.js';
+import { endSessionsOf } from './accounts/sessions.js';
+import { paymentPending, pendingCharge } from './billing/ledger.js';
+import { readStanding } from './standing/standing.js';
 
-/** The books that outlive an account, and the column by which each refers to her. */
-const BOOKS = {
+/** The tables whose rows outlive an account, and the column by which each refers to the member. */
+const KEPT_RECORDS = {
   subscriptions: 'member_id',
   charges: 'member_id',
   purchases: 'member_id',
@@ -23,7 +23,7 @@ async function checkNothingOpen(context, memberId) {
   if (await pendingCharge(context, memberId)) throw paymentPending();
 }
 
-async function removeWhatQuotesHer({ db }, memberId) {
+async function removeQuotesOf({ db }, memberId) {
   await db.rows(
     `delete from notifications n using comments c join looks l on l.id = c.look_id
      where c.author_id = $1 and n.member_id = l.author_id
@@ -39,7 +39,7 @@ async function removeWhatQuotesHer({ db }, memberId) {
   );
 }
 
-async function passBooksToNobody(context, memberId) {
+async function anonymizeRecords(context, memberId) {
   const { db } = context;
   await db.rows('update shipments set address = null where member_id = $1', [memberId]);
   await db.rows(
@@ -48,13 +48,16 @@ async function passBooksToNobody(context, memberId) {
      where member_id = $1`,
     [memberId],
   );
-  const nobody = await db.one(
+  const anonymous = await db.one(
     `insert into members (role, email, password_hash, display_name, search_text, notif_prefs, created_at)
      values ('deleted', gen_random_uuid(), '', 'Deleted member', '', '{}', $1) returning id`,
     [context.now()],
   );
-  for (const [table, column] of Object.entries(BOOKS)) {
-    await db.rows(`update ${table} set ${column} = $2 where ${column} = $1`, [memberId, nobody.id]);
+  for (const [table, column] of Object.entries(KEPT_RECORDS)) {
+    await db.rows(`update ${table} set ${column} = $2 where ${column} = $1`, [
+      memberId,
+      anonymous.id,
+    ]);
   }
 }
 
@@ -62,8 +65,8 @@ async function passBooksToNobody(context, memberId) {
  * Her row really goes, taking all that is hers with it, so a request still in flight can add
  * nothing in her name afterwards.
  */
-export function deleteAccount(outside, memberId) {
-  return transaction(outside, async (context) => {
+export function deleteAccount(context, memberId) {
+  return transaction(context, async (context) => {
     // Members who reacted to each other's Looks would deadlock, so deletions take turns.
     await context.db.rows(`select pg_advisory_xact_lock(hashtext('account deletion'))`);
     await lockMember(context, memberId);
@@ -74,8 +77,8 @@ export function deleteAccount(outside, memberId) {
     // The stronger lock also waits for rows that are being added in her name.
     await context.db.rows('select from members where id = $1 for update', [memberId]);
     await checkNothingOpen(context, memberId);
-    await removeWhatQuotesHer(context, memberId);
-    await passBooksToNobody(context, memberId);
+    await removeQuotesOf(context, memberId);
+    await anonymizeRecords(context, memberId);
     await endSessionsOf(context, memberId);
     await context.db.rows('delete from members where id = $1', [memberId]);
     await publish(context, { type: 'accountDeleted' });

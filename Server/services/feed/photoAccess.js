@@ -1,5 +1,6 @@
 import { notFound } from '@clothing-rental/rules/refusal';
-import { checkMaySee, reviewShownTo } from '../feed/access.js';
+import { reviewShownTo } from '../visibility.js';
+import { checkMaySee } from './access.js';
 
 const CHECKS = {
   upload(_context, viewer, photo) {

@@ -10,15 +10,15 @@ export function unionOf(sets) {
   return union;
 }
 
-/** Calls `visit` on each slot below `before`, highest first, for as long as it returns true. */
+/** Calls `visit` on each index below `before`, highest first, for as long as it returns true. */
 export function eachNewestFirst({ words }, visit, before = Infinity) {
   const wordCount = Math.min(words.length, Math.ceil(before / BITS_PER_WORD));
-  for (let index = wordCount - 1; index >= 0; index -= 1) {
-    let word = words[index];
+  for (let wordIndex = wordCount - 1; wordIndex >= 0; wordIndex -= 1) {
+    let word = words[wordIndex];
     while (word !== 0) {
       const bit = BITS_PER_WORD - 1 - Math.clz32(word);
-      const slot = index * BITS_PER_WORD + bit;
-      if (slot < before && !visit(slot)) return;
+      const index = wordIndex * BITS_PER_WORD + bit;
+      if (index < before && !visit(index)) return;
       word ^= 1 << bit;
     }
   }

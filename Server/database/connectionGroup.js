@@ -5,7 +5,7 @@ const CONNECT_WITHIN_MS = 10_000;
 const KEEP_ALIVE_AFTER_MS = 10_000;
 
 /** Connections that can all be cut at once, after which new ones fail until `restore`. */
-export function createLine(connectionString) {
+export function createConnectionGroup(connectionString) {
   const sockets = new Set();
   let isCut = false;
 

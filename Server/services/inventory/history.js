@@ -1,14 +1,5 @@
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 
-/** Styles of every status for ops, the latest added first, with a count per status. */
-export async function listInventory(context, { q = '', status, cursor, limit }) {
-  const { inventory } = await context.catalog.refresh();
-  const before = cursor && Number(cursor);
-  const found = inventory.find({ query: q, status, before, limit: limit + 1 });
-  const { rows: items, nextCursor } = pageOf(found.items, limit);
-  return { items, nextCursor, counts: found.counts };
-}
-
 export async function stockLedger({ db }, itemId, { cursor, limit }) {
   const rows = await db.rows(
     `select l.id, l.size, l.change, l.stock_after, l.reason, l.shipment_id, l.created_at,
