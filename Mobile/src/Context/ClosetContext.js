@@ -11,12 +11,12 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { pagedQuery } from '../hooks/data/useServerData';
 import { catalogApi } from '../services/api/catalog';
 import { closetApi } from '../services/api/closet';
 import { shipmentsApi } from '../services/api/shipments';
 import { EditQueue } from '../services/editQueue';
 import { showLatestStock } from '../services/latestStock';
+import { pagedQuery } from '../services/pagedQuery';
 import { acceptIntoCache, entriesWith, favoriteIdsWith } from '../services/pendingEdits';
 import { createStore } from '../services/store';
 import { turnDown } from '../services/turnedDown';

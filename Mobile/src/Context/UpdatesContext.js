@@ -1,12 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
-import { usePushPermission } from '../hooks/usePushPermission';
 import { updatesApi } from '../services/api/updates';
 import { rankAgainLater } from '../services/latestStock';
 import { PushService } from '../services/push/PushService';
 import { fetchAfresh } from '../services/refreshing';
 import { useLiveTopic } from './LiveContext';
 import { useSession } from './SessionContext';
+import { usePushPermission } from './usePushPermission';
 
 const LATEST = ['latestUpdates'];
 

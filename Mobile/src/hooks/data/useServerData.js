@@ -7,6 +7,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { pagedQuery } from '../../services/pagedQuery';
 import { untilDoneOrOffline } from '../../services/refreshing';
 import { useOnline } from '../useOnline';
 
@@ -14,15 +15,6 @@ import { useOnline } from '../useOnline';
 
 export function useRecord(queryKey, queryFn, options) {
   return useQuery({ queryKey, queryFn, subscribed: useIsFocused(), ...options });
-}
-
-export function pagedQuery(queryKey, fetchPage) {
-  return {
-    queryKey,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-  };
 }
 
 export const idOf = (row) => row.id ?? row.itemId;
