@@ -9,8 +9,8 @@ import {
   useLayoutEffect,
   useMemo,
   useState,
-  useSyncExternalStore,
 } from 'react';
+import { createStore, useStore } from 'zustand';
 import { catalogApi } from '../services/api/catalog';
 import { closetApi } from '../services/api/closet';
 import { shipmentsApi } from '../services/api/shipments';
@@ -18,7 +18,6 @@ import { EditQueue } from '../services/editQueue';
 import { showLatestStock } from '../services/latestStock';
 import { pagedQuery } from '../services/pagedQuery';
 import { acceptIntoCache, entriesWith, favoriteIdsWith } from '../services/pendingEdits';
-import { createStore } from '../services/store';
 import { turnDown } from '../services/turnedDown';
 import { useMessages } from './MessagesContext';
 import { useMember } from './SessionContext';
@@ -60,7 +59,7 @@ function useEditQueue() {
     };
   }, [queue, client, showError]);
 
-  return [queue, useSyncExternalStore(queue.subscribe, queue.pending)];
+  return [queue, useStore(queue.store, ({ edits }) => edits)];
 }
 
 /** A function that makes an edit, unless the closet's rules refuse it, and returns whether it did. */
@@ -123,8 +122,8 @@ export function ClosetProvider({ children }) {
     [data, error, fetchStatus, refetch, entries, pieces, savedIds, edits, edit],
   );
 
-  const [store] = useState(() => createStore(closet));
-  useLayoutEffect(() => store.publish(closet), [store, closet]);
+  const [store] = useState(() => createStore(() => closet));
+  useLayoutEffect(() => store.setState(closet, true), [store, closet]);
 
   return (
     <StoreContext value={store}>
@@ -137,6 +136,5 @@ export const useCloset = () => use(ClosetContext);
 
 /** For what is on screen many times: it renders again only when `select(closet)` changes. */
 export function useClosetPart(select) {
-  const store = use(StoreContext);
-  return useSyncExternalStore(store.subscribe, () => select(store.read()));
+  return useStore(use(StoreContext), select);
 }

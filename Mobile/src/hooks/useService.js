@@ -1,20 +1,20 @@
 import { DEFAULT_SERVICE_NAME } from '@clothing-rental/rules/service';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
+import { createStore, useStore } from 'zustand';
 import { http } from '../services/api/client';
 import { storage } from '../services/device/storage';
-import { createStore } from '../services/store';
 import { useOnline } from './useOnline';
 
 const STORAGE_KEY = 'service';
 const UNNAMED = { name: DEFAULT_SERVICE_NAME };
 
 // It belongs to no account, so it is kept apart from the query cache and outlives a sign-out.
-const store = createStore({ ...UNNAMED, isLoading: true });
-const show = (service) => store.publish(replaceEqualDeep(store.read(), service));
+const store = createStore(() => ({ ...UNNAMED, isLoading: true }));
+const show = (service) => store.setState((shown) => replaceEqualDeep(shown, service), true);
 
 async function load() {
-  if (store.read().isLoading) {
+  if (store.getState().isLoading) {
     const stored = await storage.read(STORAGE_KEY);
     if (stored) show(stored);
   }
@@ -27,7 +27,7 @@ let loading = null;
 
 function refresh() {
   loading ??= load()
-    .catch(() => store.read().isLoading && show(UNNAMED))
+    .catch(() => store.getState().isLoading && show(UNNAMED))
     .finally(() => {
       loading = null;
     });
@@ -37,5 +37,5 @@ function refresh() {
 export function useService() {
   const isOnline = useOnline();
   useEffect(refresh, [isOnline]);
-  return useSyncExternalStore(store.subscribe, store.read);
+  return useStore(store);
 }

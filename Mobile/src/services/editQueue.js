@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import { isOutcomeUnknown } from './api/client';
 import { closetApi } from './api/closet';
 import { randomId } from './device/randomId';
@@ -23,9 +24,10 @@ export function forgetEdits(memberId) {
  * device, and sent one at a time, in order, each with a key that makes a repeat harmless.
  */
 export class EditQueue {
+  /** Holds the pending `edits`, for screens to follow. */
+  store = createStore(() => ({ edits: [] }));
+
   #storageKey;
-  #edits = [];
-  #listeners = new Set();
   #handlers = null;
   #loaded = null;
   #isSending = false;
@@ -36,18 +38,15 @@ export class EditQueue {
     this.#storageKey = storageKeyOf(memberId);
   }
 
-  pending = () => this.#edits;
-
-  subscribe = (listener) => {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
-  };
+  pending() {
+    return this.store.getState().edits;
+  }
 
   /** @param handlers `onAccepted(edit)`, `onRefused(edit, error)`, `onStuck()` and `onEmptied()` */
   start(handlers) {
     this.#handlers = handlers;
     this.#loaded ??= storage.read(this.#storageKey).then((stored) => {
-      this.#show([...(stored?.edits ?? []), ...this.#edits]);
+      this.#setPending([...(stored?.edits ?? []), ...this.pending()]);
     });
     this.send();
   }
@@ -58,17 +57,17 @@ export class EditQueue {
   }
 
   async add(edit) {
-    this.#show([...this.#edits, { ...edit, key: randomId() }]);
+    this.#setPending([...this.pending(), { ...edit, key: randomId() }]);
     await this.#save().finally(() => this.send());
   }
 
   async send() {
     await this.#loaded;
-    if (this.#isSending || this.#edits.length === 0) return;
+    if (this.#isSending || this.pending().length === 0) return;
     clearTimeout(this.#retryTimer);
     this.#isSending = true;
     try {
-      while (this.#handlers && this.#edits.length > 0) await this.#sendFirst();
+      while (this.#handlers && this.pending().length > 0) await this.#sendFirst();
       this.#serverFaults = 0;
       this.#handlers?.onEmptied();
     } catch (error) {
@@ -81,7 +80,7 @@ export class EditQueue {
   }
 
   async #sendFirst() {
-    const [edit] = this.#edits;
+    const [edit] = this.pending();
     try {
       await closetApi.sendEdit(edit);
       await this.#handlers?.onAccepted(edit);
@@ -91,17 +90,16 @@ export class EditQueue {
     }
     // Once stopped, the stored queue may be a later sign-in's, which will send this again.
     if (!this.#handlers) return;
-    this.#show(this.#edits.slice(1));
+    this.#setPending(this.pending().slice(1));
     await this.#save();
   }
 
-  #show(edits) {
-    this.#edits = edits;
-    this.#listeners.forEach((listener) => listener());
+  #setPending(edits) {
+    this.store.setState({ edits });
   }
 
   async #save() {
     await this.#loaded;
-    await storage.write(this.#storageKey, { version: FORMAT_VERSION, edits: this.#edits });
+    await storage.write(this.#storageKey, { version: FORMAT_VERSION, edits: this.pending() });
   }
 }

@@ -1,20 +1,9 @@
-import { useSyncExternalStore } from 'react';
+import { createStore, useStore } from 'zustand';
 
 const DOUBLE_TAP_MS = 500;
 
-const listeners = new Set();
+const store = createStore(() => ({ wasJustTapped: false }));
 let timer = null;
-
-function setTimer(next) {
-  clearTimeout(timer);
-  timer = next;
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 /*
  * A tap often puts another button under the finger: the next step, or the next member's box. So
@@ -22,9 +11,11 @@ function subscribe(listener) {
  */
 
 export function noteTap() {
-  setTimer(setTimeout(() => setTimer(null), DOUBLE_TAP_MS));
+  clearTimeout(timer);
+  timer = setTimeout(() => store.setState({ wasJustTapped: false }), DOUBLE_TAP_MS);
+  store.setState({ wasJustTapped: true });
 }
 
 export function useWasJustTapped() {
-  return useSyncExternalStore(subscribe, () => timer !== null);
+  return useStore(store, ({ wasJustTapped }) => wasJustTapped);
 }
