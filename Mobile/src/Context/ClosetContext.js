@@ -18,6 +18,8 @@ import { EditQueue } from '../services/editQueue';
 import { showLatestStock } from '../services/latestStock';
 import { pagedQuery } from '../services/pagedQuery';
 import { acceptIntoCache, entriesWith, favoriteIdsWith } from '../services/pendingEdits';
+import * as queryKeys from '../services/queryKeys';
+import { invalidate } from '../services/refreshing';
 import { turnDown } from '../services/turnedDown';
 import { useMessages } from './MessagesContext';
 import { useMember } from './SessionContext';
@@ -46,11 +48,7 @@ function useEditQueue() {
             'We can’t save your closet right now. Your changes are kept, and we’ll keep trying.',
         });
       },
-      onEmptied() {
-        for (const key of ['closet', 'favorites', 'favoriteIds', 'item']) {
-          client.invalidateQueries({ queryKey: [key] });
-        }
-      },
+      onEmptied: () => invalidate(client, queryKeys.afterQueuedEdits),
     });
     const stopWatching = onlineManager.subscribe((isOnline) => isOnline && queue.send());
     return () => {
@@ -70,7 +68,7 @@ function useEdit(queue) {
   return useCallback(
     (change) => {
       // Not the rendered entries, which lack the first half of a swap.
-      const saved = client.getQueryData(['closet'])?.entries ?? [];
+      const saved = client.getQueryData(queryKeys.closet())?.entries ?? [];
       try {
         if (isClosetEdit(change)) applyClosetEdit(entriesWith(saved, queue.pending()), change);
       } catch (refusal) {
@@ -89,12 +87,18 @@ function useEdit(queue) {
 export function ClosetProvider({ children }) {
   const [queue, edits] = useEditQueue();
   const edit = useEdit(queue);
-  const query = useQuery({ queryKey: ['closet'], queryFn: closetApi.read });
-  const savedIds = useQuery({ queryKey: ['favoriteIds'], queryFn: catalogApi.favoriteIds }).data;
+  const query = useQuery({ queryKey: queryKeys.closet(), queryFn: closetApi.read });
+  const savedIds = useQuery({
+    queryKey: queryKeys.favoriteIds(),
+    queryFn: catalogApi.favoriteIds,
+  }).data;
   const pieces =
-    useQuery({ queryKey: ['heldPieces'], queryFn: shipmentsApi.heldPieces }).data ?? NONE;
+    useQuery({ queryKey: queryKeys.heldPieces(), queryFn: shipmentsApi.heldPieces }).data ?? NONE;
   // Kept loaded so that Favorites opens offline even if she has not looked at it lately.
-  useInfiniteQuery({ ...pagedQuery(['favorites'], catalogApi.favorites), notifyOnChangeProps: [] });
+  useInfiniteQuery({
+    ...pagedQuery(queryKeys.favorites(), catalogApi.favorites),
+    notifyOnChangeProps: [],
+  });
   const { data, error, fetchStatus, refetch } = query;
 
   const client = useQueryClient();

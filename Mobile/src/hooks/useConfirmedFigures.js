@@ -2,22 +2,21 @@ import { figuresToCheck } from '@clothing-rental/rules/measurementUnits';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMember } from '../Context/SessionContext';
 import { confirmedFigures } from '../services/confirmedFigures';
-
-const QUERY_KEY = ['confirmedFigures'];
+import * as queryKeys from '../services/queryKeys';
 
 /** The member's stored figures that are still `toCheck`, and her word on them, kept on the device. */
 export function useConfirmedFigures() {
   const member = useMember();
   const client = useQueryClient();
   const { data: confirmed } = useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: queryKeys.confirmedFigures(),
     queryFn: () => confirmedFigures.read(member.id),
     networkMode: 'always',
     staleTime: Infinity,
   });
 
   function keep(figures) {
-    client.setQueryData(QUERY_KEY, figures);
+    client.setQueryData(queryKeys.confirmedFigures(), figures);
     // If the device can't store her answer, she is only asked again.
     return confirmedFigures.write(member.id, figures).catch(() => {});
   }

@@ -6,6 +6,7 @@ import { useCloset } from '../Context/ClosetContext';
 import { useMessages } from '../Context/MessagesContext';
 import { useMember } from '../Context/SessionContext';
 import { closetApi } from '../services/api/closet';
+import * as queryKeys from '../services/queryKeys';
 import { turnedDownIds } from '../services/turnedDown';
 import { useClosetActions } from './useClosetActions';
 import { useOnline } from './useOnline';
@@ -22,7 +23,7 @@ export function useShipFix() {
 
   const client = useQueryClient();
   const fill = useChange(() => closetApi.fill(turnedDownIds(client)), {
-    refreshes: ['closet'],
+    refreshes: queryKeys.afterFill,
     onError: showError,
     onSuccess({ addedItemIds: { length } }) {
       confirm(length > 0 ? `Added ${counted(length, 'piece')}` : 'Nothing more is in your size');

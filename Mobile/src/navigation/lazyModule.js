@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Loaded } from '../Components/status/Loaded';
+import * as queryKeys from '../services/queryKeys';
 
 /**
  * Code that the web build fetches only when it is needed. It loads as a query, so it waits for the
@@ -8,7 +9,7 @@ import { Loaded } from '../Components/status/Loaded';
 export function lazyModule(name, load) {
   function useModule() {
     return useQuery({
-      queryKey: ['module', name],
+      queryKey: queryKeys.lazyModule(name),
       queryFn: load,
       staleTime: 'static',
       structuralSharing: false,

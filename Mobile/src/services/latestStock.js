@@ -1,7 +1,6 @@
 import { editInPlace, inPages } from './editInPlace';
-
-/** The kinds of query that hold pages of `items`. */
-export const LISTS_OF_ITEMS = ['forYou', 'search', 'favorites'];
+import * as queryKeys from './queryKeys';
+import { invalidate } from './refreshing';
 
 /** Brings the stock of these items up to date in the lists that show them, without reordering any. */
 export function showLatestStock(client, items) {
@@ -11,10 +10,10 @@ export function showLatestStock(client, items) {
     const { status, sizes } = latest.get(item.id);
     return { ...item, status, sizes };
   }
-  for (const key of LISTS_OF_ITEMS) editInPlace(client, [key], inPages('items', updated));
+  for (const list of queryKeys.itemLists) editInPlace(client, list(), inPages('items', updated));
 }
 
 /** Has For You ranked anew when she next comes to it, and not under her finger. */
 export function rankAgainLater(client) {
-  return client.invalidateQueries({ queryKey: ['forYou'], refetchType: 'none' });
+  return invalidate(client, queryKeys.afterStockChange, { refetchType: 'none' });
 }

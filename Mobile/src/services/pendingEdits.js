@@ -1,5 +1,6 @@
 import { applyClosetEdit, isClosetEdit } from '@clothing-rental/rules/closet';
 import { Refusal } from '@clothing-rental/rules/refusal';
+import * as queryKeys from './queryKeys';
 
 /* What the server's last word looks like with edits laid over it. */
 
@@ -35,19 +36,21 @@ export function favoriteIdsWith(itemIds, edits) {
   return favoritesWith(items, edits).map((item) => item.id);
 }
 
+function favoritePagesWith(list, edits) {
+  const pages = list.pages.map((page) => ({ ...page, items: favoritesWith(page.items, edits) }));
+  return { ...list, pages };
+}
+
 /** Folds an edit that the server has accepted into the cached data. */
 export async function acceptIntoCache(client, edit) {
-  const updates = {
-    closet: (closet) => ({ ...closet, entries: entriesWith(closet.entries, [edit]) }),
-    favoriteIds: (itemIds) => favoriteIdsWith(itemIds, [edit]),
-    favorites: (list) => ({
-      ...list,
-      pages: list.pages.map((page) => ({ ...page, items: favoritesWith(page.items, [edit]) })),
-    }),
-  };
+  const updates = [
+    [queryKeys.closet(), (closet) => ({ ...closet, entries: entriesWith(closet.entries, [edit]) })],
+    [queryKeys.favoriteIds(), (itemIds) => favoriteIdsWith(itemIds, [edit])],
+    [queryKeys.favorites(), (list) => favoritePagesWith(list, [edit])],
+  ];
   // A reply that left the server before this edit must not land after it.
-  await Promise.all(Object.keys(updates).map((key) => client.cancelQueries({ queryKey: [key] })));
-  for (const [key, update] of Object.entries(updates)) {
-    client.setQueryData([key], (cached) => cached && update(cached));
+  await Promise.all(updates.map(([queryKey]) => client.cancelQueries({ queryKey })));
+  for (const [queryKey, update] of updates) {
+    client.setQueryData(queryKey, (cached) => cached && update(cached));
   }
 }

@@ -1,34 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { partialMatchKey, QueryClient } from '@tanstack/react-query';
 import { isOutcomeUnknown } from './api/client';
+import * as queryKeys from './queryKeys';
 
 const MUTATION_KEPT_MS = 500;
 
-// How many queries of each kind are kept for offline use. Android caps a stored value at 2 MB.
-const KEPT_OFFLINE = {
-  lookDraft: 1,
-  chatDraft: 50,
-  commentDraft: 20,
-  emailInvitation: 1,
-  picks: 1,
-  heldPieces: 1,
-  closet: 1,
-  favorites: 1,
-  favoriteIds: 1,
-  forYou: 1,
-  vocabulary: 1,
-  subscription: 1,
-  shipments: 2,
-  shipment: 5,
-  search: 6,
-  item: 60,
-};
-const PAGES_KEPT = { favorites: 12, forYou: 6, search: 3, shipments: 1 };
-
-function asStored(query) {
+function asStored(query, pageCount) {
   const { data } = query.state;
-  const pageCount = PAGES_KEPT[query.queryKey[0]];
   const trimmed = pageCount
     ? { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) }
     : data;
@@ -41,11 +20,12 @@ function serialize(client) {
   const newestFirst = [...client.clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
-  const queries = Object.entries(KEPT_OFFLINE)
-    .flatMap(([kind, count]) =>
-      newestFirst.filter((query) => query.queryKey[0] === kind).slice(0, count),
-    )
-    .map(asStored);
+  const queries = queryKeys.keptOffline.flatMap((kept) =>
+    newestFirst
+      .filter((query) => partialMatchKey(query.queryKey, kept.kind()))
+      .slice(0, kept.queries)
+      .map((query) => asStored(query, kept.pages)),
+  );
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 

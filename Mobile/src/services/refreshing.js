@@ -1,5 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 
+/** @param kinds one of the lists in queryKeys.js */
+export function invalidate(client, kinds, options) {
+  return Promise.all(
+    kinds.map((kind) => client.invalidateQueries({ queryKey: kind(), ...options })),
+  );
+}
+
 /** A refresh that loses the network waits for it to return. Whoever awaits this does not. */
 export function untilDoneOrOffline(refreshing) {
   let stopWatching;

@@ -1,4 +1,6 @@
-const KEY = ['turnedDown'];
+import * as queryKeys from './queryKeys';
+
+const KEY = queryKeys.removedItemIds();
 const REMEMBERED = 100;
 
 /** The items that she has lately taken out of her closet, which Fill must not put straight back. */

@@ -3,6 +3,7 @@ import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
 import { useDraft } from '../../hooks/forms/useDraft';
 import { useService } from '../../hooks/useService';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/Boxes';
 import { Note } from '../status/Notes';
@@ -15,7 +16,7 @@ export function EmailInvitation() {
   const { email, emailConfirmed } = useMember();
   const { standing } = useCloset();
   const { sendsMail } = useService();
-  const [{ isPutOff }, answer] = useDraft(['emailInvitation'], UNANSWERED);
+  const [{ isPutOff }, answer] = useDraft(queryKeys.emailInvitation(), UNANSWERED);
   if (emailConfirmed !== false || !standing?.subscription || !sendsMail || isPutOff) return null;
 
   return (

@@ -7,6 +7,7 @@ import { useCloset } from '../../Context/ClosetContext';
 import { useBillingChange } from '../../hooks/data/useBilling';
 import { useRecord } from '../../hooks/data/useServerData';
 import { BillingService } from '../../services/billing/BillingService';
+import * as queryKeys from '../../services/queryKeys';
 import { Segments } from '../controls/Segments';
 import { Column, Fact } from '../layout/Boxes';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
@@ -77,7 +78,7 @@ export function QuoteSheet({ plan, membership, onClose, onDone }) {
         )
       : BillingService.getQuote(plan.id, when);
   // The quote holds still while she reads it, and while a payment's outcome is unknown.
-  const query = useRecord(['quote', plan.id, when], fetchQuote, {
+  const query = useRecord(queryKeys.quote(plan.id, when), fetchQuote, {
     gcTime: 0,
     staleTime: Infinity,
   });

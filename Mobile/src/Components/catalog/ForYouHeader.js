@@ -7,6 +7,7 @@ import { usePages } from '../../hooks/data/useServerData';
 import { useShipFix } from '../../hooks/useShipFix';
 import { useShipmentList } from '../../hooks/data/useShipments';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 import { EmailInvitation } from '../account/EmailInvitation';
 import { MeasurementCheck } from '../account/MeasurementCheck';
 import { SlotMeter } from '../closet/SlotMeter';
@@ -80,7 +81,7 @@ function BoxStatus() {
 export function ForYouHeader() {
   const navigation = useNavigation();
   const hasProfile = hasFitProfile(useMember());
-  const previews = usePages(['previews'], catalogApi.previews, 'items');
+  const previews = usePages(queryKeys.previews(), catalogApi.previews, 'items');
   const waiting = previews.rows.length;
 
   return (

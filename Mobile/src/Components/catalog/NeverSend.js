@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
 import { useSession } from '../../Context/SessionContext';
 import { useChange } from '../../hooks/data/useServerData';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { MenuRow } from '../controls/MenuRows';
 import { Column } from '../layout/Boxes';
@@ -30,7 +31,7 @@ export function NeverSend({ item }) {
 
   // For You hides listed items by itself, but must ask again for those that were left out.
   const allow = useChange((entry) => setNeverSend(entry, false), {
-    refreshes: ['forYou'],
+    refreshes: queryKeys.afterNeverSendRemoval,
     onError: showError,
   });
   const ruleOut = useChange((entry) => setNeverSend(entry, true), {

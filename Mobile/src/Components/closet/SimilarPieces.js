@@ -3,6 +3,7 @@ import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
 import { useRecord } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 import { ItemLine } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';
 import { Section } from '../layout/Boxes';
@@ -15,7 +16,7 @@ const SHOWN = 4;
 export function SimilarPieces({ itemId, onChoose }) {
   const member = useMember();
   const { entries } = useCloset();
-  const similar = useRecord(['similar', itemId], () => catalogApi.similar(itemId));
+  const similar = useRecord(queryKeys.similar(itemId), () => catalogApi.similar(itemId));
 
   function list(items) {
     const offers = items

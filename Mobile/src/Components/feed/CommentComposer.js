@@ -2,6 +2,7 @@ import { COMMENT_LIMIT, QUICK_ANSWERS } from '@clothing-rental/rules/feed';
 import { useChange } from '../../hooks/data/useServerData';
 import { useDraft } from '../../hooks/forms/useDraft';
 import { feedApi } from '../../services/api/feed';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { Strip } from '../controls/Chips';
 import { Composer } from '../forms/Composer';
@@ -10,7 +11,7 @@ import { ErrorNote } from '../status/Notes';
 const BLANK = { text: '' };
 
 export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
-  const [{ text }, changeDraft] = useDraft(['commentDraft', lookId], BLANK);
+  const [{ text }, changeDraft] = useDraft(queryKeys.commentDraft(lookId), BLANK);
   const post = useChange((comment) => feedApi.postComment(lookId, comment), {
     onSuccess(comment, sent) {
       // She may have gone on typing while it was sent.

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLooks } from '../../hooks/data/useFeed';
+import * as queryKeys from '../../services/queryKeys';
 import { ViewSwitch } from '../controls/ViewSwitch';
 import { LookList } from './LookList';
 
@@ -32,7 +33,7 @@ export function Feed({ views, header }) {
   useEffect(() => navigation.addListener('tabPress', () => refetch()), [navigation, refetch]);
 
   function show(next) {
-    client.invalidateQueries({ queryKey: ['looks'], refetchType: 'none' });
+    client.invalidateQueries({ queryKey: queryKeys.looks(), refetchType: 'none' });
     navigation.setParams({ view: next });
   }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useMessages } from '../../Context/MessagesContext';
 import { useMember } from '../../Context/SessionContext';
 import { useChange } from '../../hooks/data/useServerData';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Column } from '../layout/Boxes';
@@ -16,7 +17,7 @@ function useChoiceSheet(onDone) {
   const { confirm } = useMessages();
   const [isOpen, setIsOpen] = useState(false);
   const change = useChange((choice) => choice.send(), {
-    refreshes: ['looks', 'comments', 'reviews', 'staff'],
+    refreshes: queryKeys.afterPostAction,
     onSuccess(_reply, choice) {
       setIsOpen(false);
       confirm(choice.done);

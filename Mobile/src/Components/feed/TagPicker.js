@@ -2,6 +2,7 @@ import { LOOK_TAG_LIMIT } from '@clothing-rental/rules/feed';
 import { useMessages } from '../../Context/MessagesContext';
 import { usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
+import * as queryKeys from '../../services/queryKeys';
 import { ItemLineWithCheck } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';
 import { toggled } from '../controls/Chips';
@@ -21,7 +22,7 @@ function Absence({ rented }) {
 }
 
 export function TagPicker({ value, onChange }) {
-  const rented = usePages(['rentedItems'], feedApi.rentedItems, 'items');
+  const rented = usePages(queryKeys.rentedItems(), feedApi.rentedItems, 'items');
   const { showError } = useMessages();
 
   function toggle(item) {

@@ -5,6 +5,7 @@ import { useRatePreview } from '../../hooks/data/useCatalog';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 import { GUTTER } from '../../theme/metrics';
 import { Button } from '../controls/Button';
 import { Column, Row } from '../layout/Boxes';
@@ -57,7 +58,7 @@ function TopOfStack({ item, next, onSkip }) {
 }
 
 export function PreviewStack({ onSeeRated }) {
-  const previews = usePages(['previews'], catalogApi.previews, 'items');
+  const previews = usePages(queryKeys.previews(), catalogApi.previews, 'items');
   const [skipCount, setSkipCount] = useState(0);
   const { rows } = previews;
   const at = (place) => rows[(skipCount + place) % rows.length];

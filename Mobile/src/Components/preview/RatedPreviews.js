@@ -2,6 +2,7 @@ import { useMessages } from '../../Context/MessagesContext';
 import { useRatePreview } from '../../hooks/data/useCatalog';
 import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 import { Card, Row } from '../layout/Boxes';
 import { PagedList } from '../layout/PagedList';
 import { EmptyState } from '../status/EmptyState';
@@ -34,7 +35,7 @@ function RatedCard({ saved }) {
 }
 
 export function RatedPreviews({ onSeeIncoming }) {
-  const list = usePages(['ratedPreviews'], catalogApi.ratedPreviews, 'ratings');
+  const list = usePages(queryKeys.ratedPreviews(), catalogApi.ratedPreviews, 'ratings');
   return (
     <PagedList
       list={list}

@@ -1,6 +1,7 @@
 import { useMessages } from '../../Context/MessagesContext';
 import { useChange, useRecord } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { Chip, Strip } from '../controls/Chips';
 import { Section } from '../layout/Boxes';
@@ -13,9 +14,9 @@ function describe({ query, filters }) {
 
 export function RecentSearches({ onChoose }) {
   const { showError } = useMessages();
-  const { data: searches } = useRecord(['searchHistory'], catalogApi.recentSearches);
+  const { data: searches } = useRecord(queryKeys.searchHistory(), catalogApi.recentSearches);
   const clear = useChange(catalogApi.clearSearches, {
-    refreshes: ['searchHistory'],
+    refreshes: queryKeys.afterSearchHistoryChange,
     onError: showError,
   });
   if (!searches?.length) return null;

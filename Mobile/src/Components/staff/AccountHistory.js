@@ -1,6 +1,7 @@
 import { ACCOUNT_ACTIONS } from '@clothing-rental/rules/account';
 import { usePages } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
+import * as queryKeys from '../../services/queryKeys';
 import { formatMoment } from '../../services/timeFormats';
 import { Button } from '../controls/Button';
 import { Card, Column, Section } from '../layout/Boxes';
@@ -21,7 +22,7 @@ function Event({ action, detail, actorName, createdAt }) {
 
 /** What staff have done to an account, if anything. */
 export function AccountHistory({ memberId }) {
-  const events = usePages(['staff', 'events', memberId], staffApi.events(memberId), 'events');
+  const events = usePages(queryKeys.staffEvents(memberId), staffApi.events(memberId), 'events');
   if (events.rows.length === 0 && !events.error) return null;
   return (
     <Section title="Changes by staff">

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useMember } from '../../Context/SessionContext';
 import { useChange } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
+import * as queryKeys from '../../services/queryKeys';
 import { MenuCard, MenuRow } from '../controls/MenuRows';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { SecretSheet } from './SecretSheet';
@@ -43,7 +44,7 @@ function changesFor({ role, active, manager }) {
 function ChangeSheet({ colleague, name, onClose }) {
   const { title, message, input, kind } = CHANGES[name];
   const change = useChange((changes) => staffApi.updateStaff(colleague.id, changes), {
-    refreshes: ['staff'],
+    refreshes: queryKeys.afterStaffChange,
     onSuccess: onClose,
   });
   return (
@@ -65,7 +66,9 @@ function NewPasswordSheet({ colleague, onClose }) {
       title={colleague.displayName}
       message="The old password stops working, and the account is signed out everywhere."
       action="Make a new password"
-      change={useChange(() => staffApi.giveNewPassword(colleague.id), { refreshes: ['staff'] })}
+      change={useChange(() => staffApi.giveNewPassword(colleague.id), {
+        refreshes: queryKeys.afterStaffChange,
+      })}
       present={({ password }) => ({
         secret: password,
         instructions: `Pass it on to ${colleague.displayName}, who can change it under Account. It is not shown again.`,

@@ -2,6 +2,7 @@ import { capitalize } from '@clothing-rental/rules/text';
 import { useState } from 'react';
 import { useChange } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/Boxes';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
@@ -30,7 +31,7 @@ export function ItemStatusMoves({ item }) {
   const [target, setTarget] = useState(null);
   const close = () => setTarget(null);
   const change = useChange((status) => staffApi.updateItem(item.id, { status }), {
-    refreshes: ['staff'],
+    refreshes: queryKeys.afterStaffChange,
     onSuccess: close,
   });
   const targets = { incoming: ['retired', 'live'], live: ['retired'], retired: [] }[item.status];

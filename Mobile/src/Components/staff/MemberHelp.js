@@ -6,6 +6,7 @@ import { useMessages } from '../../Context/MessagesContext';
 import { useChange } from '../../hooks/data/useServerData';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { staffApi } from '../../services/api/staff';
+import * as queryKeys from '../../services/queryKeys';
 import { formatMoment } from '../../services/timeFormats';
 import { EmailField } from '../account/CredentialFields';
 import { MenuGroup, MenuRow } from '../controls/MenuRows';
@@ -18,7 +19,8 @@ import { SecretSheet } from './SecretSheet';
 const CHECK_FIRST =
   'First make sure that it is really her. She is told, and your name is recorded.';
 
-const useAccountChange = (send, onSuccess) => useChange(send, { refreshes: ['staff'], onSuccess });
+const useAccountChange = (send, onSuccess) =>
+  useChange(send, { refreshes: queryKeys.afterStaffChange, onSuccess });
 
 function CorrectEmail({ member, onDone, onClose }) {
   const save = useAccountChange(

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useMessages } from '../../Context/MessagesContext';
 import { useChange } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
+import * as queryKeys from '../../services/queryKeys';
 import { RADIUS } from '../../theme/metrics';
 import { ItemLine } from '../catalog/ItemLine';
 import { Button } from '../controls/Button';
@@ -94,7 +95,7 @@ function ReportCard({ kind, post }) {
   const { confirm, showError } = useMessages();
   const isHidden = post.status === 'reported';
   const keep = useChange(() => staffApi.moderate(kind, post.id, 'visible'), {
-    refreshes: ['staff', kind],
+    refreshes: queryKeys.afterPostAction,
     onSuccess: () => confirm(isHidden ? 'Restored' : 'Kept'),
     onError: showError,
   });

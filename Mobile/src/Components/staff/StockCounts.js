@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useChange } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { MenuCard, MenuRow } from '../controls/MenuRows';
 import { ChoiceField, SubmitButton, TextField } from '../forms/Fields';
@@ -35,7 +36,7 @@ function CountSheet({ item, row, onClose }) {
   // The count that ops saw, so that a box shipped meanwhile is not silently counted back in.
   const [expectedStock, setExpectedStock] = useState(row?.stock ?? 0);
   const save = useChange((count) => staffApi.setStock(item.id, { ...count, expectedStock }), {
-    refreshes: ['staff'],
+    refreshes: queryKeys.afterStaffChange,
     onSuccess: onClose,
     onError: (error) => error.code === 'stock_changed' && setExpectedStock(error.details.stock),
   });

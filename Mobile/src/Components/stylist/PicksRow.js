@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '../../hooks/data/useServerData';
 import { stylistApi } from '../../services/api/stylist';
+import * as queryKeys from '../../services/queryKeys';
 import { ItemCard } from '../catalog/ItemCard';
 import { Strip } from '../controls/Chips';
 import { Section } from '../layout/Boxes';
 
 export function PicksRow() {
-  const { data: items } = useRecord(['picks'], stylistApi.picks);
+  const { data: items } = useRecord(queryKeys.picks(), stylistApi.picks);
   if (!items?.length) return null;
   return (
     <Section title="From your stylist">

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSearchPages } from '../../hooks/data/useServerData';
 import { usePausedText } from '../../hooks/usePausedText';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
 import { SearchBox } from '../controls/SearchBox';
 import { Sheet } from '../layout/Sheet';
@@ -15,7 +16,7 @@ import { ClientItem } from './ClientItem';
 export function PieceFinder({ title, client, buttonFor, error, onClose }) {
   const [text, setText] = useState('');
   const search = { query: usePausedText(text), filters: {} };
-  const results = useSearchPages(['search', search], catalogApi.search(search), 'items');
+  const results = useSearchPages(queryKeys.search(search), catalogApi.search(search), 'items');
 
   function renderResults() {
     if (results.rows.length === 0) return <Text tone="secondary">Nothing matches that.</Text>;

@@ -8,11 +8,12 @@ import { EmptyState } from '../../Components/status/EmptyState';
 import { useMessages } from '../../Context/MessagesContext';
 import { useChange, usePages } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
+import * as queryKeys from '../../services/queryKeys';
 
 export function BlockedScreen({ navigation }) {
   const { showError } = useMessages();
   const unblock = useChange(feedApi.unblock, {
-    refreshes: ['blocked', 'looks', 'reviews'],
+    refreshes: queryKeys.afterUnblock,
     onError: showError,
   });
 
@@ -37,7 +38,7 @@ export function BlockedScreen({ navigation }) {
   return (
     <Page title="Blocked members">
       <PagedList
-        list={usePages(['blocked'], feedApi.blocked, 'members')}
+        list={usePages(queryKeys.blocked(), feedApi.blocked, 'members')}
         renderRow={renderRow}
         empty={
           <EmptyState

@@ -5,12 +5,13 @@ import { PagedList } from '../../Components/layout/PagedList';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { usePages } from '../../hooks/data/useServerData';
 import { chargesApi } from '../../services/api/charges';
+import * as queryKeys from '../../services/queryKeys';
 
 export function ChargesScreen({ navigation }) {
   return (
     <Page title="Charges">
       <PagedList
-        list={usePages(['charges'], chargesApi.list, 'charges')}
+        list={usePages(queryKeys.charges(), chargesApi.list, 'charges')}
         header={<SimulatedCaption />}
         renderRow={(charge) => <ChargeCard charge={charge} />}
         empty={

@@ -22,6 +22,8 @@ import { useSession } from '../../Context/SessionContext';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useConfirmedFigures } from '../../hooks/useConfirmedFigures';
 import { deviceLocale } from '../../services/device/locale';
+import * as queryKeys from '../../services/queryKeys';
+import { invalidate } from '../../services/refreshing';
 
 function valuesOf(member) {
   return {
@@ -46,8 +48,8 @@ export function FitProfileScreen({ navigation }) {
     // What she typed has passed the form's own question, so For You need not ask again.
     await confirmFigures(profile);
     await updateMember({ ...profile, units });
-    client.resetQueries({ queryKey: ['forYou'] });
-    client.invalidateQueries({ queryKey: ['search'] });
+    for (const kind of queryKeys.resetByFitProfileChange) client.resetQueries({ queryKey: kind() });
+    invalidate(client, queryKeys.afterFitProfileChange);
     if (!isOnboarding) confirm('Fit profile saved');
     if (!navigation.isFocused()) return;
     if (isOnboarding) navigation.replace('Plans');

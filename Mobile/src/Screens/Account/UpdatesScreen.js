@@ -14,6 +14,7 @@ import { useMarkRead } from '../../hooks/data/useMarkRead';
 import { useOpenUpdate } from '../../hooks/useOpenUpdate';
 import { usePages } from '../../hooks/data/useServerData';
 import { updatesApi } from '../../services/api/updates';
+import * as queryKeys from '../../services/queryKeys';
 import { formatAge } from '../../services/timeFormats';
 
 function UpdateRow({ update }) {
@@ -37,7 +38,7 @@ function UpdateRow({ update }) {
 export function UpdatesScreen({ navigation }) {
   const { unread, push } = useUpdates();
   const { showError } = useMessages();
-  const list = usePages(['updates'], updatesApi.list, 'notifications');
+  const list = usePages(queryKeys.updates(), updatesApi.list, 'notifications');
   const markAll = useMarkRead(() => updatesApi.markAllRead(list.rows[0].id), {
     onError: showError,
   });

@@ -7,6 +7,7 @@ import { EmptyState } from '../../Components/status/EmptyState';
 import { useMember } from '../../Context/SessionContext';
 import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 
 // The order holds still while she looks at pieces, until she asks again or it has grown old.
 const HOLDS_STILL = { staleTime: 15 * 60 * 1000 };
@@ -14,7 +15,7 @@ const HOLDS_STILL = { staleTime: 15 * 60 * 1000 };
 export function ForYouScreen({ navigation }) {
   const { neverSend, sizes, styleTags } = useMember();
 
-  const queryKey = ['forYou', { sizes, styleTags }];
+  const queryKey = queryKeys.forYou({ sizes, styleTags });
   const list = usePages(queryKey, catalogApi.forYou, 'items', HOLDS_STILL);
   const { refetch } = list;
 

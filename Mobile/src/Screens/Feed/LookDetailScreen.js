@@ -18,6 +18,7 @@ import { useComments } from '../../hooks/data/useComments';
 import { useMayPost } from '../../hooks/data/useFeed';
 import { useRecord } from '../../hooks/data/useServerData';
 import { feedApi } from '../../services/api/feed';
+import * as queryKeys from '../../services/queryKeys';
 import { GUTTER } from '../../theme/metrics';
 
 function LookHeader({ look, comments }) {
@@ -53,7 +54,7 @@ function LookHeader({ look, comments }) {
 function LookDetail({ lookId, onGone }) {
   const member = useMember();
   const mayComment = useMayPost();
-  const record = useRecord(['look', lookId], () => feedApi.look(lookId));
+  const record = useRecord(queryKeys.look(lookId), () => feedApi.look(lookId));
   const comments = useComments(lookId);
   // With the socket down only the comments are polled, and their refusal closes the Look too.
   const query = isWithheld(comments) ? comments : record;

@@ -10,11 +10,12 @@ import { Loaded } from '../../Components/status/Loaded';
 import { Pill } from '../../Components/status/Notes';
 import { useRecord } from '../../hooks/data/useServerData';
 import { shipmentsApi } from '../../services/api/shipments';
+import * as queryKeys from '../../services/queryKeys';
 import { formatDate } from '../../services/timeFormats';
 
 export function ReceiptScreen({ navigation, route }) {
   const { purchaseId } = route.params;
-  const query = useRecord(['receipt', purchaseId], () => shipmentsApi.receipt(purchaseId));
+  const query = useRecord(queryKeys.receipt(purchaseId), () => shipmentsApi.receipt(purchaseId));
 
   return (
     <Page title="Receipt" footer={<Button label="Done" onPress={navigation.goBack} />}>

@@ -13,6 +13,7 @@ import { Note } from '../../Components/status/Notes';
 import { usePages, useRecord } from '../../hooks/data/useServerData';
 import { staffApi } from '../../services/api/staff';
 import { BillingService } from '../../services/billing/BillingService';
+import * as queryKeys from '../../services/queryKeys';
 
 async function readMember(memberId) {
   const [found, plans] = await Promise.all([staffApi.member(memberId), BillingService.getPlans()]);
@@ -40,8 +41,8 @@ function MemberHeader({ member, subscription, plans }) {
 
 export function MemberScreen({ route }) {
   const { memberId } = route.params;
-  const query = useRecord(['staff', 'member', memberId], () => readMember(memberId));
-  const charges = usePages(['staff', 'charges', memberId], staffApi.charges(memberId), 'charges');
+  const query = useRecord(queryKeys.staffMember(memberId), () => readMember(memberId));
+  const charges = usePages(queryKeys.staffCharges(memberId), staffApi.charges(memberId), 'charges');
 
   return (
     <Page title="Member">

@@ -17,6 +17,7 @@ import { usePages } from '../../hooks/data/useServerData';
 import { useStaffItem } from '../../hooks/data/useStaffData';
 import { reviewsApi } from '../../services/api/reviews';
 import { staffApi } from '../../services/api/staff';
+import * as queryKeys from '../../services/queryKeys';
 import { formatMoment } from '../../services/timeFormats';
 
 const REASONS = {
@@ -80,7 +81,7 @@ export function StockItemScreen({ navigation, route }) {
   const query = useStaffItem(itemId);
   const [view, setView] = useState('ledger');
   const { pagesOf, field, none, renderRow } = HISTORIES[view];
-  const history = usePages(['staff', view, itemId], pagesOf(itemId), field);
+  const history = usePages(queryKeys.staffItemHistory(itemId, view), pagesOf(itemId), field);
 
   const renderHeader = (item) => (
     <>

@@ -12,15 +12,16 @@ import { useMessages } from '../../Context/MessagesContext';
 import { useClient } from '../../hooks/data/useClient';
 import { useChange } from '../../hooks/data/useServerData';
 import { stylistApi } from '../../services/api/stylist';
+import * as queryKeys from '../../services/queryKeys';
 
 function Picks({ client, picks }) {
   const { showError } = useMessages();
   const [isFinding, setIsFinding] = useState(false);
   const add = useChange((item) => stylistApi.addPick(client.id, item.id), {
-    refreshes: ['client'],
+    refreshes: queryKeys.afterPickChange,
   });
   const remove = useChange((item) => stylistApi.removePick(client.id, item.id), {
-    refreshes: ['client'],
+    refreshes: queryKeys.afterPickChange,
     onError: showError,
   });
 

@@ -1,4 +1,5 @@
 import { BillingService } from '../../services/billing/BillingService';
+import * as queryKeys from '../../services/queryKeys';
 import { useChange, useRecord } from './useServerData';
 
 async function readMembership() {
@@ -11,9 +12,9 @@ async function readMembership() {
 
 /** Her `subscription`, or null, and the `plans`. */
 export function useMembership() {
-  return useRecord(['subscription'], readMembership);
+  return useRecord(queryKeys.subscription(), readMembership);
 }
 
 export function useBillingChange(change, handlers) {
-  return useChange(change, { refreshes: ['subscription', 'charges', 'closet'], ...handlers });
+  return useChange(change, { refreshes: queryKeys.afterBillingChange, ...handlers });
 }

@@ -1,12 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { catalogApi } from '../../services/api/catalog';
-import { LISTS_OF_ITEMS, showLatestStock } from '../../services/latestStock';
+import { showLatestStock } from '../../services/latestStock';
+import * as queryKeys from '../../services/queryKeys';
 import { useChange, useRecord } from './useServerData';
 
 function findInLists(client, itemId) {
-  const inCloset = client.getQueryData(['closet'])?.entries.map((entry) => entry.item) ?? [];
-  const picks = client.getQueryData(['picks']) ?? [];
-  return LISTS_OF_ITEMS.flatMap((key) => client.getQueriesData({ queryKey: [key] }))
+  const inCloset =
+    client.getQueryData(queryKeys.closet())?.entries.map((entry) => entry.item) ?? [];
+  const picks = client.getQueryData(queryKeys.picks()) ?? [];
+  return queryKeys.itemLists
+    .flatMap((list) => client.getQueriesData({ queryKey: list() }))
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
     .concat(inCloset, picks)
     .find((item) => item.id === itemId);
@@ -22,19 +25,19 @@ export function useItem(itemId) {
     return item;
   }
 
-  return useRecord(['item', itemId], fetchItem, {
+  return useRecord(queryKeys.item(itemId), fetchItem, {
     initialData: () => findInLists(client, itemId),
     initialDataUpdatedAt: 0,
   });
 }
 
 export function useVocabulary() {
-  return useRecord(['vocabulary'], catalogApi.vocabulary);
+  return useRecord(queryKeys.vocabulary(), catalogApi.vocabulary);
 }
 
 export function useRatePreview(item, handlers) {
   return useChange((rating) => catalogApi.ratePreview(item.id, rating), {
-    refreshes: ['previews', 'ratedPreviews'],
+    refreshes: queryKeys.afterPreviewRating,
     ...handlers,
   });
 }

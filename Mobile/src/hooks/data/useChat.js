@@ -5,6 +5,7 @@ import { useMember } from '../../Context/SessionContext';
 import { isOutcomeUnknown } from '../../services/api/client';
 import { stylistApi } from '../../services/api/stylist';
 import { randomId } from '../../services/device/randomId';
+import * as queryKeys from '../../services/queryKeys';
 import { applyLive, fetchAfresh } from '../../services/refreshing';
 import { useDraft } from '../forms/useDraft';
 import { usePages } from './useServerData';
@@ -20,7 +21,7 @@ function isCopyOf({ text, items, afterId }, message) {
 
 function useMessageList(threadId) {
   const client = useQueryClient();
-  const queryKey = ['chat', threadId];
+  const queryKey = queryKeys.chat(threadId);
   const list = usePages(queryKey, stylistApi.messages(threadId), 'messages');
   const catchUp = () => fetchAfresh(client, queryKey);
 
@@ -49,8 +50,8 @@ function useMessageList(threadId) {
 export function useChat(threadId) {
   const member = useMember();
   const { list, messages, add } = useMessageList(threadId);
-  const [draft, changeDraft] = useDraft(['chatDraft', threadId], BLANK);
-  const mutationKey = ['chat', threadId];
+  const [draft, changeDraft] = useDraft(queryKeys.chatDraft(threadId), BLANK);
+  const mutationKey = queryKeys.sendMessage(threadId);
 
   const changeOutbox = (change) => changeDraft(({ outbox }) => ({ outbox: change(outbox) }));
   const discard = ({ key }) =>

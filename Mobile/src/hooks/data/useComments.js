@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLiveTopic } from '../../Context/LiveContext';
 import { feedApi } from '../../services/api/feed';
+import * as queryKeys from '../../services/queryKeys';
 import { applyLive, fetchAfresh } from '../../services/refreshing';
 import { changeLook } from './useFeed';
 import { useRecord } from './useServerData';
@@ -16,7 +17,7 @@ const without = (comments, commentId) => comments.filter(({ id }) => id !== comm
 /** A Look's comments, oldest first, kept current over the socket or by polling. */
 export function useComments(lookId) {
   const client = useQueryClient();
-  const queryKey = ['comments', lookId];
+  const queryKey = queryKeys.comments(lookId);
   const { data, error, failureReason, fetchStatus, refetch } = useRecord(queryKey, () =>
     fetchFrom(lookId),
   );

@@ -5,16 +5,17 @@ import { useMember } from '../../Context/SessionContext';
 import { closetApi } from '../../services/api/closet';
 import { feedApi } from '../../services/api/feed';
 import { editInPlace, inPages } from '../../services/editInPlace';
+import * as queryKeys from '../../services/queryKeys';
 import { usePages } from './useServerData';
 
 export function useLooks(filter, options) {
-  return usePages(['looks', filter], feedApi.looks(filter), 'looks', options);
+  return usePages(queryKeys.looks(filter), feedApi.looks(filter), 'looks', options);
 }
 
 /** Whether she may post, like and comment. Undefined for staff, and until it is known. */
 export function useMayPost() {
   return useQuery({
-    queryKey: ['closet'],
+    queryKey: queryKeys.closet(),
     queryFn: closetApi.read,
     enabled: useMember().role === 'member',
     refetchOnMount: false,
@@ -25,8 +26,8 @@ export function useMayPost() {
 /** Changes a Look wherever it is loaded, without reordering any list. */
 export function changeLook(client, lookId, changesTo) {
   const changed = (look) => (look.id === lookId ? { ...look, ...changesTo(look) } : look);
-  editInPlace(client, ['look', lookId], changed);
-  editInPlace(client, ['looks'], inPages('looks', changed));
+  editInPlace(client, queryKeys.look(lookId), changed);
+  editInPlace(client, queryKeys.looks(), inPages('looks', changed));
 }
 
 function withLike(look, isLiked) {
@@ -41,14 +42,14 @@ export function useLike() {
     changeLook(client, lookId, (look) => withLike(look, isLiked));
 
   return useMutation({
-    mutationKey: ['like'],
+    mutationKey: queryKeys.setLike(),
     // Quick taps must reach the server in the order that she made them.
     scope: { id: 'like' },
     mutationFn: ({ lookId, isLiked }) => feedApi.setLike(lookId, isLiked),
     onMutate: show,
     onSuccess(_reply, like) {
       // A list that was being fetched meanwhile may have put the old answer back.
-      if (client.isMutating({ mutationKey: ['like'] }) === 1) show(like);
+      if (client.isMutating({ mutationKey: queryKeys.setLike() }) === 1) show(like);
     },
     onError(error, { lookId }) {
       // Each failed tap is undone by a tap's worth, so that any run of them ends where it began.

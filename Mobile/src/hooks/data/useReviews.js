@@ -1,20 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { reviewsApi } from '../../services/api/reviews';
+import * as queryKeys from '../../services/queryKeys';
 import { usePages, useRecord } from './useServerData';
 
 export function useReviews(itemId) {
-  return usePages(['reviews', itemId], reviewsApi.list(itemId), 'reviews');
+  return usePages(queryKeys.reviews(itemId), reviewsApi.list(itemId), 'reviews');
 }
 
 /** Her `review` of an item, or null; and the `sizeRented`, once she may write one. */
 export function useHerReview(itemId) {
-  return useRecord(['reviews', itemId, 'hers'], () => reviewsApi.hers(itemId));
+  return useRecord(queryKeys.ownReview(itemId), () => reviewsApi.hers(itemId));
 }
 
 /** The same, fetched afresh for each visit, as an earlier copy would put her old words in the form. */
 export function useReviewToEdit(itemId) {
   return useQuery({
-    queryKey: ['reviewToEdit', itemId],
+    queryKey: queryKeys.reviewToEdit(itemId),
     queryFn: () => reviewsApi.hers(itemId),
     gcTime: 0,
     staleTime: Infinity,
@@ -22,5 +23,5 @@ export function useReviewToEdit(itemId) {
 }
 
 export function useUnreviewedItems() {
-  return usePages(['unreviewedItems'], reviewsApi.unreviewedItems, 'items');
+  return usePages(queryKeys.unreviewedItems(), reviewsApi.unreviewedItems, 'items');
 }

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { catalogApi } from '../../services/api/catalog';
+import * as queryKeys from '../../services/queryKeys';
 import { usePausedText } from '../usePausedText';
 import { useChange, useSearchPages } from './useServerData';
 
@@ -16,11 +17,13 @@ export function useSearch() {
   const pausedQuery = usePausedText(text);
 
   const search = useMemo(() => ({ query: pausedQuery, filters }), [pausedQuery, filters]);
-  const results = useSearchPages(['search', search], catalogApi.search(search), 'items', {
+  const results = useSearchPages(queryKeys.search(search), catalogApi.search(search), 'items', {
     staleTime: FRESH_FOR_MS,
   });
 
-  const { mutate } = useChange(catalogApi.rememberSearch, { refreshes: ['searchHistory'] });
+  const { mutate } = useChange(catalogApi.rememberSearch, {
+    refreshes: queryKeys.afterSearchHistoryChange,
+  });
   const remember = useDebouncedCallback(mutate, SETTLED_AFTER_MS);
   const isBlank = !query && Object.keys(filters).length === 0;
 

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { pagedQuery } from '../../services/pagedQuery';
-import { untilDoneOrOffline } from '../../services/refreshing';
+import { invalidate, untilDoneOrOffline } from '../../services/refreshing';
 import { useOnline } from '../useOnline';
 
 /* A screen's data rests while another screen is over it, and is refreshed on the way back. */
@@ -59,13 +59,12 @@ export function useSearchPages(queryKey, fetchPage, field, options) {
 }
 
 /**
- * A change on the server. The kinds of data in `refreshes` are fetched again even if it fails,
- * since a failure often means that they have changed.
+ * A change on the server. `refreshes`, a list from queryKeys.js, is fetched again even if it fails,
+ * since a failure often means that the data has changed.
  */
 export function useChange(mutationFn, { mutationKey, refreshes = [], onSuccess, onError } = {}) {
   const client = useQueryClient();
-  const refresh = () =>
-    Promise.all(refreshes.map((key) => client.invalidateQueries({ queryKey: [key] })));
+  const refresh = () => invalidate(client, refreshes);
 
   return useMutation({
     mutationKey,

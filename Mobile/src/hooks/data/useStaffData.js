@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useLiveTopic } from '../../Context/LiveContext';
 import { staffApi } from '../../services/api/staff';
 import { stylistApi } from '../../services/api/stylist';
+import * as queryKeys from '../../services/queryKeys';
+import { invalidate } from '../../services/refreshing';
 import { usePausedText } from '../usePausedText';
 import { usePages, useRecord, useSearchPages } from './useServerData';
 
@@ -10,29 +12,29 @@ import { usePages, useRecord, useSearchPages } from './useServerData';
 export const KEPT_CURRENT = { refetchInterval: 10_000 };
 
 export function useWorkCounts() {
-  return useRecord(['staff', 'counts'], staffApi.counts, KEPT_CURRENT);
+  return useRecord(queryKeys.staffCounts(), staffApi.counts, KEPT_CURRENT);
 }
 
 export function useReported(kind) {
-  return usePages(['staff', 'reported', kind], staffApi.reported(kind), kind, KEPT_CURRENT);
+  return usePages(queryKeys.staffReported(kind), staffApi.reported(kind), kind, KEPT_CURRENT);
 }
 
 export function useTeam() {
-  return useRecord(['staff', 'team'], staffApi.team);
+  return useRecord(queryKeys.staffTeam(), staffApi.team);
 }
 
 export function useChats() {
-  return usePages(['chats'], stylistApi.chats, 'chats');
+  return usePages(queryKeys.chats(), stylistApi.chats, 'chats');
 }
 
 export function useChatsKeptCurrent() {
   const client = useQueryClient();
-  const catchUp = () => client.invalidateQueries({ queryKey: ['chats'] });
+  const catchUp = () => invalidate(client, queryKeys.afterChatActivity);
   useLiveTopic('inbox', { catchUp, onMessage: ({ subject }) => subject === 'chats' && catchUp() });
 }
 
 export function useStaffItem(itemId) {
-  return useRecord(['staff', 'item', itemId], () => staffApi.item(itemId), {
+  return useRecord(queryKeys.staffItem(itemId), () => staffApi.item(itemId), {
     enabled: Boolean(itemId),
   });
 }
@@ -45,6 +47,11 @@ export function useStaffSearch(field, fetchPages, filtersFor, options) {
   const [text, setText] = useState('');
   const q = usePausedText(text);
   const params = { q, ...filtersFor(q) };
-  const list = useSearchPages(['staff', field, params], fetchPages(params), field, options);
+  const list = useSearchPages(
+    queryKeys.staffSearch(field, params),
+    fetchPages(params),
+    field,
+    options,
+  );
   return { list, params, searchBox: { value: text, onChange: setText } };
 }

@@ -5,11 +5,11 @@ import { feedApi } from '../../services/api/feed';
 import { mediaApi } from '../../services/api/media';
 import { isOnDevice } from '../../services/device/photoFile';
 import { randomId } from '../../services/device/randomId';
+import * as queryKeys from '../../services/queryKeys';
 import { useDraft } from './useDraft';
 import { useChange } from '../data/useServerData';
 
 const BLANK = { key: null, photos: [], caption: '', taggedItemIds: [], askFeedback: false };
-const POSTING = ['postLook'];
 const ALREADY_POSTED =
   'Your earlier try was posted after all. Check the feed before posting again.';
 
@@ -37,7 +37,7 @@ async function postDraft({ key: earlierKey, photos, ...words }, change) {
 
 /** The Look that she is writing, and the way to post it. */
 export function useLookDraft({ onPosted, onFailed }) {
-  const [draft, change] = useDraft(['lookDraft'], BLANK);
+  const [draft, change] = useDraft(queryKeys.lookDraft(), BLANK);
 
   const checkPhotos = useEffectEvent(() => dropVanishedPhotos(draft, change));
   useEffect(() => {
@@ -45,8 +45,8 @@ export function useLookDraft({ onPosted, onFailed }) {
   }, []);
 
   const post = useChange(() => postDraft(draft, change), {
-    mutationKey: POSTING,
-    refreshes: ['looks'],
+    mutationKey: queryKeys.postLook(),
+    refreshes: queryKeys.afterNewLook,
     onError: onFailed,
     onSuccess() {
       change(BLANK);
@@ -55,7 +55,7 @@ export function useLookDraft({ onPosted, onFailed }) {
   });
 
   // She may have left and come back while an earlier visit was still posting it.
-  const isPosting = useIsMutating({ mutationKey: POSTING }) > 0;
+  const isPosting = useIsMutating({ mutationKey: queryKeys.postLook() }) > 0;
 
   return { draft, change, post, isPosting };
 }
