@@ -57,7 +57,7 @@ export function neverSendWords(item) {
   return [item.id, item.brand, item.category, ...item.colors, ...item.styleTags].map(fold);
 }
 
-/** The entries of her never-send list that rule this item out. */
+/** The entries of the member's never-send list that rule this item out. */
 export function neverSendMatches(item, neverSend) {
   if (neverSend.length === 0) return [];
   const words = neverSendWords(item);

@@ -29,7 +29,7 @@ function asDecimal(typed, integer, above, below) {
 }
 
 // Phone keyboards type curly quotes, many regions write a decimal comma, and 5'½" has 0 inches.
-function tidy(typed) {
+function normalize(typed) {
   return typed
     .replace(/[‘’′`´]/g, "'")
     .replace(/[“”″]/g, '"')
@@ -60,13 +60,13 @@ function numberAndUnit(text) {
 
 /** @returns `{ number, unit }`, whose unit is null if none is written; or null if unreadable */
 export function parseLength(typed) {
-  const text = tidy(typed);
+  const text = normalize(typed);
   return feetAndInches(FEET_AND_INCHES.exec(text)) ?? numberAndUnit(text);
 }
 
 /** The same for a height, where 5 6, 1m68, 1.68 and 168 each show their unit by their form. */
 export function parseHeight(typed) {
-  const text = tidy(typed);
+  const text = normalize(typed);
   const metric = METERS_AND_CM.exec(text);
   if (metric) return { number: Number(metric[1] + metric[2]), unit: 'cm' };
   const length = feetAndInches(LOOSE_FEET_AND_INCHES.exec(text)) ?? parseLength(text);
@@ -77,6 +77,6 @@ export function parseHeight(typed) {
 
 /** For a height such as 5.6, which is either 5'6" or 5'7.2": its `feet`, and its `rest` if any. */
 export function decimalFeetOf(typed) {
-  const match = DECIMAL_FEET.exec(tidy(typed));
+  const match = DECIMAL_FEET.exec(normalize(typed));
   return match && { feet: match[1], rest: match[2] };
 }

@@ -57,7 +57,8 @@ export function readOrAskUnit(field, typed, unit) {
 
 /**
  * The stored figures that look like inches saved as centimeters, less those `confirmed` as right.
- * @returns for each, its `field`, the stored `cm`, and the `inches` and `fixedCm` that she meant
+ * @returns for each, its `field`, the stored `cm`, and the `inches` and `fixedCm` that the member
+ * meant
  */
 export function figuresToCheck(profile, confirmed = {}) {
   const open = GIRTHS.filter((field) => profile[field] && profile[field] !== confirmed[field]);

@@ -44,7 +44,7 @@ export function parseMeasurement(field, typed) {
 }
 
 /** What to type instead, for the slips that are common in this field. */
-function adviceOn(field, text) {
+function hintFor(field, text) {
   if (field === 'bustCm' && BRA_SIZE.test(text)) {
     return `${text} is a bra size. Measure around the fullest part of your bust, or leave this empty.`;
   }
@@ -76,6 +76,6 @@ function problemWith(field, length, unit) {
 export function readMeasurement(field, typed, unit) {
   const length = parseMeasurement(field, typed);
   const problem = problemWith(field, length, unit);
-  if (problem) return { problem: adviceOn(field, String(typed).trim()) ?? problem };
+  if (problem) return { problem: hintFor(field, String(typed).trim()) ?? problem };
   return { cm: toCentimeters(length.number, length.unit ?? unit) };
 }

@@ -16,7 +16,9 @@ export function formatMoney(cents) {
   return `${cents < 0 ? '−' : ''}$${dollars}`;
 }
 
-/** Cents from dollars as people write them ("$1,250.5", "99,90", "1.250,00"), or null if unclear. */
+/**
+ * Cents from dollars as people write them ("$1,250.5", "99,90", "1.250,00"), or null if unclear.
+ */
 export function parseDollars(text) {
   const amount = text.trim().replace(CURRENCY_MARK, '');
   const match = AMOUNT_FORMS.map((form) => form.exec(amount)).find(Boolean);

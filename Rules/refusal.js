@@ -1,4 +1,4 @@
-/** A request that the product turns down, with a message fit to show. */
+/** A request that the product refuses, with a message fit to show. */
 export class Refusal extends Error {
   constructor(code, message, { status = 409, ...details } = {}) {
     super(message);

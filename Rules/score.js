@@ -12,13 +12,13 @@ export function hasFitProfile(member) {
   return member.sizes !== null || member.styleTags.length > 0;
 }
 
-export function styleTerm(itemTags, herTags) {
-  if (herTags.length === 0) return 0;
+export function styleTerm(itemTags, memberTags) {
+  if (memberTags.length === 0) return 0;
   let shared = 0;
   for (const tag of itemTags) {
-    if (herTags.includes(tag)) shared += 1;
+    if (memberTags.includes(tag)) shared += 1;
   }
-  return shared / herTags.length;
+  return shared / memberTags.length;
 }
 
 export function ratingTerm(item) {
@@ -27,7 +27,7 @@ export function ratingTerm(item) {
 
 /**
  * The five terms, each from 0 to 1.
- * @param taste her `styleTags`, `sizes`, `favoriteCategories` and `wouldRentIds` (a Set)
+ * @param taste the member's `styleTags`, `sizes`, `favoriteCategories` and `wouldRentIds` (a Set)
  */
 export function scoreTerms(item, taste) {
   return {
@@ -60,7 +60,7 @@ const WORDING = {
 
 const TERM_NAMES = Object.keys(WEIGHTS);
 
-/** What speaks for the item, strongest first. */
+/** The reasons to recommend the item, strongest first. */
 export function reasonsFor(terms, item, taste) {
   const points = (name) => WEIGHTS[name] * terms[name];
   const isWellRated = item.ratingCount > 0 && item.avgRating >= STARS_WORTH_MENTIONING;

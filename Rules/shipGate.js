@@ -14,14 +14,14 @@ export function isMonthlyShipmentUsed(subscription) {
   return subscription.cadence === 'monthly' && boxesLeft(subscription) <= 0;
 }
 
-/** How many pieces must come back before her next box. */
+/** How many pieces must come back before the member's next box. */
 export function piecesToReturn({ subscription, itemsOut, returnedSinceLastShipment }) {
   if (subscription.cadence === 'monthly') return itemsOut;
   const mustSwap = itemsOut >= subscription.slots || (itemsOut > 0 && !returnedSinceLastShipment);
   return Number(mustSwap);
 }
 
-/** What her last box still stands in the way of, if anything. */
+/** Why a member's last box blocks the next one, if it does. */
 export function holdOn(standing) {
   if (!standing.subscription) return null;
   if (standing.returnPending) return 'return_pending';
@@ -30,12 +30,12 @@ export function holdOn(standing) {
   return null;
 }
 
-/** The fewest and most pieces in her next box. */
+/** The fewest and most pieces in the member's next box. */
 export function boxSize({ subscription, itemsOut, returnPending, piecesNotSentBack }) {
   const { slots, cadence } = subscription;
   if (cadence === 'monthly') return { min: slots, max: slots };
   const staying = returnPending ? piecesNotSentBack : itemsOut;
-  // With every slot taken she plans for the box that follows a full return.
+  // With every slot taken the member plans for the box that follows a full return.
   return { min: 1, max: staying < slots ? slots - staying : slots };
 }
 
@@ -57,7 +57,7 @@ function whatIsOut(hold, itemsOut) {
 }
 
 // Names every condition that is left, so that meeting the first is not taken for a promise.
-function wayForward(hold, { subscription, piecesNotSentBack }, day) {
+function nextStepText(hold, { subscription, piecesNotSentBack }, day) {
   const isUsed = isMonthlyShipmentUsed(subscription);
   const stops = STOPS[subscription.pendingStatus];
   if (isUsed && stops)
@@ -80,14 +80,14 @@ function wayForward(hold, { subscription, piecesNotSentBack }, day) {
 
 function holdMessage(hold, standing, timeZone) {
   const day = formatDay(standing.subscription.currentPeriodEnd, timeZone);
-  return `${whatIsOut(hold, standing.itemsOut)} ${wayForward(hold, standing, day)}`;
+  return `${whatIsOut(hold, standing.itemsOut)} ${nextStepText(hold, standing, day)}`;
 }
 
 function closed(reason, message) {
   return { enabled: false, reason, message };
 }
 
-/** Why she cannot ship whatever her closet holds, or null. */
+/** Why the member cannot ship whatever her closet holds, or null. */
 export function standingBlock(standing, timeZone) {
   const { subscription } = standing;
   if (!subscription) return closed('no_plan', 'Choose a plan to ship your first box.');

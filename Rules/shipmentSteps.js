@@ -70,9 +70,9 @@ export function queuesOf(shipment) {
 /** The pieces that the work in `queue` is about. */
 export function piecesIn(shipment, queue) {
   if (queue === 'kept') return shipment.items.filter((piece) => piece.state === 'kept');
-  const theReturn = returnWithStatus(
+  const queuedReturn = returnWithStatus(
     shipment,
     { returning: 'started', cleaning: 'received' }[queue],
   );
-  return shipment.items.filter(({ itemId }) => theReturn?.itemIds.includes(itemId) ?? true);
+  return shipment.items.filter(({ itemId }) => queuedReturn?.itemIds.includes(itemId) ?? true);
 }

@@ -85,7 +85,7 @@ export function profileSizeFor(category, profileSizes) {
   return profileSizes?.[PROFILE_SIZE_OF_CATEGORY[category]] ?? null;
 }
 
-/** The item's sizes that are in stock and match hers, smallest first. */
+/** The item's sizes that are in stock and match the member's, smallest first. */
 export function stockedSizesFor(item, profileSizes) {
   const matching = sizesMatching(profileSizeFor(item.category, profileSizes));
   return item.sizes

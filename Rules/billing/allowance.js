@@ -6,7 +6,7 @@
  *   isSwapOwed           whether one of those is for a swap, which is a box ordered on Unlimited
  *
  * Unlimited counts no boxes, so nothing may pile up there: at most one swap is owed, and her next
- * swap makes it good. It is worth a box only if she moves to a monthly plan first.
+ * swap settles it. It is worth a box only if she moves to a monthly plan first.
  */
 
 const NOTHING_OWED = { boxesOwed: 0, isSwapOwed: false };

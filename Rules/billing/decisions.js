@@ -89,7 +89,7 @@ export function resume(account) {
 
 export function payOverdue(account) {
   const subscription = existing(account);
-  // A retry may have just paid it, which is what she wanted.
+  // A retry may have just paid it, which is what the member wanted.
   if (hasPaidPeriod(subscription)) return NO_CHANGE;
   if (subscription.status !== 'past_due') {
     throw new Refusal('nothing_due', 'Nothing is due. Resume your membership to ship again.');
@@ -105,7 +105,7 @@ function afterFailedRenewal(pastDueSince, now) {
   return { status: 'past_due', pastDueSince, nextRetryAt };
 }
 
-/** The days between her last try and the next, and whether that is the last. */
+/** The days between the member's last try and the next, and whether that is the last. */
 export function nextRetryOf({ pastDueSince, nextRetryAt }) {
   const day = Math.round((new Date(nextRetryAt) - new Date(pastDueSince)) / DAY_MS);
   const index = RETRY_DAYS.indexOf(day);
@@ -142,9 +142,9 @@ export function whenDue(account, piecesNotSentBack) {
   return { ...payOverdue(account), onFailure: afterFailedRenewal(subscription.pastDueSince, now) };
 }
 
-/** She pays the amount that she was shown, or nothing. */
+/** The member pays the amount that she was shown, or nothing. */
 export function checkAccepted(decision, expectedAmount) {
-  // What she asked for has already happened, so there is no price left to disagree about.
+  // What the member asked for has already happened, so there is no price left to disagree about.
   if (decision === NO_CHANGE) return;
   if (expectedAmount === undefined || expectedAmount === (decision.charge?.amount ?? 0)) return;
   const message = 'The price has changed since you saw it. Nothing was charged; please look again.';

@@ -17,7 +17,8 @@ function kindOf(before, decision) {
 }
 
 /**
- * What choosing a plan would mean: the charge now, the charge at renewal, and her next box.
+ * What choosing a plan would mean: the charge now, the charge at renewal, and the member's next
+ * box.
  * @param pieces `itemsOut` and `returnedSinceLastShipment`
  */
 export function quoteFor(account, pieces, planId, when) {

@@ -2,7 +2,7 @@ import { Refusal } from '../refusal.js';
 import { counted } from '../text.js';
 import { hasPaidPeriod } from './status.js';
 
-/* What holds for a member who has pieces out and no paid period. */
+/* The rules for a member who has pieces out and no paid period. */
 
 export const RETURN_OVERDUE_DAYS = 14;
 export const REMINDER_EVERY_DAYS = 7;
@@ -41,7 +41,7 @@ export function piecesRequest(status, standing) {
   return sentences.filter(Boolean).join(' ');
 }
 
-/** The words of a member's weekly reminder, or null if she needs none. */
+/** The text of a member's weekly reminder, or null if she needs none. */
 export function piecesReminder(standing) {
   const { subscription } = standing;
   if (hasPaidPeriod(subscription)) return null;

@@ -4,7 +4,16 @@ import { MEASUREMENTS, readMeasurement } from '../measurements.js';
 import { readOrAskUnit } from '../measurementUnits.js';
 import { DEFAULT_NOTIF_PREFS } from '../notifications.js';
 import { ONE_SIZE } from '../sizes.js';
-import { distinctList, flag, line, oneOf, photoUrl, requiredText, size, text } from './fields.js';
+import {
+  distinctList,
+  flag,
+  oneOf,
+  photoUrl,
+  requiredText,
+  singleLine,
+  size,
+  text,
+} from './fields.js';
 
 export const FIT_PREFS = ['fitted', 'relaxed'];
 
@@ -19,7 +28,7 @@ const password = z
 
 const newPassword = password.min(8, 'Use at least 8 characters.');
 
-const displayName = line('Name', 60);
+const displayName = singleLine('Name', 60);
 
 export const signInSchema = z.object({ email, password });
 
@@ -59,13 +68,13 @@ const ZIP_CODE = /^\d{5}([ -]?\d{4})?$/;
 export const addressSchema = z
   .object(
     {
-      name: line('Full name', 100),
-      line1: line('Street address', 120),
+      name: singleLine('Full name', 100),
+      line1: singleLine('Street address', 120),
       line2: text('Apartment or suite', 120).nullish(),
-      city: line('City', 80),
-      region: line('State', 80),
-      postalCode: line('ZIP code', 16),
-      country: line('Country', 60),
+      city: singleLine('City', 80),
+      region: singleLine('State', 80),
+      postalCode: singleLine('ZIP code', 16),
+      country: singleLine('Country', 60),
     },
     'An address is needed.',
   )
@@ -95,7 +104,7 @@ const profileSizes = z.object(
   'Sizes must have top, bottom and dress.',
 );
 
-export const neverSendEntry = line('A never-send entry', 100);
+export const neverSendEntry = singleLine('A never-send entry', 100);
 
 function profileFields(read) {
   return z.object({

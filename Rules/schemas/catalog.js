@@ -5,9 +5,9 @@ import {
   cents,
   distinctList,
   flag,
-  line,
   oneOf,
   photoUrls,
+  singleLine,
   size,
   text,
   wholeNumber,
@@ -26,10 +26,10 @@ const sizeRows = z
   );
 
 export const itemFields = z.object({
-  brand: line('Brand', 80),
-  name: line('Name', 120),
+  brand: singleLine('Brand', 80),
+  name: singleLine('Name', 120),
   category: oneOf('Category', CATEGORIES),
-  colors: distinctList('Colors', line('A color', 30).toLowerCase(), 10),
+  colors: distinctList('Colors', singleLine('A color', 30).toLowerCase(), 10),
   occasions: distinctList('Occasions', oneOf('An occasion', OCCASIONS), 20),
   styleTags: distinctList('Style tags', oneOf('A style tag', STYLE_TAGS), 20),
   retailPrice: cents('Retail price'),
@@ -64,7 +64,7 @@ export const searchFiltersSchema = z
     size,
     brand: itemFields.shape.brand,
     occasion: oneOf('Occasion', OCCASIONS),
-    color: line('Color', 30),
+    color: singleLine('Color', 30),
     inMySize: flag('inMySize'),
   })
   .partial();

@@ -6,7 +6,16 @@ import {
   LOOK_TAG_LIMIT,
   QUICK_ANSWERS,
 } from '../feed.js';
-import { distinctList, flag, id, line, oneOf, photoUrls, requiredText, text } from './fields.js';
+import {
+  distinctList,
+  flag,
+  id,
+  oneOf,
+  photoUrls,
+  requiredText,
+  singleLine,
+  text,
+} from './fields.js';
 
 export const lookSchema = z.object({
   photoUrls: photoUrls(LOOK_PHOTO_LIMIT).min(1, 'Add at least one photo.'),
@@ -22,7 +31,7 @@ export const commentSchema = z.object({
 
 export const announcementSchema = z.object({
   kind: oneOf('Kind', ['promo', 'service']),
-  title: line('Title', 80),
+  title: singleLine('Title', 80),
   body: requiredText('Message', 500),
 });
 

@@ -30,9 +30,12 @@ export function requiredText(label, limit) {
 }
 
 /** A required single line, such as a name. Pasted line breaks become spaces. */
-export function line(label, limit) {
+export function singleLine(label, limit) {
   return requiredText(label, limit).overwrite((value) => value.replace(/\s+/g, ' '));
 }
+
+// Server/services/catalogImport/columns.js imports it by this name.
+export { singleLine as line };
 
 /** One of a fixed list of words, whatever its case. */
 export function oneOf(label, words) {

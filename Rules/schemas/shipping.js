@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CLOSET_LIMIT } from '../closet.js';
 import { CONDITIONS, SHIPMENT_STATUSES } from '../shipmentSteps.js';
-import { cents, distinctList, flag, id, line, oneOf, size, wholeNumber } from './fields.js';
+import { cents, distinctList, flag, id, oneOf, singleLine, size, wholeNumber } from './fields.js';
 
 function pieceList(fields) {
   return z
@@ -40,7 +40,7 @@ export const purchaseSchema = z.object({
   price: cents('Price').optional(),
 });
 
-export const trackingSchema = z.object({ trackingCode: line('Tracking code', 60) });
+export const trackingSchema = z.object({ trackingCode: singleLine('Tracking code', 60) });
 
 export const shipmentStepSchema = trackingSchema
   .extend({ status: oneOf('Status', SHIPMENT_STATUSES) })

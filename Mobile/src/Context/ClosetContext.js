@@ -20,7 +20,7 @@ import { pagedQuery } from '../services/pagedQuery';
 import { acceptIntoCache, entriesWith, favoriteIdsWith } from '../services/pendingEdits';
 import * as queryKeys from '../services/queryKeys';
 import { invalidate } from '../services/refreshing';
-import { turnDown } from '../services/turnedDown';
+import { rememberRemoved } from '../services/removedItems';
 import { useMessages } from './MessagesContext';
 import { useMember } from './SessionContext';
 
@@ -60,7 +60,9 @@ function useEditQueue() {
   return [queue, useStore(queue.store, ({ edits }) => edits)];
 }
 
-/** A function that makes an edit, unless the closet's rules refuse it, and returns whether it did. */
+/**
+ * A function that makes an edit, unless the closet's rules refuse it, and returns whether it did.
+ */
 function useEdit(queue) {
   const client = useQueryClient();
   const { showError } = useMessages();
@@ -75,7 +77,7 @@ function useEdit(queue) {
         showError(refusal);
         return false;
       }
-      if (['remove', 'toFavorites'].includes(change.type)) turnDown(client, change.itemIds);
+      if (['remove', 'toFavorites'].includes(change.type)) rememberRemoved(client, change.itemIds);
       queue.add(change).catch(() => showError({ message: 'This device is out of storage.' }));
       return true;
     },
@@ -83,7 +85,7 @@ function useEdit(queue) {
   );
 }
 
-/** Her closet and hearts as she last left them: the server's word with unsent edits on top. */
+/** A member's closet and favorites: the server's data with unsent edits applied. */
 export function ClosetProvider({ children }) {
   const [queue, edits] = useEditQueue();
   const edit = useEdit(queue);
@@ -94,7 +96,7 @@ export function ClosetProvider({ children }) {
   }).data;
   const pieces =
     useQuery({ queryKey: queryKeys.heldPieces(), queryFn: shipmentsApi.heldPieces }).data ?? NONE;
-  // Kept loaded so that Favorites opens offline even if she has not looked at it lately.
+  // Kept loaded so that Favorites opens offline even if the member has not looked at it lately.
   useInfiniteQuery({
     ...pagedQuery(queryKeys.favorites(), catalogApi.favorites),
     notifyOnChangeProps: [],

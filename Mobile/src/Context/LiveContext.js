@@ -14,7 +14,7 @@ const LiveContext = createContext(null);
 
 export function LiveProvider({ children }) {
   const { token, refreshMember } = useSession();
-  // If the server closes it as signed out, asking for her record brings the 401 that ends this.
+  // If the server closes it as signed out, fetching the member gets the 401 that signs out.
   const [socket] = useState(() => new LiveSocket(token, refreshMember));
 
   useEffect(() => {
@@ -31,8 +31,8 @@ export function LiveProvider({ children }) {
 }
 
 /**
- * Hears a topic. `catchUp` runs whenever messages may have been missed: once the topic is heard,
- * and every 3 seconds while it is not.
+ * Subscribes to a topic. `catchUp` runs whenever messages may have been missed: once subscribed,
+ * and every 3 seconds until then.
  */
 export function useLiveTopic(topic, { onMessage, catchUp }) {
   const socket = use(LiveContext);

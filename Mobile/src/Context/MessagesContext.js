@@ -5,7 +5,9 @@ import { OFFLINE_MESSAGE } from '../services/api/client';
 const MessagesContext = createContext(null);
 const ShownContext = createContext(null);
 
-/** A confirmation fades by itself. An error stays until dismissed, and later ones wait behind it. */
+/**
+ * A confirmation fades by itself. An error stays until dismissed, and later ones wait behind it.
+ */
 export function MessagesProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [errors, setErrors] = useState([]);

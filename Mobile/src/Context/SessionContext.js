@@ -17,7 +17,7 @@ const MEMBER_KEY = 'member';
 
 const SessionContext = createContext(null);
 
-function createSessionActions(setAccount, setFarewell, signOuts) {
+function createSessionActions(setAccount, setSignOutMessage, signOuts) {
   let current = null;
 
   function show(account) {
@@ -25,45 +25,48 @@ function createSessionActions(setAccount, setFarewell, signOuts) {
     setAccount(account);
   }
 
-  function enter({ token, member, isNew }) {
-    setSession({ token, onEnded: () => leave('You have been signed out. Please sign in again.') });
+  function startSession({ token, member, isNew }) {
+    setSession({
+      token,
+      onEnded: () => endSession('You have been signed out. Please sign in again.'),
+    });
     setCrashReportMember(member.id);
     show({ token, member, isNew, cache: createAccountCache(member.id) });
   }
 
   /** The token goes last, so that the next launch finishes a sign-out that was cut short. */
-  async function forgetToken(token, { isAlive }) {
+  async function forgetToken(token, { needsRevoking }) {
     // Another tab of the browser may have signed someone else in.
     const isStored = (await keychain.read(TOKEN_KEY).catch(() => token)) === token;
     // Storage that fails must not leave the account open.
     if (isStored) await storage.remove(MEMBER_KEY).catch(reportCrash);
-    if (isAlive) await signOuts.add(token);
+    if (needsRevoking) await signOuts.add(token);
     if (isStored) await keychain.remove(TOKEN_KEY);
   }
 
   /**
-   * @param farewell what Welcome tells her
-   * @param isAlive whether the server has yet to end the session
+   * @param signOutMessage shown on the Welcome screen
+   * @param needsRevoking whether the server has yet to end the session
    */
-  async function leave(farewell, { isAlive = false } = {}) {
-    setFarewell(farewell);
+  async function endSession(signOutMessage, { needsRevoking = false } = {}) {
+    setSignOutMessage(signOutMessage);
     if (!current) return;
     const { token, cache } = current;
     setSession(null);
     setCrashReportMember(null);
     show(null);
-    await Promise.all([forgetToken(token, { isAlive }), cache.discard(), clearCachedFiles()]);
+    await Promise.all([forgetToken(token, { needsRevoking }), cache.discard(), clearCachedFiles()]);
   }
 
-  async function begin(reply) {
+  async function storeAndStart(reply) {
     await Promise.all([
       keychain.write(TOKEN_KEY, reply.token),
       storage.write(MEMBER_KEY, reply.member),
     ]);
-    enter(reply);
+    startSession(reply);
   }
 
-  async function keepMember(fetched) {
+  async function saveMember(fetched) {
     if (fetched.id !== current?.member.id) return;
     const member = replaceEqualDeep(current.member, fetched);
     if (member === current.member) return;
@@ -77,38 +80,39 @@ function createSessionActions(setAccount, setFarewell, signOuts) {
         keychain.read(TOKEN_KEY),
         storage.read(MEMBER_KEY),
       ]);
-      if (token && member) return enter({ token, member });
+      if (token && member) return startSession({ token, member });
       // A token without its member has outlived a sign-out that was cut short, or an iOS reinstall.
-      if (token) await Promise.all([forgetToken(token, { isAlive: true }), clearCachedFiles()]);
+      if (token)
+        await Promise.all([forgetToken(token, { needsRevoking: true }), clearCachedFiles()]);
       show(null);
     },
     signUp: (account) =>
-      accountApi.signUp(account).then((reply) => begin({ ...reply, isNew: true })),
-    signIn: (credentials) => accountApi.signIn(credentials).then(begin),
-    resetPassword: (reset) => accountApi.resetPassword(reset).then(begin),
-    signOut: () => leave('You are signed out.', { isAlive: true }),
+      accountApi.signUp(account).then((reply) => storeAndStart({ ...reply, isNew: true })),
+    signIn: (credentials) => accountApi.signIn(credentials).then(storeAndStart),
+    resetPassword: (reset) => accountApi.resetPassword(reset).then(storeAndStart),
+    signOut: () => endSession('You are signed out.', { needsRevoking: true }),
     async deleteAccount() {
       const { member } = await accountApi.remove();
       await Promise.all([
-        leave('Your account has been deleted.'),
+        endSession('Your account has been deleted.'),
         forgetEdits(member.id),
         confirmedFigures.forget(member.id),
       ]);
     },
-    refreshMember: () => accountApi.read().then(keepMember, () => {}),
-    updateMember: (changes) => accountApi.update(changes).then(keepMember),
-    changeEmail: (change) => accountApi.changeEmail(change).then(keepMember),
-    cancelEmailChange: () => accountApi.cancelEmailChange().then(keepMember),
-    confirmEmail: (typed) => accountApi.confirmEmail(typed).then(keepMember),
-    setNeverSend: (entry, listed) => accountApi.setNeverSend(entry, listed).then(keepMember),
+    refreshMember: () => accountApi.read().then(saveMember, () => {}),
+    updateMember: (changes) => accountApi.update(changes).then(saveMember),
+    changeEmail: (change) => accountApi.changeEmail(change).then(saveMember),
+    cancelEmailChange: () => accountApi.cancelEmailChange().then(saveMember),
+    confirmEmail: (typed) => accountApi.confirmEmail(typed).then(saveMember),
+    setNeverSend: (entry, listed) => accountApi.setNeverSend(entry, listed).then(saveMember),
   };
 }
 
 export function SessionProvider({ children }) {
   const [account, setAccount] = useState(undefined);
-  const [farewell, setFarewell] = useState(null);
+  const [signOutMessage, setSignOutMessage] = useState(null);
   const [signOuts] = useState(() => new SignOutQueue());
-  const [actions] = useState(() => createSessionActions(setAccount, setFarewell, signOuts));
+  const [actions] = useState(() => createSessionActions(setAccount, setSignOutMessage, signOuts));
 
   useEffect(() => {
     signOuts.start();
@@ -121,8 +125,8 @@ export function SessionProvider({ children }) {
   }, [actions]);
 
   const session = useMemo(
-    () => ({ isRestoring: account === undefined, farewell, ...account, ...actions }),
-    [account, farewell, actions],
+    () => ({ isRestoring: account === undefined, signOutMessage, ...account, ...actions }),
+    [account, signOutMessage, actions],
   );
   return <SessionContext value={session}>{children}</SessionContext>;
 }

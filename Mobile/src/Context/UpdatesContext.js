@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
 import { updatesApi } from '../services/api/updates';
-import { rankAgainLater } from '../services/latestStock';
+import { markRankingStale } from '../services/latestStock';
 import { PushService } from '../services/push/PushService';
 import * as queryKeys from '../services/queryKeys';
-import { fetchAfresh, invalidate } from '../services/refreshing';
+import { refetchLatest, invalidate } from '../services/refreshing';
 import { useLiveTopic } from './LiveContext';
 import { useSession } from './SessionContext';
 import { usePushPermission } from './usePushPermission';
@@ -23,7 +23,8 @@ function useArrivals(latest) {
       seenIds.add(notification.id);
       if (!notification.readAt) PushService.emit(notification);
       invalidate(client, queryKeys.afterNotification);
-      if (queryKeys.notificationsOfStockChange.includes(notification.kind)) rankAgainLater(client);
+      if (queryKeys.notificationsOfStockChange.includes(notification.kind))
+        markRankingStale(client);
     },
     [client, seenIds],
   );
@@ -54,11 +55,11 @@ export function UpdatesProvider({ children }) {
       if (type === 'push') arrive(notification);
       if (type !== 'changed') return;
       if (subject === 'member') refreshMember();
-      if (['updates', 'feed'].includes(subject)) fetchAfresh(client, queryKeys.latestUpdates());
+      if (['updates', 'feed'].includes(subject)) refetchLatest(client, queryKeys.latestUpdates());
       invalidate(client, queryKeys.afterChangedEvent[subject] ?? []);
     },
     catchUp() {
-      fetchAfresh(client, queryKeys.latestUpdates());
+      refetchLatest(client, queryKeys.latestUpdates());
       refreshMember();
     },
   });

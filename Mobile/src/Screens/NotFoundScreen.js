@@ -1,7 +1,7 @@
 import { Page } from '../Components/layout/Page';
 import { EmptyState } from '../Components/status/EmptyState';
 
-/** What the web build shows at an address that none of her role's screens has. */
+/** What the web build shows at an address that none of the user's role's screens has. */
 export function NotFoundScreen({ navigation }) {
   return (
     <Page title="Not found">

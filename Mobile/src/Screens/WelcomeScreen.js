@@ -22,8 +22,8 @@ const MODES = { signUp: 'I’m new', signIn: 'I’m a member' };
 export function WelcomeScreen() {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const { farewell } = useSession();
-  const [mode, setMode] = useState(farewell ? 'signIn' : 'signUp');
+  const { signOutMessage } = useSession();
+  const [mode, setMode] = useState(signOutMessage ? 'signIn' : 'signUp');
   const [reset, setReset] = useState({ name: 'ask', email: '' });
 
   function openReset(step) {
@@ -57,7 +57,7 @@ export function WelcomeScreen() {
             <ResetSteps start={reset} onCancel={() => setMode('signIn')} />
           ) : (
             <>
-              {farewell && <Note role="status" text={farewell} />}
+              {signOutMessage && <Note role="status" text={signOutMessage} />}
               <Segments
                 label="Sign up or sign in"
                 options={MODES}

@@ -4,7 +4,7 @@ import { useMember } from '../Context/SessionContext';
 import { confirmedFigures } from '../services/confirmedFigures';
 import * as queryKeys from '../services/queryKeys';
 
-/** The member's stored figures that are still `toCheck`, and her word on them, kept on the device. */
+/** The member's stored figures that are still `toCheck`, and her answers, kept on the device. */
 export function useConfirmedFigures() {
   const member = useMember();
   const client = useQueryClient();
@@ -17,7 +17,7 @@ export function useConfirmedFigures() {
 
   function keep(figures) {
     client.setQueryData(queryKeys.confirmedFigures(), figures);
-    // If the device can't store her answer, she is only asked again.
+    // If the device can't store the member's answer, she is only asked again.
     return confirmedFigures.write(member.id, figures).catch(() => {});
   }
 

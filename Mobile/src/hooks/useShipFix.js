@@ -7,7 +7,7 @@ import { useMessages } from '../Context/MessagesContext';
 import { useMember } from '../Context/SessionContext';
 import { closetApi } from '../services/api/closet';
 import * as queryKeys from '../services/queryKeys';
-import { turnedDownIds } from '../services/turnedDown';
+import { removedItemIds } from '../services/removedItems';
 import { useClosetActions } from './useClosetActions';
 import { useOnline } from './useOnline';
 import { useChange } from './data/useServerData';
@@ -22,7 +22,7 @@ export function useShipFix() {
   const { confirm, showError } = useMessages();
 
   const client = useQueryClient();
-  const fill = useChange(() => closetApi.fill(turnedDownIds(client)), {
+  const fill = useChange(() => closetApi.fill(removedItemIds(client)), {
     refreshes: queryKeys.afterFill,
     onError: showError,
     onSuccess({ addedItemIds: { length } }) {
@@ -47,7 +47,7 @@ export function useShipFix() {
     too_many: () => ({ label: `Keep top ${boxSize(standing).max}`, onPress: keepTopEntries }),
     too_few() {
       if (!member.sizes) return open('Add my sizes', 'FitProfile');
-      // The server fills from the closet that it has, so her edits must arrive first.
+      // The server fills from the closet that it has, so the member's edits must arrive first.
       const isBusy = fill.isPending || (isOnline && edits.length > 0);
       return { label: 'Fill my box', onPress: () => fill.mutate(), isBusy };
     },

@@ -72,7 +72,7 @@ const SCREENS = {
 };
 
 export function MemberNavigator() {
-  // Fetched behind the first screen, so that they are there if she goes offline.
+  // Fetched behind the first screen, so that they are there if the member goes offline.
   gestureScreens.useModule();
 
   return (

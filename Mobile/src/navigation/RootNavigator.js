@@ -40,11 +40,11 @@ function AfterRestore({ children }) {
 }
 
 export function RootNavigator({ incomingLinks }) {
-  const { token, member, cache, isNew, farewell } = useSession();
+  const { token, member, cache, isNew, signOutMessage } = useSession();
   if (!member) {
-    // The link that brought her stays in the address bar, and opens once she has signed in.
+    // The link stays in the address bar, and opens after sign-in.
     return (
-      <Navigation links={farewell ? SIGNED_OUT_LINKS : undefined}>
+      <Navigation links={signOutMessage ? SIGNED_OUT_LINKS : undefined}>
         <SignedOutNavigator />
       </Navigation>
     );

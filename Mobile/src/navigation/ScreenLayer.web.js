@@ -28,7 +28,7 @@ function StackLayer({ children }) {
   }, [isInFront]);
 
   function remember({ target }) {
-    // React also reports focus inside this screen's sheets, which are gone when she returns.
+    // React also reports focus inside this screen's sheets, which are gone when the user returns.
     if (screen.current?.contains(target)) lastFocused.current = target;
   }
 

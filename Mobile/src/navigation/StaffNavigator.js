@@ -1,5 +1,5 @@
 import { useMember } from '../Context/SessionContext';
-import { useChats, useChatsKeptCurrent } from '../hooks/data/useStaffData';
+import { useChats, useLiveChats } from '../hooks/data/useStaffData';
 import { EmailScreen } from '../Screens/Account/EmailScreen';
 import { NameAndPhotoScreen } from '../Screens/Account/NameAndPhotoScreen';
 import { PasswordScreen } from '../Screens/Account/PasswordScreen';
@@ -39,7 +39,7 @@ function OpsTabs() {
 }
 
 function StylistTabs() {
-  useChatsKeptCurrent();
+  useLiveChats();
   const badge = useChats().firstPage?.unanswered;
   const inbox = { name: 'Inbox', icon: 'chat', component: ChatsScreen, badge };
   return <TabsOf tabs={[inbox, ...COMMON_TABS]} />;

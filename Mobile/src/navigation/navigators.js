@@ -11,7 +11,7 @@ const Tabs = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 56;
 
-// A browser's Back retraces her steps. Android's goes to the first tab, and then leaves the app.
+// A browser's Back follows the history. Android's goes to the first tab, and then leaves the app.
 const BACK_IN_TABS = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 /** @param screens a component for each route's name */

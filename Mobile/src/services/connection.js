@@ -5,12 +5,12 @@ import { http } from './api/client';
 
 const PROBE_EVERY_MS = 3000;
 
-/** The API client records whether the server answered, so asking is all that it takes. */
+/** The API client records whether the server answered, so any request will do. */
 export function probeServer() {
   http.get('/health').catch(() => {});
 }
 
-/** Keeps Query's ideas of "online" and "in the foreground" true. Returns a function that stops. */
+/** Keeps Query's online and focus states up to date. Returns a function that stops. */
 export function watchConnection() {
   // NetInfo would poll a Google host on iOS. Only the server's own answers count here.
   NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -9,7 +9,9 @@ export function editInPlace(client, queryKey, change) {
   }
 }
 
-/** Turns a change to a row into a change to a paged list, whose pages hold their rows in `field`. */
+/**
+ * Turns a change to a row into a change to a paged list, whose pages hold their rows in `field`.
+ */
 export function inPages(field, changeRow) {
   const changePage = (page) => ({ ...page, [field]: page[field].map(changeRow) });
   return (list) => ({ ...list, pages: list.pages.map(changePage) });

@@ -2,7 +2,9 @@ import { editInPlace, inPages } from './editInPlace';
 import * as queryKeys from './queryKeys';
 import { invalidate } from './refreshing';
 
-/** Brings the stock of these items up to date in the lists that show them, without reordering any. */
+/**
+ * Brings the stock of these items up to date in the lists that show them, without reordering any.
+ */
 export function showLatestStock(client, items) {
   const latest = new Map(items.map((item) => [item.id, item]));
   function updated(item) {
@@ -13,7 +15,7 @@ export function showLatestStock(client, items) {
   for (const list of queryKeys.itemLists) editInPlace(client, list(), inPages('items', updated));
 }
 
-/** Has For You ranked anew when she next comes to it, and not under her finger. */
-export function rankAgainLater(client) {
+/** For You is fetched again when it is next opened, not while it is on screen. */
+export function markRankingStale(client) {
   return invalidate(client, queryKeys.afterStockChange, { refetchType: 'none' });
 }

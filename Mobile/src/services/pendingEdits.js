@@ -2,13 +2,13 @@ import { applyClosetEdit, isClosetEdit } from '@clothing-rental/rules/closet';
 import { Refusal } from '@clothing-rental/rules/refusal';
 import * as queryKeys from './queryKeys';
 
-/* What the server's last word looks like with edits laid over it. */
+/* The server's latest data with unsent edits applied. */
 
 function entriesAfter(entries, edit) {
   try {
     return applyClosetEdit(entries, edit);
   } catch (error) {
-    // The server will refuse it too, and she is told then.
+    // The server will refuse it too, and the member is told then.
     if (error instanceof Refusal) return entries;
     throw error;
   }

@@ -3,7 +3,10 @@ import { storage } from './device/storage';
 
 const KEY = 'pendingReset';
 
-/** The address that a reset code was asked for. A phone may end the app while she reads her mail. */
+/**
+ * The address that a reset code was asked for. A phone may end the app while the user reads her
+ * mail.
+ */
 export const pendingReset = {
   remember: (email) =>
     storage.write(KEY, { email, expiresAt: Date.now() + RESET_CODE_MINUTES * 60_000 }),

@@ -41,7 +41,7 @@ export function createAccountCache(memberId) {
         gcTime: Infinity,
         retry: (failures, error) => failures < 2 && isOutcomeUnknown(error),
       },
-      // A change is tried at once and fails aloud. Only closet edits wait for the network.
+      // A change is tried at once and shows its error. Only closet edits wait for the network.
       mutations: { networkMode: 'always', gcTime: MUTATION_KEPT_MS },
     },
   });

@@ -136,7 +136,7 @@ export const afterChangedEvent = {
   updates: [updates],
 };
 
-/** Fetched again only when next shown, so that nothing moves under the member's finger. */
+/** Fetched again only when next shown, so that a list on screen keeps its order. */
 export const afterStockChange = [forYou];
 export const notificationsOfStockChange = ['box_ready', 'closet_back_in_stock', 'preview_live'];
 

@@ -16,8 +16,10 @@ export function untilDoneOrOffline(refreshing) {
   return Promise.race([refreshing, offline]).finally(stopWatching);
 }
 
-/** Fetches data that is newer than this call: a fetch already under way may have missed something. */
-export async function fetchAfresh(client, queryKey) {
+/**
+ * Fetches data that is newer than this call: a fetch already under way may have missed something.
+ */
+export async function refetchLatest(client, queryKey) {
   const joinOrFetch = () => client.refetchQueries({ queryKey }, { cancelRefetch: false });
   if (client.isFetching({ queryKey })) await joinOrFetch();
   await joinOrFetch();
@@ -27,5 +29,5 @@ export async function fetchAfresh(client, queryKey) {
 export function applyLive(client, queryKey, change) {
   client.setQueryData(queryKey, (data) => data && change(data));
   // A reply that is on its way may be from before this event.
-  if (client.isFetching({ queryKey })) fetchAfresh(client, queryKey);
+  if (client.isFetching({ queryKey })) refetchLatest(client, queryKey);
 }

@@ -29,7 +29,7 @@ export function CodeField(field) {
   );
 }
 
-/** @param isNew whether she is choosing it, and not recalling it */
+/** @param isNew whether the user is choosing it, and not recalling it */
 export function PasswordField({ isNew, ...field }) {
   const [isShown, setIsShown] = useState(false);
   return (

@@ -5,7 +5,7 @@ import { Button } from '../controls/Button';
 import { SubmitButton, TextField } from '../forms/Fields';
 import { EmailField, PasswordField } from './CredentialFields';
 
-/** @param onForgot gets the email that she has typed so far */
+/** @param onForgot gets the email that the user has typed so far */
 export function CredentialsForm({ isNew, email, onForgot }) {
   const { signUp, signIn } = useSession();
   const blank = { displayName: '', email, password: '' };

@@ -7,12 +7,15 @@ import { Button } from '../controls/Button';
 import { Card, Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 
-function questionOn({ field, cm, inches }, units) {
+function questionFor({ field, cm, inches }, units) {
   const saved = `${formatAsTyped(field, cm, units)} ${units}`;
   return `${MEASUREMENTS[field].label} is saved as ${saved}. Did you mean ${inches}\u00A0in?`;
 }
 
-/** Asks about stored figures that look like inches saved as centimeters, until she has answered. */
+/**
+ * Asks about stored figures that look like inches saved as centimeters, until the member has
+ * answered.
+ */
 export function MeasurementCheck({ onEdit }) {
   const { member, updateMember } = useSession();
   const { confirm, showError } = useMessages();
@@ -55,7 +58,7 @@ export function MeasurementCheck({ onEdit }) {
       <Column gap={2}>
         {toCheck.map((figure) => (
           <Text key={figure.field} variant="small" tone="secondary">
-            {questionOn(figure, member.units)}
+            {questionFor(figure, member.units)}
           </Text>
         ))}
       </Column>

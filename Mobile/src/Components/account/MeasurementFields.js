@@ -18,8 +18,8 @@ const EXAMPLE_HEIGHT = { cm: '168', in: `5'6"` };
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' });
 
 /**
- * The form holds only what she types. A stored figure has no value in it until she edits it, so it
- * is shown in either unit and never sent again.
+ * The form holds only what the member types. A stored figure has no value in it until she edits it,
+ * so it is shown in either unit and never sent again.
  */
 export function unfilledMeasurements(member) {
   return Object.fromEntries(NAMES.map((name) => [name, member[name] ? undefined : '']));
@@ -32,7 +32,7 @@ function MeasurementField({ form, name, units, onChangeUnits }) {
   const { label } = MEASUREMENTS[name];
   const isHeight = name === 'heightCm';
 
-  // Her other numbers are most likely in the same unit, so the switch follows her answer.
+  // The other numbers are most likely in the same unit, so the switch follows the answer.
   function answer(unit) {
     form.setValue(name, `${typed.trim()} ${unit}`, { shouldDirty: true, shouldValidate: true });
     onChangeUnits(unit);
@@ -71,7 +71,7 @@ function MeasurementField({ form, name, units, onChangeUnits }) {
 export function MeasurementFields({ form, units, onChangeUnits }) {
   const { getValues, trigger } = form;
 
-  // The switch changes what her numbers mean, and so which of them are in doubt.
+  // The switch changes what the member's numbers mean, and so which of them are in doubt.
   useEffect(() => {
     const filled = NAMES.filter((name) => getValues(name));
     if (filled.length > 0) trigger(filled);

@@ -4,7 +4,7 @@ import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
 import { nextBillingFact, STATUS_PILLS } from './billingWording';
 
-// A downgrade can leave her with more out than her plan holds.
+// A downgrade can leave the member with more out than her plan holds.
 function slotsText({ itemsOut, slots }) {
   return itemsOut > slots ? `${itemsOut}, on ${slots} slots` : `${itemsOut} of ${slots} slots`;
 }

@@ -62,7 +62,7 @@ function accept({ kind, planId, amount }, when) {
   return BillingService.changePlan(planId, { when, expectedAmount: amount });
 }
 
-/** Shows all that choosing `plan` means before she confirms. Closing it charges nothing. */
+/** Shows all that choosing `plan` means before the member confirms. Closing it charges nothing. */
 export function QuoteSheet({ plan, membership, onClose, onDone }) {
   const [{ subscription, plans }] = useState(membership);
   const { standing } = useCloset();
@@ -77,7 +77,7 @@ export function QuoteSheet({ plan, membership, onClose, onDone }) {
           plan.id,
         )
       : BillingService.getQuote(plan.id, when);
-  // The quote holds still while she reads it, and while a payment's outcome is unknown.
+  // The quote is not refetched while it is open, or while a payment's outcome is unknown.
   const query = useRecord(queryKeys.quote(plan.id, when), fetchQuote, {
     gcTime: 0,
     staleTime: Infinity,

@@ -21,7 +21,7 @@ export function planTerms({ slots, cadence }) {
     : [`Up to ${slots} pieces at a time`, 'Swap as often as you like, even weekly'];
 }
 
-/** What the end of her period or her overdue payment holds, as a label and a value. */
+/** What happens at the period's end or to an overdue payment, as a label and a value. */
 export function nextBillingFact(subscription, plans) {
   const { status, pendingStatus, pendingPlanId, currentPeriodEnd, nextRetryAt } = subscription;
   if (status === 'past_due') return { label: 'Next payment try', value: formatDay(nextRetryAt) };

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useClosetActions } from '../../hooks/useClosetActions';
 import { Button } from '../controls/Button';
 
-/** Item Detail's main action. `entry` is the item's place in her closet, if it has one. */
+/** Item Detail's main action. `entry` is the item's place in the member's closet, if it has one. */
 export function ClosetButton({ item, size, entry, onNeedsSize }) {
   const navigation = useNavigation();
   const { put } = useClosetActions();

@@ -41,21 +41,21 @@ function PiecesOut({ shipments }) {
   const navigation = useNavigation();
   const { gate, standing } = useCloset();
   const [latest] = shipments;
-  const isOnlyNews = shipments.length === 1 || !latest.deliveredAt;
-  const action = isOnlyNews
+  const isStatusOnly = shipments.length === 1 || !latest.deliveredAt;
+  const action = isStatusOnly
     ? {
         label: 'View box',
         onPress: () => navigation.navigate('ShipmentDetail', { shipmentId: latest.id }),
       }
     : { label: 'View boxes', onPress: () => navigation.navigate('Shipments') };
-  const title = isOnlyNews
+  const title = isStatusOnly
     ? headlineOf(latest)
     : `${counted(standing.itemsOut, 'piece')} in ${shipments.length} boxes`;
-  const message = isOnlyNews ? nextStepOf(latest) : gate.message;
+  const message = isStatusOnly ? nextStepOf(latest) : gate.message;
   return <BoxCard title={title} message={message} action={{ kind: 'secondary', ...action }} />;
 }
 
-/** Where her box stands, and the one thing to do next. */
+/** The status of the member's box, and the next action. */
 function BoxStatus() {
   const navigation = useNavigation();
   const { gate } = useCloset();

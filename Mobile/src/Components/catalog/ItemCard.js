@@ -15,21 +15,25 @@ import { Heart } from './Heart';
 
 function Availability({ item, member }) {
   const inStock = item.sizes.filter(({ stock }) => stock > 0).map(({ size }) => size);
-  const hers = stockedSizesFor(item, member.sizes);
+  const matchingSizes = stockedSizesFor(item, member.sizes);
   const stocked = inStock.map((size) => (
     <Text
       key={size}
-      variant={hers.includes(size) ? 'tag' : 'caption'}
-      tone={hers.includes(size) ? 'success' : 'secondary'}
+      variant={matchingSizes.includes(size) ? 'tag' : 'caption'}
+      tone={matchingSizes.includes(size) ? 'success' : 'secondary'}
     >
       {`${size}  `}
     </Text>
   ));
-  const absence = { incoming: 'Coming soon', retired: 'No longer rented', live: 'Sold out' };
+  const unavailableText = {
+    incoming: 'Coming soon',
+    retired: 'No longer rented',
+    live: 'Sold out',
+  };
 
   return (
     <Text variant="caption" tone="secondary">
-      {item.status === 'live' && inStock.length > 0 ? stocked : absence[item.status]}
+      {item.status === 'live' && inStock.length > 0 ? stocked : unavailableText[item.status]}
     </Text>
   );
 }

@@ -11,7 +11,9 @@ function inPairs(items) {
     .filter((_pair, index) => index % 2 === 0);
 }
 
-/** A list of pairs, since FlashList's own grid overlaps its rows when a row's taller card shrinks. */
+/**
+ * A list of pairs, since FlashList's own grid overlaps its rows when a row's taller card shrinks.
+ */
 export function ItemGrid({ list, rows: items = list.rows, showsReason, onOpen, ...pagedList }) {
   const pairs = useMemo(() => inPairs(items), [items]);
   const half = (item) => (

@@ -8,12 +8,12 @@ import { Row } from '../layout/Boxes';
 import { Sheet } from '../layout/Sheet';
 import { Text } from '../layout/Text';
 
-function ChartRow({ cells, variant = 'small', isHers }) {
+function ChartRow({ cells, variant = 'small', isProfileSize }) {
   const { infoFill } = useColors();
   return (
-    <Row gap={4} style={[styles.row, isHers && { backgroundColor: infoFill }]}>
+    <Row gap={4} style={[styles.row, isProfileSize && { backgroundColor: infoFill }]}>
       {cells.map((cell, index) => (
-        <Text key={index} variant={isHers ? 'label' : variant} style={styles.cell}>
+        <Text key={index} variant={isProfileSize ? 'label' : variant} style={styles.cell}>
           {cell}
         </Text>
       ))}
@@ -23,7 +23,7 @@ function ChartRow({ cells, variant = 'small', isHers }) {
 
 export function SizeChart({ category, onClose }) {
   const { sizes, units } = useMember();
-  const herBand = chartBandOf(profileSizeFor(category, sizes));
+  const profileBand = chartBandOf(profileSizeFor(category, sizes));
 
   return (
     <Sheet title={`Size chart (${units})`} onClose={onClose}>
@@ -32,9 +32,9 @@ export function SizeChart({ category, onClose }) {
         {SIZE_CHART.map((band) => (
           <ChartRow
             key={band.letter}
-            isHers={band === herBand}
+            isProfileSize={band === profileBand}
             cells={[
-              band === herBand ? `${band.letter} · you` : band.letter,
+              band === profileBand ? `${band.letter} · you` : band.letter,
               band.numbers.join('–'),
               ...['bust', 'waist', 'hip'].map((part) =>
                 formatMeasurement(`${part}Cm`, band[part], units),

@@ -10,21 +10,21 @@ function stockNote(stock) {
   return stock <= FEW_LEFT ? `${stock} left` : 'In stock';
 }
 
-/** An item's sizes with their availability. Hers carry a mark. */
+/** An item's sizes with their availability. Those that match the profile are marked. */
 export function SizePicker({ item, value, onChange }) {
-  const herSize = profileSizeFor(item.category, useMember().sizes);
+  const profileSize = profileSizeFor(item.category, useMember().sizes);
   return (
     <Row wrap gap={8} role="radiogroup" aria-label="Size">
       {item.sizes.map(({ size, stock }) => {
-        const isHers = sizesMatch(herSize, size);
+        const isProfileSize = sizesMatch(profileSize, size);
         return (
           <Chip
             key={size}
             role="radio"
             label={size}
             note={stockNote(stock)}
-            icon={isHers ? 'account-check' : undefined}
-            fullLabel={`Size ${size}, ${stockNote(stock)}${isHers ? ', your size' : ''}`}
+            icon={isProfileSize ? 'account-check' : undefined}
+            fullLabel={`Size ${size}, ${stockNote(stock)}${isProfileSize ? ', your size' : ''}`}
             isSelected={size === value}
             isMuted={stock === 0}
             onPress={() => onChange(size)}

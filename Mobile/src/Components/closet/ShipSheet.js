@@ -26,7 +26,7 @@ function Pieces({ pieces, refusedIds }) {
   );
 }
 
-/** Stays mounted while closed, so an address that she has half typed is still there. */
+/** Stays mounted while closed, so an address that the member has half typed is still there. */
 export function ShipSheet({ pieces, onClose, onShipped }) {
   const { shippingAddress } = useMember();
   const { query } = useCloset();

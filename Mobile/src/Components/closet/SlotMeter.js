@@ -9,7 +9,7 @@ export function SlotMeter() {
   const colors = useColors();
   const { entries, standing, gate } = useCloset();
   if (!standing.subscription) return null;
-  // On Unlimited, the size of her next box depends on what she has yet to send back.
+  // On Unlimited, the size of the member's next box depends on what she has yet to send back.
   if (standing.subscription.cadence !== 'monthly' && gate.reason === 'items_out') return null;
 
   const slots = boxSize(standing).max;

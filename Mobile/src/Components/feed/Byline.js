@@ -8,16 +8,16 @@ import { Column, Row } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { Pill } from '../status/Notes';
 
-/** Who posted something, and when. Her name opens her Looks. */
+/** Who posted something, and when. The name opens the author's Looks. */
 export function Byline({ post: { author, createdAt }, children }) {
   const navigation = useNavigation();
-  const isShowingHerLooks = useRoute().params?.authorId === author.id;
+  const isOnAuthorPage = useRoute().params?.authorId === author.id;
   return (
     <Row gap={10}>
       <Touchable
         role="link"
         accessibilityHint="Opens her Looks"
-        disabled={isShowingHerLooks}
+        disabled={isOnAuthorPage}
         style={styles.author}
         onPress={() => navigation.push('AuthorLooks', { authorId: author.id })}
       >

@@ -14,7 +14,7 @@ export function CommentComposer({ lookId, offersQuickAnswers, onPosted }) {
   const [{ text }, changeDraft] = useDraft(queryKeys.commentDraft(lookId), BLANK);
   const post = useChange((comment) => feedApi.postComment(lookId, comment), {
     onSuccess(comment, sent) {
-      // She may have gone on typing while it was sent.
+      // The member may have gone on typing while it was sent.
       if (!sent.quickAnswer) changeDraft((typed) => ({ text: typed.text.replace(sent.text, '') }));
       onPosted(comment);
     },

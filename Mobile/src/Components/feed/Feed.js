@@ -8,8 +8,8 @@ import { LookList } from './LookList';
 
 const NO_LOOKS = 'No Looks have been shared yet.';
 
-// New Looks would move her place as she comes back from one. Its tab or a pull brings them.
-const HOLDS_STILL = { staleTime: 5 * 60 * 1000 };
+// New Looks would shift the list on the way back from one. A tab press or a pull loads them.
+const STABLE_ORDER = { staleTime: 5 * 60 * 1000 };
 
 const VIEWS = {
   newest: { label: 'Newest', filter: { sort: 'newest' }, emptyMessage: NO_LOOKS },
@@ -25,10 +25,10 @@ const VIEWS = {
 export function Feed({ views, header }) {
   const navigation = useNavigation();
   const client = useQueryClient();
-  // Posting replaces the params, which brings her back to the top of the newest Looks.
+  // Posting replaces the params, which returns to the top of the newest Looks.
   const { params } = useRoute();
   const view = views.includes(params?.view) ? params.view : views[0];
-  const list = useLooks(VIEWS[view].filter, HOLDS_STILL);
+  const list = useLooks(VIEWS[view].filter, STABLE_ORDER);
   const { refetch } = list;
   useEffect(() => navigation.addListener('tabPress', () => refetch()), [navigation, refetch]);
 

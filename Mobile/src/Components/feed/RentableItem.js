@@ -10,7 +10,7 @@ import { Button } from '../controls/Button';
 import { Sheet } from '../layout/Sheet';
 import { Text } from '../layout/Text';
 
-/** "Rent" takes her size, not the author's, and asks if none or several match. */
+/** "Rent" takes the member's size, not the author's, and asks if none or several match. */
 export function RentableItem({ item, photoWidth }) {
   const navigation = useNavigation();
   const matches = stockedSizesFor(item, useMember().sizes);

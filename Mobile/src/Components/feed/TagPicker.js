@@ -10,7 +10,7 @@ import { Card, Section } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 import { RowPlaceholders } from '../status/Placeholders';
 
-function Absence({ rented }) {
+function NoRentedItems({ rented }) {
   if (!rented.data && rented.fetchStatus === 'fetching') return <RowPlaceholders count={1} />;
   return (
     <Text variant="small" tone="secondary">
@@ -34,7 +34,7 @@ export function TagPicker({ value, onChange }) {
   return (
     <Section title="Tag what you’re wearing">
       <Card>
-        {rented.rows.length === 0 && <Absence rented={rented} />}
+        {rented.rows.length === 0 && <NoRentedItems rented={rented} />}
         {rented.rows.map((item) => (
           <ItemLineWithCheck
             key={item.id}

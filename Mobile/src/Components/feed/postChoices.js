@@ -3,7 +3,7 @@ import { feedApi } from '../../services/api/feed';
 import { reviewsApi } from '../../services/api/reviews';
 import { staffApi } from '../../services/api/staff';
 
-/* What each viewer can do about a Look, a comment or a review, and how she is asked. */
+/* What each viewer can do about a Look, a comment or a review, and how it is confirmed. */
 
 const deleting = (what, send) => ({
   icon: 'trash-can-outline',
@@ -23,7 +23,7 @@ const blocking = (author) => ({
 });
 
 const UNTIL_HIDDEN = 'After three reports it is hidden until our staff have looked at it.';
-const HIDDEN_FROM_HER = 'You won’t see it again, and our staff will look at it.';
+const HIDDEN_FROM_REPORTER = 'You won’t see it again, and our staff will look at it.';
 
 const reporting = (what, outcome, send) => ({
   icon: 'flag-outline',
@@ -70,11 +70,12 @@ export function commentChoices(viewer, comment, look) {
   if (viewer.role !== 'member') return staffChoices(viewer, 'comments', comment);
   const { author } = comment;
   const mayDelete = mayDeleteComment(viewer, { writerId: author.id, lookAuthorId: look.author.id });
-  const isAnothers = author.id !== viewer.id;
+  const isByOtherMember = author.id !== viewer.id;
   return [
     mayDelete && deleting('comment', () => feedApi.deleteComment(comment)),
-    isAnothers && reporting('comment', HIDDEN_FROM_HER, () => feedApi.reportComment(comment)),
-    isAnothers && blocking(author),
+    isByOtherMember &&
+      reporting('comment', HIDDEN_FROM_REPORTER, () => feedApi.reportComment(comment)),
+    isByOtherMember && blocking(author),
   ].filter(Boolean);
 }
 
@@ -82,7 +83,7 @@ export function reviewChoices(viewer, review) {
   if (viewer.role !== 'member') return staffChoices(viewer, 'reviews', review);
   if (review.author.id === viewer.id) return [];
   return [
-    reporting('review', HIDDEN_FROM_HER, () => reviewsApi.report(review.id)),
+    reporting('review', HIDDEN_FROM_REPORTER, () => reviewsApi.report(review.id)),
     blocking(review.author),
   ];
 }

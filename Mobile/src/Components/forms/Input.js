@@ -35,7 +35,7 @@ export function Labelled({ label, hint, error, noteId, grow, children }) {
 }
 
 /**
- * @param limit shows, as she nears it, how many characters are used. It never cuts her text.
+ * @param limit shows, as the user nears it, how many characters are used. It never cuts her text.
  * @param leading and `trailing`, controls at the field's ends
  */
 export function Input({

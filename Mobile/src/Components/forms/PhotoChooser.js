@@ -9,7 +9,7 @@ import { PhotoSources } from './PhotoSources';
 
 /** @param photos each has a `uri` on this device, a `url` on the server, or both */
 export function PhotoChooser({ photos, limit, onChange }) {
-  // She can remove a photo while those that she has just picked are being resized.
+  // The user can remove a photo while those that she has just picked are being resized.
   const latest = useRef(photos);
   useEffect(() => {
     latest.current = photos;

@@ -8,7 +8,7 @@ import { ErrorNote } from '../status/Notes';
 
 /**
  * The Camera and Library buttons.
- * @param room how many photos she may pick
+ * @param room how many photos the user may pick
  * @param onPicked gets one or more `{ uri }`
  */
 export function PhotoSources({ room, onPicked }) {

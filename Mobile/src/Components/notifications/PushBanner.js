@@ -16,11 +16,11 @@ const SHOWN_WHILE_OTHERS_WAIT_MS = 2500;
 
 const BELOW_TOP_BAR = 62;
 
-// Newer news of a box makes the older wrong.
+// A newer push about a box replaces the older one.
 function withPush(waiting, push) {
   const shipmentId = push.data?.shipmentId;
-  const stillTrue = waiting.filter(({ data }) => !shipmentId || data?.shipmentId !== shipmentId);
-  return [...stillTrue, push];
+  const stillCurrent = waiting.filter(({ data }) => !shipmentId || data?.shipmentId !== shipmentId);
+  return [...stillCurrent, push];
 }
 
 /** Shows each push in turn at the top of the screen. */
@@ -37,9 +37,9 @@ export function PushBanner() {
   useEffect(
     () =>
       PushService.onReceive((push) => {
-        const isInSight =
+        const isOnScreen =
           push.kind === 'stylist_message' && navigation.getCurrentRoute()?.name === 'StylistChat';
-        if (!isInSight) setPushes((waiting) => withPush(waiting, push));
+        if (!isOnScreen) setPushes((waiting) => withPush(waiting, push));
       }),
     [navigation],
   );

@@ -3,7 +3,9 @@ import { Button } from '../controls/Button';
 import { Row } from '../layout/Boxes';
 import { Note } from '../status/Notes';
 
-/** Asks for permission where `reason` makes the point of it plain, until she has answered. */
+/**
+ * Asks for permission where `reason` makes the point of it plain, until the member has answered.
+ */
 export function PushInvitation({ reason }) {
   const { status, setEnabled } = useUpdates().push;
   if (status !== 'undecided') return null;

@@ -1,6 +1,6 @@
 import { fitSummary } from '@clothing-rental/rules/reviews';
 import { useNavigation } from '@react-navigation/native';
-import { useHerReview, useReviews } from '../../hooks/data/useReviews';
+import { useOwnReview, useReviews } from '../../hooks/data/useReviews';
 import { Button } from '../controls/Button';
 import { Column, Row, Section } from '../layout/Boxes';
 import { Icon } from '../layout/Icon';
@@ -26,7 +26,7 @@ export function FitSummary({ itemId }) {
 
 function WriteButton({ itemId }) {
   const navigation = useNavigation();
-  const { data } = useHerReview(itemId);
+  const { data } = useOwnReview(itemId);
   if (!data?.sizeRented) return null;
   return (
     <Button
@@ -38,7 +38,7 @@ function WriteButton({ itemId }) {
 }
 
 function HiddenReviewNote({ itemId }) {
-  if (useHerReview(itemId).data?.review?.status !== 'reported') return null;
+  if (useOwnReview(itemId).data?.review?.status !== 'reported') return null;
   return (
     <Note text="Members reported your review. It is hidden until our staff have looked at it." />
   );

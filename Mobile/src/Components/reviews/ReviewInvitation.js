@@ -18,7 +18,7 @@ export function ReviewButton({ item }) {
   );
 }
 
-/** The latest pieces that she has returned or bought, and not yet reviewed. */
+/** The latest pieces that the member has returned or bought, and not yet reviewed. */
 export function ReviewInvitation() {
   const { rows } = useUnreviewedItems();
   if (rows.length === 0) return null;

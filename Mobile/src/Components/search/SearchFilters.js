@@ -8,7 +8,7 @@ import { Sheet } from '../layout/Sheet';
 import { Loaded } from '../status/Loaded';
 
 // Each filter, and the list of the catalog's words that it picks from.
-const WORDS_OF_FILTER = {
+const VOCABULARY_OF_FILTER = {
   category: 'categories',
   size: 'sizes',
   brand: 'brands',
@@ -30,7 +30,7 @@ function FilterSheet({ name, value, onChoose, onClose }) {
         {(words) => (
           <ChipGroup
             label={capitalize(name)}
-            options={words[WORDS_OF_FILTER[name]]}
+            options={words[VOCABULARY_OF_FILTER[name]]}
             labelOf={capitalize}
             value={value}
             onChange={onChoose}
@@ -63,7 +63,7 @@ export function SearchFilters({ filters, onChange }) {
             onPress={() => set('inMySize', !filters.inMySize)}
           />
         )}
-        {Object.keys(WORDS_OF_FILTER).map((name) => (
+        {Object.keys(VOCABULARY_OF_FILTER).map((name) => (
           <Chip
             key={name}
             label={filters[name] ? filterLabel(name, filters[name]) : capitalize(name)}

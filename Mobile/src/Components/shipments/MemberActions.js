@@ -111,7 +111,7 @@ function WithdrawSheet({ shipment, onClose }) {
   );
 }
 
-function WhyReturnStands({ block }) {
+function WithdrawalBlockNote({ block }) {
   const navigation = useNavigation();
   return (
     <>
@@ -134,7 +134,7 @@ function actionFor(shipment) {
   return { label: 'Take back this return', kind: 'secondary', Sheet: WithdrawSheet };
 }
 
-/** The one thing that she can do with this shipment now. */
+/** The one thing that the member can do with this shipment now. */
 export function MemberAction({ shipment }) {
   // The open sheet outlives the action, so that a refusal can still be read.
   const [opened, setOpened] = useState(null);
@@ -143,7 +143,7 @@ export function MemberAction({ shipment }) {
   const block = action?.Sheet === WithdrawSheet && withdrawalBlock;
   return (
     <>
-      {block && <WhyReturnStands block={block} />}
+      {block && <WithdrawalBlockNote block={block} />}
       {action && !block && (
         <Button label={action.label} kind={action.kind} onPress={() => setOpened(action)} />
       )}
@@ -152,7 +152,7 @@ export function MemberAction({ shipment }) {
   );
 }
 
-/** Puts a lost box's pieces back in her closet. */
+/** Puts a lost box's pieces back in the member's closet. */
 export function ChooseAgain({ shipment }) {
   const navigation = useNavigation();
   const { edit } = useCloset();

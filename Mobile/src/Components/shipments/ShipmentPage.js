@@ -5,12 +5,12 @@ import { ShippingAddress } from './ShipmentParts';
 import { boxName } from './shipmentWording';
 import { Timeline } from './Timeline';
 
-// The member and ops both move a box, and a toggle may be keeping its notices from her.
-const LOOK_AGAIN = { refetchInterval: 5000 };
+// Both the member and ops change a shipment, and its notifications may be turned off.
+const POLLING = { refetchInterval: 5000 };
 
 /** One shipment: what `children` makes of it for this viewer, then its timeline and address. */
 export function ShipmentPage({ shipmentId, children }) {
-  const query = useShipment(shipmentId, LOOK_AGAIN);
+  const query = useShipment(shipmentId, POLLING);
   return (
     <Page title={query.data ? boxName(query.data) : 'Shipment'}>
       <Loaded query={query}>

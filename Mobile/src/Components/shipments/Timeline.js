@@ -7,7 +7,7 @@ import { IconCircle } from '../layout/Icon';
 import { Text } from '../layout/Text';
 import { STEPS } from './shipmentWording';
 
-// The rest of the leg that the box is on: out to her, or back to us.
+// The remaining steps of the delivery or the return.
 function stepsAhead({ status }) {
   const leg = [DELIVERY_STEPS, RETURN_STEPS].find((steps) => steps.includes(status)) ?? [];
   return leg.slice(leg.indexOf(status) + 1).map((step) => ({ step }));

@@ -60,7 +60,9 @@ const NEXT_STEPS = {
   lost: 'You pay nothing, and it didn’t count as your shipment.',
 };
 
-/** Where her box stands. What she still has at home matters more than a return that is done. */
+/**
+ * The status of a member's box. What she still has at home matters more than a return that is done.
+ */
 export function headlineOf(shipment) {
   const isPartlyBack =
     shipment.isCurrent && ['return_received', 'cleaned'].includes(shipment.status);
@@ -70,7 +72,7 @@ export function headlineOf(shipment) {
     : STEPS[shipment.status].title;
 }
 
-/** What happens next, or what she can do, in a sentence. */
+/** What happens next, or what the member can do, in a sentence. */
 export function nextStepOf(shipment) {
   if (shipment.status in NEXT_STEPS) return NEXT_STEPS[shipment.status];
   const travelling = returnWithStatus(shipment, 'started');

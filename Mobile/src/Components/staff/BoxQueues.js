@@ -1,7 +1,7 @@
 import { piecesIn, queuesOf } from '@clothing-rental/rules/shipmentSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { KEPT_CURRENT, useStaffSearch, useWorkCounts } from '../../hooks/data/useStaffData';
+import { POLLING, useStaffSearch, useWorkCounts } from '../../hooks/data/useStaffData';
 import { staffApi } from '../../services/api/staff';
 import { formatAge } from '../../services/timeFormats';
 import { SearchBox } from '../controls/SearchBox';
@@ -24,7 +24,7 @@ export function BoxQueues() {
     'shipments',
     staffApi.queue,
     filtersFor,
-    KEPT_CURRENT,
+    POLLING,
   );
 
   function openQueue(name) {

@@ -16,7 +16,7 @@ import { Sheet } from '../layout/Sheet';
 import { Text } from '../layout/Text';
 import { SecretSheet } from './SecretSheet';
 
-const CHECK_FIRST =
+const IDENTITY_REMINDER =
   'First make sure that it is really her. She is told, and your name is recorded.';
 
 const useAccountChange = (send, onSuccess) =>
@@ -35,7 +35,7 @@ function CorrectEmail({ member, onDone, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form} label="Save email" />}
     >
-      <Text>{`She signs in with the new address at once. ${CHECK_FIRST}`}</Text>
+      <Text>{`She signs in with the new address at once. ${IDENTITY_REMINDER}`}</Text>
       <EmailField form={form} autoComplete="off" onSubmitEditing={() => form.submit()} />
     </Sheet>
   );
@@ -52,7 +52,7 @@ function IssueCode({ member, onClose }) {
   return (
     <SecretSheet
       title="Reset code"
-      message={`Whoever has the code can open her account. ${CHECK_FIRST}`}
+      message={`Whoever has the code can open her account. ${IDENTITY_REMINDER}`}
       action="Issue a code"
       change={useAccountChange(() => staffApi.issueResetCode(member.id))}
       present={presentCode}
@@ -68,7 +68,7 @@ function CancelPlan({ member, subscription, onDone, onClose }) {
   return (
     <ConfirmSheet
       title="Cancel her plan?"
-      message={`${ending} ${CHECK_FIRST}`}
+      message={`${ending} ${IDENTITY_REMINDER}`}
       action="Yes, cancel it"
       kind="danger"
       change={useAccountChange(
@@ -84,7 +84,7 @@ function KeepPlan({ member, subscription, onDone, onClose }) {
   return (
     <ConfirmSheet
       title="Keep her plan?"
-      message={`It will renew on ${formatDay(subscription.currentPeriodEnd)}. ${CHECK_FIRST}`}
+      message={`It will renew on ${formatDay(subscription.currentPeriodEnd)}. ${IDENTITY_REMINDER}`}
       action="Yes, keep it"
       change={useAccountChange(
         () => staffApi.keepPlan(member.id),

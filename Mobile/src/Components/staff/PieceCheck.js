@@ -5,7 +5,7 @@ import { ChipGroup } from '../controls/Chips';
 import { SwitchRow } from '../controls/MenuRows';
 import { Card, Column } from '../layout/Boxes';
 
-export const UNHARMED = { condition: 'good', retire: false, retireStyle: false };
+export const UNDAMAGED = { condition: 'good', retire: false, retireStyle: false };
 
 export function conditionLabel(condition) {
   return capitalize(condition.replace('_', ' '));
@@ -21,7 +21,7 @@ export function PieceCheck({ piece, check, onChange }) {
         options={CONDITIONS}
         labelOf={conditionLabel}
         value={check.condition}
-        onChange={(condition) => onChange({ ...UNHARMED, condition })}
+        onChange={(condition) => onChange({ ...UNDAMAGED, condition })}
       />
       {isDamaged && (
         <Column gap={0}>

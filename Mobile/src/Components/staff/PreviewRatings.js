@@ -1,7 +1,7 @@
 import { Card, Fact, Section } from '../layout/Boxes';
 import { Text } from '../layout/Text';
 
-/** What members made of a style before it arrived. */
+/** How members rated a style before it arrived. */
 export function PreviewRatings({ item }) {
   const { ratingCount, avgStars, wouldRentCount } = item.previews;
   if (ratingCount === 0 && item.status !== 'incoming') return null;

@@ -3,7 +3,7 @@ import { reportCrash } from '../../services/device/crashReports';
 import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
 
-/** Signing out clears the stored copy of her data, in case that is what cannot be drawn. */
+/** Signing out clears the stored copy of the user's data, in case that is what cannot be drawn. */
 export class CrashBoundary extends Component {
   state = { hasCrashed: false };
 

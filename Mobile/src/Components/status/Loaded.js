@@ -3,7 +3,7 @@ import { probeServer } from '../../services/connection';
 import { EmptyState } from './EmptyState';
 import { RowPlaceholders } from './Placeholders';
 
-/** Whether the server has said that she may not, or can no longer, see this. */
+/** Whether the server has said that the user may not, or can no longer, see this. */
 export function isWithheld({ error }) {
   return error?.status === 403 || error?.status === 404;
 }
@@ -25,7 +25,8 @@ export function Loaded({ query, placeholder = <RowPlaceholders padded />, childr
       />
     );
   }
-  // A screen that polls is always trying again, so she is told without waiting for it to give up.
+  // A screen that polls is always trying again, so the user is told without waiting for it to give
+  // up.
   const problem = failureReason ?? (fetchStatus === 'idle' && error);
   if (problem) {
     return (

@@ -9,13 +9,13 @@ import { RowPlaceholders } from '../status/Placeholders';
 import { SentMessage, UnsentMessage } from './Bubbles';
 
 /** Keeps the latest message in view as it arrives and as the keyboard opens. */
-function useFollowing(latestKey) {
+function useAutoScroll(latestKey) {
   const ref = useRef(null);
   const followedKey = useRef(null);
   const showEnd = () => ref.current?.scrollToEnd({ animated: false });
 
   function onContentSizeChange() {
-    // Earlier messages also make the content grow, and she wants to stay with those.
+    // Loading earlier messages also makes the content grow, and must not scroll away from them.
     if (followedKey.current !== latestKey) showEnd();
     followedKey.current = latestKey;
   }
@@ -32,7 +32,7 @@ export function ChatPage({ chat, renderItem, empty, attachments, leading, childr
   const isStylist = useMember().role === 'stylist';
   const { list, messages, unsent, draft } = chat;
   const failedCount = unsent.filter((outgoing) => !outgoing.isSending).length;
-  const following = useFollowing([messages.at(-1)?.id, unsent.length, failedCount].join());
+  const autoScroll = useAutoScroll([messages.at(-1)?.id, unsent.length, failedCount].join());
 
   function send() {
     const suggestedItemIds = draft.items.map((item) => item.id);
@@ -66,7 +66,7 @@ export function ChatPage({ chat, renderItem, empty, attachments, leading, childr
 
   return (
     <Page footer={composer} {...page}>
-      <Scroll {...following}>
+      <Scroll {...autoScroll}>
         {list.hasNextPage && (
           <Button
             kind="text"

@@ -9,7 +9,7 @@ export function neverSendWarning(item, client) {
   return `Never send: ${match === item.id ? 'this piece' : match}`;
 }
 
-/** An item as a stylist weighs it for a member: in her size or not, and whether she rules it out. */
+/** An item as a stylist sees it for a member: in her size or not, and whether she rules it out. */
 export function ClientItem({ item, client, ...line }) {
   const sizes = stockedSizesFor(item, client.sizes);
   const warning = neverSendWarning(item, client);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSearchPages } from '../../hooks/data/useServerData';
-import { usePausedText } from '../../hooks/usePausedText';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { catalogApi } from '../../services/api/catalog';
 import * as queryKeys from '../../services/queryKeys';
 import { Button } from '../controls/Button';
@@ -15,7 +15,7 @@ import { ClientItem } from './ClientItem';
 /** A search of the catalog for one member. `buttonFor` gives the props of each piece's button. */
 export function PieceFinder({ title, client, buttonFor, error, onClose }) {
   const [text, setText] = useState('');
-  const search = { query: usePausedText(text), filters: {} };
+  const search = { query: useDebouncedText(text), filters: {} };
   const results = useSearchPages(queryKeys.search(search), catalogApi.search(search), 'items');
 
   function renderResults() {

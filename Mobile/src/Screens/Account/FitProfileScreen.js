@@ -45,7 +45,7 @@ export function FitProfileScreen({ navigation }) {
   const isOnboarding = !navigation.canGoBack();
 
   const form = useSchemaForm(fitProfileSchema(units), valuesOf(member), async (profile) => {
-    // What she typed has passed the form's own question, so For You need not ask again.
+    // What the member typed has passed the form's own question, so For You need not ask again.
     await confirmFigures(profile);
     await updateMember({ ...profile, units });
     for (const kind of queryKeys.resetByFitProfileChange) client.resetQueries({ queryKey: kind() });

@@ -14,11 +14,11 @@ import { SkipToHome } from '../../Components/account/SkipToHome';
 
 function offerOf(plan, subscription) {
   if (!subscription) return { action: `Choose ${plan.name}` };
-  const isHers = plan.id === subscription.planId;
+  const isOwnPlan = plan.id === subscription.planId;
   if (!hasPaidPeriod(subscription)) {
-    return { mark: isHers && 'Your last plan', action: `Resume on ${plan.name}` };
+    return { mark: isOwnPlan && 'Your last plan', action: `Resume on ${plan.name}` };
   }
-  if (isHers) return { mark: 'Your plan' };
+  if (isOwnPlan) return { mark: 'Your plan' };
   const isUpgrade = plan.price > subscription.price;
   const action = `${isUpgrade ? 'Upgrade' : 'Switch'} to ${plan.name}`;
   if (plan.id !== subscription.pendingPlanId) return { action };

@@ -9,14 +9,14 @@ import { usePages } from '../../hooks/data/useServerData';
 import { catalogApi } from '../../services/api/catalog';
 import * as queryKeys from '../../services/queryKeys';
 
-// The order holds still while she looks at pieces, until she asks again or it has grown old.
-const HOLDS_STILL = { staleTime: 15 * 60 * 1000 };
+// The order stays the same while a member browses, until she refreshes or 15 minutes pass.
+const STABLE_ORDER = { staleTime: 15 * 60 * 1000 };
 
 export function ForYouScreen({ navigation }) {
   const { neverSend, sizes, styleTags } = useMember();
 
   const queryKey = queryKeys.forYou({ sizes, styleTags });
-  const list = usePages(queryKey, catalogApi.forYou, 'items', HOLDS_STILL);
+  const list = usePages(queryKey, catalogApi.forYou, 'items', STABLE_ORDER);
   const { refetch } = list;
 
   useEffect(

@@ -3,7 +3,7 @@ import { preferredSize } from '@clothing-rental/rules/sizes';
 import { useState } from 'react';
 import { ClosetButton } from '../../Components/catalog/ClosetButton';
 import { Heart } from '../../Components/catalog/Heart';
-import { HerPiece } from '../../Components/catalog/HerPiece';
+import { HeldPieceNote } from '../../Components/catalog/HeldPieceNote';
 import { ItemDetails, ItemTitle, Prices } from '../../Components/catalog/ItemFacts';
 import { NeverSend } from '../../Components/catalog/NeverSend';
 import { SizeChart } from '../../Components/catalog/SizeChart';
@@ -57,7 +57,7 @@ function ItemDetail({ itemId }) {
             <PhotoPager urls={item.photoUrls} label={item.name} />
             <Padded>
               <ItemTitle item={item} />
-              <HerPiece item={item} />
+              <HeldPieceNote item={item} />
               {item.status === 'live' && (
                 <Section
                   title="Size"
@@ -100,7 +100,8 @@ function ItemDetail({ itemId }) {
   );
 }
 
-// A banner can put another item on this screen, and her choice of size must not carry over.
+// A banner can put another item on this screen, and the member's choice of size must not carry
+// over.
 export function ItemDetailScreen({ route: { params } }) {
   return <ItemDetail key={params.itemId} itemId={params.itemId} />;
 }

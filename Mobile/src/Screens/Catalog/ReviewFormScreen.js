@@ -68,10 +68,10 @@ function DeleteReview({ itemId, onDeleted }) {
   );
 }
 
-function ReviewForm({ item, hers }) {
+function ReviewForm({ item, own }) {
   const finish = useFinish();
   const [isDeleted, setIsDeleted] = useState(false);
-  const form = useSchemaForm(formSchema, valuesOf(hers), save);
+  const form = useSchemaForm(formSchema, valuesOf(own), save);
   const photos = usePhotosField(form);
 
   async function save({ photos: _photos, ...review }) {
@@ -88,7 +88,7 @@ function ReviewForm({ item, hers }) {
   return (
     <Page
       title="Review"
-      footer={<SubmitButton form={form} isLong label={hers.review ? 'Save' : 'Post review'} />}
+      footer={<SubmitButton form={form} isLong label={own.review ? 'Save' : 'Post review'} />}
     >
       <Scroll isLocked={form.isSubmitting}>
         <Card>
@@ -119,7 +119,7 @@ function ReviewForm({ item, hers }) {
           <StarsField form={form} />
         </Card>
         <PhotoChooser photos={photos.value} limit={REVIEW_PHOTO_LIMIT} onChange={photos.onChange} />
-        {hers.review && <DeleteReview itemId={item.id} onDeleted={showDeleted} />}
+        {own.review && <DeleteReview itemId={item.id} onDeleted={showDeleted} />}
       </Scroll>
       {!isDeleted && <UnsavedGuard form={form} />}
     </Page>
@@ -129,14 +129,14 @@ function ReviewForm({ item, hers }) {
 export function ReviewFormScreen({ navigation, route }) {
   const { itemId } = route.params;
   const item = useItem(itemId);
-  const hers = useReviewToEdit(itemId);
+  const own = useReviewToEdit(itemId);
 
-  if (item.data && hers.data?.sizeRented) {
-    return <ReviewForm item={item.data} hers={hers.data} />;
+  if (item.data && own.data?.sizeRented) {
+    return <ReviewForm item={item.data} own={own.data} />;
   }
   return (
     <Page title="Review">
-      <Loaded query={item.data ? hers : item}>
+      <Loaded query={item.data ? own : item}>
         {() => (
           <EmptyState
             icon="tape-measure"

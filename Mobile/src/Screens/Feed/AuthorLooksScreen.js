@@ -5,15 +5,15 @@ import { useLooks } from '../../hooks/data/useFeed';
 
 export function AuthorLooksScreen({ route }) {
   const { authorId } = route.params;
-  const isHerself = useMember().id === authorId;
+  const isOwnPage = useMember().id === authorId;
   const list = useLooks({ authorId });
   const author = list.rows[0]?.author;
 
   return (
-    <Page title={isHerself ? 'Your Looks' : (author?.displayName ?? 'Looks')}>
+    <Page title={isOwnPage ? 'Your Looks' : (author?.displayName ?? 'Looks')}>
       <LookList
         list={list}
-        emptyMessage={isHerself ? 'You haven’t posted a Look yet.' : 'She has no Looks to show.'}
+        emptyMessage={isOwnPage ? 'You haven’t posted a Look yet.' : 'She has no Looks to show.'}
       />
     </Page>
   );

@@ -19,7 +19,8 @@ const VIEWS = { closet: 'Closet', favorites: 'Favorites' };
 export function ClosetScreen({ navigation, route }) {
   const { query, entries, gate, standing } = useCloset();
   const [editingId, setEditingId] = useState(null);
-  // The confirm sheet keeps the pieces as she saw them, whatever happens to the closet meanwhile.
+  // The confirm sheet keeps the pieces as the member saw them, whatever happens to the closet
+  // meanwhile.
   const [piecesToShip, setPiecesToShip] = useState(null);
   const view = route.params?.view === 'favorites' ? 'favorites' : 'closet';
   const editing = entries.find((entry) => entry.itemId === editingId);

@@ -11,7 +11,7 @@ import { ShipmentHeading } from '../../Components/shipments/ShipmentCard';
 import { ShipmentPage } from '../../Components/shipments/ShipmentPage';
 import { CoveredNote, PieceLine, TrackingCode } from '../../Components/shipments/ShipmentParts';
 import { headlineOf, nextStepOf } from '../../Components/shipments/shipmentWording';
-import { useReadOnSight } from '../../hooks/useReadOnSight';
+import { useMarkReadOnView } from '../../hooks/useMarkReadOnView';
 
 function PieceButton({ shipment, piece, navigation }) {
   const { itemId, item, purchaseId } = piece;
@@ -47,7 +47,7 @@ function Piece({ shipment, piece, navigation }) {
 
 export function ShipmentDetailScreen({ navigation, route }) {
   const { shipmentId } = route.params;
-  useReadOnSight(({ data }) => data.shipmentId === shipmentId);
+  useMarkReadOnView(({ data }) => data.shipmentId === shipmentId);
 
   return (
     <ShipmentPage shipmentId={shipmentId}>

@@ -5,7 +5,7 @@ import { Button } from '../../Components/controls/Button';
 import { Page, Scroll } from '../../Components/layout/Page';
 import { Text } from '../../Components/layout/Text';
 import { boxName } from '../../Components/shipments/shipmentWording';
-import { PieceCheck, UNHARMED } from '../../Components/staff/PieceCheck';
+import { PieceCheck, UNDAMAGED } from '../../Components/staff/PieceCheck';
 import { EmptyState } from '../../Components/status/EmptyState';
 import { Loaded } from '../../Components/status/Loaded';
 import { ErrorNote } from '../../Components/status/Notes';
@@ -19,7 +19,7 @@ export function CheckInScreen({ navigation, route }) {
   const shipment = query.data;
   const [checks, setChecks] = useState({});
   const pieces = shipment?.items.filter((piece) => isOnItsWayBack(shipment, piece)) ?? [];
-  const checkOf = ({ itemId }) => ({ itemId, ...(checks[itemId] ?? UNHARMED) });
+  const checkOf = ({ itemId }) => ({ itemId, ...(checks[itemId] ?? UNDAMAGED) });
 
   const receive = useShipmentChange(
     () => staffApi.receiveReturn(returnWithStatus(shipment, 'started').id, pieces.map(checkOf)),

@@ -83,7 +83,7 @@ function Picks({ client, picks }) {
   );
 }
 
-function HerCloset({ client, entries }) {
+function ClientCloset({ client, entries }) {
   return (
     <Section title="Her closet">
       <Card>
@@ -101,7 +101,7 @@ function HerCloset({ client, entries }) {
   );
 }
 
-function HerPieces({ client, pieces }) {
+function ClientPieces({ client, pieces }) {
   if (pieces.length === 0) return null;
   return (
     <Section title="Renting and owned">
@@ -130,8 +130,8 @@ export function ClientScreen({ route }) {
               <ClientProfile client={member} />
             </Section>
             <Picks client={member} picks={picks} />
-            <HerCloset client={member} entries={entries} />
-            <HerPieces client={member} pieces={pieces} />
+            <ClientCloset client={member} entries={entries} />
+            <ClientPieces client={member} pieces={pieces} />
           </Scroll>
         )}
       </Loaded>

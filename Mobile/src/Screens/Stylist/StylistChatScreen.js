@@ -3,10 +3,10 @@ import { EmptyState } from '../../Components/status/EmptyState';
 import { ChatPage } from '../../Components/stylist/ChatPage';
 import { useMember } from '../../Context/SessionContext';
 import { useChat } from '../../hooks/data/useChat';
-import { useReadOnSight } from '../../hooks/useReadOnSight';
+import { useMarkReadOnView } from '../../hooks/useMarkReadOnView';
 
 export function StylistChatScreen() {
-  useReadOnSight(({ kind }) => kind === 'stylist_message');
+  useMarkReadOnView(({ kind }) => kind === 'stylist_message');
   return (
     <ChatPage
       title="Your stylist"

@@ -10,7 +10,7 @@ async function readMembership() {
   return { subscription, plans };
 }
 
-/** Her `subscription`, or null, and the `plans`. */
+/** The member's `subscription`, or null, and the `plans`. */
 export function useMembership() {
   return useRecord(queryKeys.subscription(), readMembership);
 }

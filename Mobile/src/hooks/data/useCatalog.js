@@ -15,7 +15,7 @@ function findInLists(client, itemId) {
     .find((item) => item.id === itemId);
 }
 
-/** An item opens at once, and offline, from the list that she saw it in. */
+/** An item opens at once, and offline, from the list that the member saw it in. */
 export function useItem(itemId) {
   const client = useQueryClient();
 

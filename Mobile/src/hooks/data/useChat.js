@@ -6,13 +6,13 @@ import { isOutcomeUnknown } from '../../services/api/client';
 import { stylistApi } from '../../services/api/stylist';
 import { randomId } from '../../services/device/randomId';
 import * as queryKeys from '../../services/queryKeys';
-import { applyLive, fetchAfresh } from '../../services/refreshing';
+import { applyLive, refetchLatest } from '../../services/refreshing';
 import { useDraft } from '../forms/useDraft';
 import { usePages } from './useServerData';
 
 const BLANK = { text: '', items: [], outbox: [] };
 
-/** Whether a message of her own in the thread is this outgoing one. */
+/** Whether one of the user's messages in the thread is this outgoing one. */
 function isCopyOf({ text, items, afterId }, message) {
   const isLater = afterId !== null && Number(message.id) > afterId;
   const itemIds = items.map((item) => item.id);
@@ -23,7 +23,7 @@ function useMessageList(threadId) {
   const client = useQueryClient();
   const queryKey = queryKeys.chat(threadId);
   const list = usePages(queryKey, stylistApi.messages(threadId), 'messages');
-  const catchUp = () => fetchAfresh(client, queryKey);
+  const catchUp = () => refetchLatest(client, queryKey);
 
   function add(message) {
     applyLive(client, queryKey, ({ pages: [latest, ...earlier], pageParams }) => ({
@@ -44,8 +44,8 @@ function useMessageList(threadId) {
 }
 
 /**
- * A chat's live `messages`, oldest first; what she is writing; and the `unsent` messages, each of
- * which stays on this device until the server has it, she discards it, or she is signed out.
+ * A chat's live `messages`, oldest first; what the user is writing; and the `unsent` messages, each
+ * of which stays on this device until the server has it, she discards it, or she is signed out.
  */
 export function useChat(threadId) {
   const member = useMember();
@@ -86,11 +86,11 @@ export function useChat(threadId) {
     deliver(outgoing);
   }
 
-  const hers = messages.filter(({ senderId }) => senderId === member.id);
+  const ownMessages = messages.filter(({ senderId }) => senderId === member.id);
   const pending = draft.outbox.map((outgoing) => ({
     ...outgoing,
     isSending: keysInFlight.includes(outgoing.key),
-    hasArrived: hers.some((message) => isCopyOf(outgoing, message)),
+    hasArrived: ownMessages.some((message) => isCopyOf(outgoing, message)),
   }));
   const unsent = pending.filter(({ hasArrived }) => !hasArrived);
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useLiveTopic } from '../../Context/LiveContext';
 import { feedApi } from '../../services/api/feed';
 import * as queryKeys from '../../services/queryKeys';
-import { applyLive, fetchAfresh } from '../../services/refreshing';
+import { applyLive, refetchLatest } from '../../services/refreshing';
 import { changeLook } from './useFeed';
 import { useRecord } from './useServerData';
 
@@ -21,7 +21,7 @@ export function useComments(lookId) {
   const { data, error, failureReason, fetchStatus, refetch } = useRecord(queryKey, () =>
     fetchFrom(lookId),
   );
-  const catchUp = () => fetchAfresh(client, queryKey);
+  const catchUp = () => refetchLatest(client, queryKey);
   const apply = (change) => applyLive(client, queryKey, change);
 
   function add(comment) {

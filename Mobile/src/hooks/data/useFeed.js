@@ -12,7 +12,7 @@ export function useLooks(filter, options) {
   return usePages(queryKeys.looks(filter), feedApi.looks(filter), 'looks', options);
 }
 
-/** Whether she may post, like and comment. Undefined for staff, and until it is known. */
+/** Whether the member may post, like and comment. Undefined for staff, and until it is known. */
 export function useMayPost() {
   return useQuery({
     queryKey: queryKeys.closet(),
@@ -43,7 +43,7 @@ export function useLike() {
 
   return useMutation({
     mutationKey: queryKeys.setLike(),
-    // Quick taps must reach the server in the order that she made them.
+    // Quick taps must reach the server in the order that the member made them.
     scope: { id: 'like' },
     mutationFn: ({ lookId, isLiked }) => feedApi.setLike(lookId, isLiked),
     onMutate: show,
@@ -52,7 +52,7 @@ export function useLike() {
       if (client.isMutating({ mutationKey: queryKeys.setLike() }) === 1) show(like);
     },
     onError(error, { lookId }) {
-      // Each failed tap is undone by a tap's worth, so that any run of them ends where it began.
+      // Each failure toggles the like once, so any run of failed taps ends where it began.
       changeLook(client, lookId, (look) => withLike(look, !look.isLiked));
       showError(error);
     },

@@ -7,16 +7,18 @@ export function useReviews(itemId) {
   return usePages(queryKeys.reviews(itemId), reviewsApi.list(itemId), 'reviews');
 }
 
-/** Her `review` of an item, or null; and the `sizeRented`, once she may write one. */
-export function useHerReview(itemId) {
-  return useRecord(queryKeys.ownReview(itemId), () => reviewsApi.hers(itemId));
+/** The member's `review` of an item, or null; and the `sizeRented`, once she may write one. */
+export function useOwnReview(itemId) {
+  return useRecord(queryKeys.ownReview(itemId), () => reviewsApi.own(itemId));
 }
 
-/** The same, fetched afresh for each visit, as an earlier copy would put her old words in the form. */
+/**
+ * The same, fetched afresh for each visit, as an earlier copy would put outdated text in the form.
+ */
 export function useReviewToEdit(itemId) {
   return useQuery({
     queryKey: queryKeys.reviewToEdit(itemId),
-    queryFn: () => reviewsApi.hers(itemId),
+    queryFn: () => reviewsApi.own(itemId),
     gcTime: 0,
     staleTime: Infinity,
   });

@@ -2,21 +2,23 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { catalogApi } from '../../services/api/catalog';
 import * as queryKeys from '../../services/queryKeys';
-import { usePausedText } from '../usePausedText';
+import { useDebouncedText } from '../useDebouncedText';
 import { useChange, useSearchPages } from './useServerData';
 
 const SETTLED_AFTER_MS = 3000;
 const FRESH_FOR_MS = 60_000;
 
-/** Browse's search. Each search is a query of its own, so a late reply cannot replace a newer one. */
+/**
+ * Browse's search. Each search is a query of its own, so a late reply cannot replace a newer one.
+ */
 export function useSearch() {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState({});
   const wasDeleting = useRef(false);
   const query = text.trim();
-  const pausedQuery = usePausedText(text);
+  const debouncedQuery = useDebouncedText(text);
 
-  const search = useMemo(() => ({ query: pausedQuery, filters }), [pausedQuery, filters]);
+  const search = useMemo(() => ({ query: debouncedQuery, filters }), [debouncedQuery, filters]);
   const results = useSearchPages(queryKeys.search(search), catalogApi.search(search), 'items', {
     staleTime: FRESH_FOR_MS,
   });
@@ -32,12 +34,12 @@ export function useSearch() {
     else remember({ query, filters });
   }, [query, filters, isBlank, remember]);
 
-  /** She has settled on the search: she submitted it, opened a result, or is replacing it. */
+  /** Saves the search to history once it is submitted or replaced, or a result is opened. */
   const settle = remember.flush;
 
   function type(next) {
     const isGoingOn = next.trim().startsWith(query);
-    const hasSeenResults = query === pausedQuery && !wasDeleting.current;
+    const hasSeenResults = query === debouncedQuery && !wasDeleting.current;
     if (!isGoingOn && hasSeenResults) settle();
     wasDeleting.current = !isGoingOn && query.startsWith(next.trim());
     setText(next);

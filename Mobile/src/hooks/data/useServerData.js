@@ -11,7 +11,7 @@ import { pagedQuery } from '../../services/pagedQuery';
 import { invalidate, untilDoneOrOffline } from '../../services/refreshing';
 import { useOnline } from '../useOnline';
 
-/* A screen's data rests while another screen is over it, and is refreshed on the way back. */
+/* A covered screen does not fetch. Its data is refreshed on the way back. */
 
 export function useRecord(queryKey, queryFn, options) {
   return useQuery({ queryKey, queryFn, subscribed: useIsFocused(), ...options });

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { shipmentsApi } from '../../services/api/shipments';
-import { rankAgainLater } from '../../services/latestStock';
+import { markRankingStale } from '../../services/latestStock';
 import * as queryKeys from '../../services/queryKeys';
 import { useChange, usePages, useRecord } from './useServerData';
 
@@ -15,6 +15,6 @@ export function useShipment(shipmentId, options) {
 export function useShipmentChange(change, handlers) {
   const client = useQueryClient();
   // Shipping and cancelling move stock.
-  const changeAndRerank = (input) => change(input).finally(() => rankAgainLater(client));
+  const changeAndRerank = (input) => change(input).finally(() => markRankingStale(client));
   return useChange(changeAndRerank, { refreshes: queryKeys.afterShipmentChange, ...handlers });
 }

@@ -5,18 +5,18 @@ import { staffApi } from '../../services/api/staff';
 import { stylistApi } from '../../services/api/stylist';
 import * as queryKeys from '../../services/queryKeys';
 import { invalidate } from '../../services/refreshing';
-import { usePausedText } from '../usePausedText';
+import { useDebouncedText } from '../useDebouncedText';
 import { usePages, useRecord, useSearchPages } from './useServerData';
 
-/** Work arrives without anyone asking, so staff lists look again by themselves. */
-export const KEPT_CURRENT = { refetchInterval: 10_000 };
+/** New work arrives at any time, so staff lists poll for it. */
+export const POLLING = { refetchInterval: 10_000 };
 
 export function useWorkCounts() {
-  return useRecord(queryKeys.staffCounts(), staffApi.counts, KEPT_CURRENT);
+  return useRecord(queryKeys.staffCounts(), staffApi.counts, POLLING);
 }
 
 export function useReported(kind) {
-  return usePages(queryKeys.staffReported(kind), staffApi.reported(kind), kind, KEPT_CURRENT);
+  return usePages(queryKeys.staffReported(kind), staffApi.reported(kind), kind, POLLING);
 }
 
 export function useTeam() {
@@ -27,7 +27,7 @@ export function useChats() {
   return usePages(queryKeys.chats(), stylistApi.chats, 'chats');
 }
 
-export function useChatsKeptCurrent() {
+export function useLiveChats() {
   const client = useQueryClient();
   const catchUp = () => invalidate(client, queryKeys.afterChatActivity);
   useLiveTopic('inbox', { catchUp, onMessage: ({ subject }) => subject === 'chats' && catchUp() });
@@ -45,7 +45,7 @@ export function useStaffItem(itemId) {
  */
 export function useStaffSearch(field, fetchPages, filtersFor, options) {
   const [text, setText] = useState('');
-  const q = usePausedText(text);
+  const q = useDebouncedText(text);
   const params = { q, ...filtersFor(q) };
   const list = useSearchPages(
     queryKeys.staffSearch(field, params),

@@ -2,7 +2,8 @@ import { replaceEqualDeep, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 /**
- * Something that she is writing. It is stored with her account's cache, so it outlives the screen.
+ * Something that the user is writing. It is stored with her account's cache, so it outlives the
+ * screen.
  * @returns the draft, and a function that takes changes, or a function from the draft to changes
  */
 export function useDraft(queryKey, blank) {

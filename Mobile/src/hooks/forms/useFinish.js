@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMessages } from '../../Context/MessagesContext';
 
-/** Confirms a screen's work and leaves it, unless she has left already while it was being saved. */
+/**
+ * Confirms a screen's work and leaves it, unless the user has left already while it was being
+ * saved.
+ */
 export function useFinish() {
   const navigation = useNavigation();
   const { confirm } = useMessages();

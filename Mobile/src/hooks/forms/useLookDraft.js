@@ -28,14 +28,15 @@ async function postDraft({ key: earlierKey, photos, ...words }, change) {
     await feedApi.postLook(key, { ...words, photoUrls });
   } catch (error) {
     if (!isOutcomeUnknown(error)) change({ key: null, photos: photos.map(({ uri }) => ({ uri })) });
-    // A tagged piece's box may have been canceled since, which leaves her no way to untag it.
+    // A tagged piece's box may have been canceled since, which leaves the member no way to untag
+    // it.
     if (error.details?.fields?.taggedItemIds) change({ taggedItemIds: [] });
     if (error.code === 'key_reused') error.message = ALREADY_POSTED;
     throw error;
   }
 }
 
-/** The Look that she is writing, and the way to post it. */
+/** The Look that the member is writing, and the way to post it. */
 export function useLookDraft({ onPosted, onFailed }) {
   const [draft, change] = useDraft(queryKeys.lookDraft(), BLANK);
 
@@ -54,7 +55,7 @@ export function useLookDraft({ onPosted, onFailed }) {
     },
   });
 
-  // She may have left and come back while an earlier visit was still posting it.
+  // The member may have left and come back while an earlier visit was still posting it.
   const isPosting = useIsMutating({ mutationKey: queryKeys.postLook() }) > 0;
 
   return { draft, change, post, isPosting };

@@ -2,7 +2,7 @@ import { http, pagesOf } from './client';
 
 export const catalogApi = {
   forYou: pagesOf('/items/for-you'),
-  // Results follow her typing; only the search that she settles on is remembered.
+  // Results update while typing; only the final search is saved to history.
   search: ({ query, filters }) => pagesOf('/items', { q: query, ...filters, remember: false }),
   item: (itemId) => http.get(`/items/${itemId}`).then((reply) => reply.item),
   similar: (itemId) => http.get(`/items/${itemId}/similar`).then((reply) => reply.items),

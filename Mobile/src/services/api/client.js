@@ -83,7 +83,7 @@ export async function sendOnce(method, url, data) {
   const send = () => sendWithKey(key, method, url, data);
   try {
     const reply = await send().catch((error) => {
-      // After a long wait she is told at once, and can try again herself.
+      // After a long wait the user is told at once, and can try again herself.
       if (!isOutcomeUnknown(error) || Date.now() - startedAt > QUICK_FAILURE_MS) throw error;
       return send();
     });

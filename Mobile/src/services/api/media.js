@@ -1,7 +1,7 @@
 import { photoFile } from '../device/photoFile';
 import { http } from './client';
 
-// The usual 10 seconds would call a slow uplink offline, however often she tried.
+// The usual 10 seconds would call a slow uplink offline, however often the user tried.
 const UPLOAD_TIMEOUT_MS = 60_000;
 
 async function upload(uri) {

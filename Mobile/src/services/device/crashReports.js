@@ -7,7 +7,7 @@ let crashlytics = null;
 function reportUnhandledRejections() {
   globalThis.HermesInternal?.enablePromiseRejectionTracker({
     allRejections: true,
-    // A refusal is no fault of the app, and its message can quote her.
+    // A refusal is no fault of the app, and its message can quote what was typed.
     onUnhandled: (_id, error) => !(error instanceof Refusal) && reportCrash(error),
   });
 }
@@ -28,7 +28,7 @@ export function startCrashReports() {
   if (!__DEV__) reportUnhandledRejections();
 }
 
-/** The member's id is all that a report says about her. */
+/** A report identifies the member only by id. */
 export function setCrashReportMember(memberId) {
   if (crashlytics) firebase.setUserId(crashlytics, memberId ?? '').catch(() => {});
 }

@@ -11,7 +11,7 @@ function createLocalPushService() {
   const handlers = new Set();
   let isPermissionDenied = false;
 
-  /** 'undecided' until she is asked; then 'on', 'off', or 'denied' by the system. */
+  /** 'undecided' until the user is asked; then 'on', 'off', or 'denied' by the system. */
   async function getStatus() {
     if (isPermissionDenied) return 'denied';
     const device = await storage.read(STORAGE_KEY);

@@ -4,8 +4,10 @@ import { useUpdates } from '../Context/UpdatesContext';
 import { updatesApi } from '../services/api/updates';
 import { useMarkRead } from './data/useMarkRead';
 
-/** Seeing an update's subject is reading it. `isAboutThis` picks the updates of this screen. */
-export function useReadOnSight(isAboutThis) {
+/**
+ * Marks an update read when its subject is shown. `isAboutThis` picks the updates of this screen.
+ */
+export function useMarkReadOnView(isAboutThis) {
   const isFocused = useIsFocused();
   const unreadId = useUpdates().latestUnread.find(isAboutThis)?.id;
   const { mutate: markRead } = useMarkRead(updatesApi.markRead);

@@ -3,8 +3,8 @@ import { useCloset } from '../../Context/ClosetContext';
 import { Button } from '../controls/Button';
 import { Note } from '../status/Notes';
 
-/** Says so if she owns this item or has it out, and leads to its box. */
-export function HerPiece({ item }) {
+/** Says so if the member owns this item or has it out, and leads to its box. */
+export function HeldPieceNote({ item }) {
   const navigation = useNavigation();
   const piece = useCloset().pieces.find(({ itemId }) => itemId === item.id);
   if (!piece) return null;
