@@ -22,8 +22,9 @@ export async function runSuites(
 
   async function run(suite, job) {
     const result = await runJob(job, signal);
+    if (signal?.aborted) return false;
     suite.results.push(result);
-    if (!signal?.aborted) print(jobLine(suite, result));
+    print(jobLine(suite, result));
     return result.failed === 0;
   }
 
@@ -45,7 +46,10 @@ export async function runSuites(
     await Promise.all(suites.map((suite) => suite.stop?.()));
   }
 
-  if (signal?.aborted) return false;
-  print(summary(suites));
+  print(summary(suites.filter((suite) => suite.missing || suite.results.length > 0)));
+  if (signal?.aborted) {
+    print('Interrupted: some tests did not run.');
+    return false;
+  }
   return suites.every((suite) => suite.results.every((result) => result.failed === 0));
 }
