@@ -7,6 +7,16 @@ import { ZONES } from './scripts/floors.js';
 
 const notInHermes = (what) => ({ ...what, message: 'Hermes, the phones’ engine, lacks this.' });
 
+const KEY_NAMES = '/^(queryKey|mutationKey|refreshes)$/';
+const PLACES_OF_KEYS = [
+  `Property[key.name=${KEY_NAMES}]`,
+  `VariableDeclarator[id.name=${KEY_NAMES}]`,
+  'CallExpression[callee.name=/^(useRecord|usePages|useSearchPages|useDraft|pagedQuery)$/]',
+  'CallExpression[callee.name=/^(editInPlace|applyLive|refetchLatest|invalidate)$/]',
+  'CallExpression[callee.property.name=/^[gs]etQueryData$/]',
+];
+const BARE_QUERY_KEY = `:matches(${PLACES_OF_KEYS.join(', ')}) > ArrayExpression`;
+
 export default defineConfig([
   globalIgnores(['Mobile/dist', 'Mobile/dist-native', 'Mobile/.expo', '.data']),
   js.configs.recommended,
@@ -27,9 +37,10 @@ export default defineConfig([
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
+  // Expo's config has the same plugin for the app.
+  { files: ['Server/**', 'Rules/**'], plugins: { import: importPlugin } },
   {
     files: ['Server/**', 'Rules/**', 'Mobile/src/**'],
-    plugins: { import: importPlugin },
     rules: {
       'import/no-restricted-paths': ['error', { zones: ZONES }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -46,6 +57,7 @@ export default defineConfig([
             ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
           message: 'A browser ignores a stray space outside Text, but a phone crashes on it.',
         },
+        { selector: BARE_QUERY_KEY, message: 'Take query keys from services/queryKeys.js.' },
       ],
       'no-restricted-properties': [
         'error',

@@ -26,6 +26,14 @@ const FLOORS = {
     ['media', 'notifications'],
     ['idempotencyKeys.js', 'mail.js', 'threadPool.js', 'visibility.js'],
   ],
+  'Mobile/src': [
+    ['navigation'],
+    ['Screens'],
+    ['Components'],
+    ['hooks'],
+    ['Context'],
+    ['services', 'theme'],
+  ],
 };
 
 function zonesOf(folder, floors) {

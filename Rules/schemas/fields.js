@@ -34,9 +34,6 @@ export function singleLine(label, limit) {
   return requiredText(label, limit).overwrite((value) => value.replace(/\s+/g, ' '));
 }
 
-// Server/services/catalogImport/columns.js imports it by this name.
-export { singleLine as line };
-
 /** One of a fixed list of words, whatever its case. */
 export function oneOf(label, words) {
   const message = `${label} must be one of: ${words.join(', ')}.`;

@@ -1,7 +1,7 @@
 import { forbidden, invalid, notFound, Refusal } from '@clothing-rental/rules/refusal';
 import { id } from '@clothing-rental/rules/schemas/fields';
 import { z } from 'zod';
-import { checkRole } from '../services/accounts/roles.js';
+import { checkRole, STYLISTS } from '../services/accounts/roles.js';
 import { findSession } from '../services/accounts/sessions.js';
 import { checkMaySee } from '../services/feed/access.js';
 
@@ -26,7 +26,7 @@ function readMessage(data) {
 }
 
 async function checkMayHear(context, member, wanted) {
-  if (wanted === 'inbox') return checkRole(member, 'stylist');
+  if (wanted === 'inbox') return checkRole(member, STYLISTS);
   const [kind, subjectId] = wanted.split(':');
   if (id.safeParse(subjectId).data !== subjectId) throw notFound('topic');
   if (kind === 'look') return checkMaySee(context, member, subjectId);

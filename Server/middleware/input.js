@@ -55,9 +55,29 @@ export const pageQuery = z.object({
 
 export const searchPageQuery = pageQuery.extend({ q: searchSchema.shape.query });
 
-/** A path's id. One that cannot exist is as missing as one that doesn't. */
-export function idOf(request, param, what, schema = id) {
-  const { data, success } = schema.safeParse(request.params[param]);
-  if (!success) throw notFound(what);
-  return data;
+/** Each id that a path can hold: what it names, and its form. */
+export const PATH_IDS = {
+  commentId: ['comment', serialNumber],
+  itemId: ['piece', id],
+  lookId: ['Look', id],
+  mediaId: ['photo', id],
+  memberId: ['member', id],
+  notificationId: ['update', serialNumber],
+  purchaseId: ['purchase', id],
+  returnId: ['return', id],
+  reviewId: ['review', id],
+  shipmentId: ['shipment', id],
+  staffId: ['staff account', id],
+  threadId: ['chat', id],
+};
+
+/** An id that cannot exist is as missing as one that doesn't. */
+export function idsOf({ params }) {
+  const ids = {};
+  for (const [name, typed] of Object.entries(params)) {
+    const [what, schema] = PATH_IDS[name];
+    ids[name] = schema.safeParse(typed).data;
+    if (!ids[name]) throw notFound(what);
+  }
+  return ids;
 }

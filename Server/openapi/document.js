@@ -1,16 +1,27 @@
 import { capitalize } from '@clothing-rental/rules/text';
 import { z } from 'zod';
-import { listRoutes } from './routeList.js';
+import { PATH_IDS } from '../middleware/input.js';
+import { error } from '../routes/records.js';
 import { toJsonSchema } from './jsonSchema.js';
-import { error, id, serial } from './records.js';
-import { replyOf, TAGS } from './replies.js';
+import { listRoutes } from './routeList.js';
 
 export const OPENAPI_FILE = new URL('../../docs/openapi.json', import.meta.url);
 
 // The description's own version, which rises when a client would have to change.
 const VERSION = '1';
 
-const SERIAL_IDS = ['commentId', 'notificationId'];
+// A route has the last tag that its path matches.
+const TAGS = {
+  Account: /^/,
+  Plans: /^\/(plans|subscription|payment-method|charges)/,
+  Catalog: /^\/(items|search-history|favorites|preview)/,
+  'Closet and shipping': /^\/(closet|shipments|returns|purchases)/,
+  Feed: /^\/(looks|blocks)|rented-items/,
+  Reviews: /\/(reviews|unreviewed|pieces)/,
+  Stylists: /^\/(chat|picks|stylist)/,
+  Ops: /^\/staff/,
+};
+
 const PATH_ID = /:(\w+)/g;
 
 const IDEMPOTENCY_KEY = {
@@ -42,7 +53,7 @@ function securityOf({ isPublic, isPublicInPart, roles }) {
 
 function parametersOf(route, convert) {
   const inPath = [...route.path.matchAll(PATH_ID)].map(([, name]) => {
-    const schema = convert(SERIAL_IDS.includes(name) ? serial : id);
+    const schema = convert(PATH_IDS[name][1]);
     return { name, in: 'path', required: true, schema };
   });
   const { properties, required = [] } = convert(route.query ?? z.object({}));
@@ -52,7 +63,7 @@ function parametersOf(route, convert) {
     required: required.includes(name),
     schema,
   }));
-  const key = replyOf(route).honorsKey ? [{ $ref: '#/components/parameters/IdempotencyKey' }] : [];
+  const key = route.idempotent ? [{ $ref: '#/components/parameters/IdempotencyKey' }] : [];
   return [...inPath, ...inQuery, ...key];
 }
 
@@ -65,8 +76,9 @@ function requestBodyOf({ body, file }, convert) {
 }
 
 function operationOf(route, convert) {
-  const { tag, schema, type } = replyOf(route);
-  const content = schema ? asJson(convert(schema)) : { [type]: {} };
+  const { path, reply = {}, replyType } = route;
+  const tag = Object.keys(TAGS).findLast((name) => TAGS[name].test(path));
+  const content = replyType ? { [replyType]: {} } : asJson(convert(z.object(reply)));
   return {
     operationId: operationIdOf(route),
     summary: route.summary,
@@ -100,7 +112,7 @@ export function describeApi() {
       description: 'Written by `npm run openapi`. api.md is the guide to it, and describes /live.',
     },
     servers: [{ url: '/api' }],
-    tags: TAGS.map((name) => ({ name })),
+    tags: Object.keys(TAGS).map((name) => ({ name })),
     paths,
     components: {
       securitySchemes: {

@@ -8,7 +8,6 @@ import {
 } from '@clothing-rental/rules/schemas/account';
 import { flag } from '@clothing-rental/rules/schemas/fields';
 import { z } from 'zod';
-import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import { deleteAccount } from '../services/accountDeletion.js';
@@ -20,36 +19,40 @@ import {
 } from '../services/accounts/emails.js';
 import { setNeverSend, updateMember } from '../services/accounts/members.js';
 import { changePassword } from '../services/accounts/passwords.js';
+import { MEMBERS } from '../services/accounts/roles.js';
 import { endSession, setPushToken } from '../services/accounts/sessions.js';
-import { shownMember } from './shownMember.js';
+import { withVisibleTestCard } from '../services/billing/testCards.js';
+import * as records from './records.js';
 
 const neverSendChangeSchema = z.object({ entry: neverSendEntry, listed: flag('listed') });
 
-/** Replies with the member as `change(request)` leaves her. */
-function replyWithMember(context, change) {
-  return async (request, response) => {
-    const member = { ...request.member, ...(await change(request)) };
-    response.json({ member: shownMember(context, member) });
-  };
-}
+const MEMBER = { member: records.member };
+const SIGNED_OUT = { token: z.null(), ...MEMBER };
 
-function profileRoutes(api, context) {
-  api.get('/members/me', described('Read her profile'), ({ member }, response) => {
-    response.json({ member: shownMember(context, member) });
+export function accountRoutes(api, context) {
+  const shown = (member, changes) => ({
+    member: withVisibleTestCard(context, { ...member, ...changes }),
+  });
+  const signedOut = (member) => ({ token: null, ...shown(member, { pushToken: null }) });
+
+  api.get('/members/me', described('Read the profile', { reply: MEMBER }), (request, response) => {
+    response.json(shown(request.member));
   });
 
   api.patch(
     '/members/me',
-    described('Change her profile', { body: memberChangesSchema }),
-    replyWithMember(context, ({ member, input }) => updateMember(context, member.id, input)),
+    described('Change the profile', { body: memberChangesSchema, reply: MEMBER }),
+    async ({ member, input }, response) => {
+      response.json(shown(member, await updateMember(context, member.id, input)));
+    },
   );
 
   api.patch(
     '/members/me/never-send',
-    described('Add or remove one never-send entry', { body: neverSendChangeSchema }),
-    replyWithMember(context, ({ member, input }) =>
-      setNeverSend(context, member.id, input.entry, input.listed),
-    ),
+    described('Add or remove a never-send entry', { body: neverSendChangeSchema, reply: MEMBER }),
+    async ({ member, input: { entry, listed } }, response) => {
+      response.json(shown(member, await setNeverSend(context, member.id, entry, listed)));
+    },
   );
 
   api.put(
@@ -60,22 +63,22 @@ function profileRoutes(api, context) {
       response.json({});
     },
   );
-}
 
-function emailRoutes(api, context) {
   api.put(
     '/members/me/email',
     rateLimit(context, 'passwordChecks'),
-    described('Mail a code to a new address, which replaces the old one once confirmed', {
-      body: emailChangeSchema,
-    }),
-    replyWithMember(context, ({ member, input }) => beginEmailChange(context, member, input)),
+    described('Mail a code to a new address', { body: emailChangeSchema, reply: MEMBER }),
+    async ({ member, input }, response) => {
+      response.json(shown(member, await beginEmailChange(context, member, input)));
+    },
   );
 
   api.delete(
     '/members/me/pending-email',
-    described('Keep the old address'),
-    replyWithMember(context, ({ member }) => cancelEmailChange(context, member.id)),
+    described('Keep the old address', { reply: MEMBER }),
+    async ({ member }, response) => {
+      response.json(shown(member, await cancelEmailChange(context, member.id)));
+    },
   );
 
   api.post(
@@ -90,39 +93,34 @@ function emailRoutes(api, context) {
 
   api.post(
     '/members/me/email/confirm',
-    described('Confirm an address with its mailed code', { body: codeSchema }),
-    replyWithMember(context, ({ member, input }) => confirmEmail(context, member, input.code)),
+    described('Confirm an address with its mailed code', { body: codeSchema, reply: MEMBER }),
+    async ({ member, input }, response) => {
+      response.json(shown(member, await confirmEmail(context, member, input.code)));
+    },
   );
-}
-
-export function accountRoutes(api, context) {
-  const signedOut = (member) => ({
-    token: null,
-    member: shownMember(context, { ...member, pushToken: null }),
-  });
-
-  profileRoutes(api, context);
-  emailRoutes(api, context);
 
   api.put(
     '/members/me/password',
     rateLimit(context, 'passwordChecks'),
-    described('Change her password, and end her other sessions', { body: passwordChangeSchema }),
+    described('Change the password, and end other sessions', { body: passwordChangeSchema }),
     async ({ member, sessionId, input }, response) => {
       await changePassword(context, { id: sessionId, memberId: member.id }, input);
       response.json({});
     },
   );
 
-  api.post('/auth/logout', described('Sign out'), async ({ member, sessionId }, response) => {
-    await endSession(context, sessionId);
-    response.json(signedOut(member));
-  });
+  api.post(
+    '/auth/logout',
+    described('Sign out', { reply: SIGNED_OUT }),
+    async ({ member, sessionId }, response) => {
+      await endSession(context, sessionId);
+      response.json(signedOut(member));
+    },
+  );
 
   api.delete(
     '/account',
-    membersOnly,
-    described('Delete her account'),
+    described('Delete the account', { roles: MEMBERS, reply: SIGNED_OUT }),
     async ({ member }, response) => {
       await deleteAccount(context, member.id);
       response.json(signedOut(member));

@@ -1,31 +1,13 @@
 import { CATEGORIES, STYLE_TAGS } from '@clothing-rental/rules/catalog';
-import {
-  previewRatingSchema,
-  searchFiltersSchema,
-  searchSchema,
-} from '@clothing-rental/rules/schemas/catalog';
+import { searchFiltersSchema, searchSchema } from '@clothing-rental/rules/schemas/catalog';
 import { SIZES } from '@clothing-rental/rules/sizes';
 import { z } from 'zod';
-import { membersOnly, signedIn } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { BAD_CURSOR, pageQuery, queryFlag } from '../middleware/input.js';
-import { browse, BROWSE_COLUMNS } from '../services/catalog/browse.js';
-import {
-  addFavorites,
-  favoriteIds,
-  listFavorites,
-  removeFavorite,
-} from '../services/catalog/favorites.js';
-import { findItem } from '../services/catalog/memory/snapshot.js';
-import { listRated, listUnrated, ratePreview } from '../services/catalog/previews.js';
-import {
-  forYou,
-  itemFor,
-  similarItems,
-  TASTE_COLUMNS,
-} from '../services/catalog/recommendations.js';
+import { browse } from '../services/catalog/browse.js';
+import { forYou, itemFor, similarItems } from '../services/catalog/recommendations.js';
 import { clearSearches, listSearches, rememberSearch } from '../services/catalog/searchHistory.js';
-import { itemIdOf } from './ids.js';
+import * as records from './records.js';
 
 const rankingPlace = z.object({
   inputs: z.object({
@@ -53,17 +35,24 @@ const browseQuery = pageQuery.extend({
   remember: queryFlag.default(true),
 });
 
-/** These do their own signing in, so they are added ahead of the router's. */
-export function itemRoutes(api, context) {
-  const withProfile = signedIn(context, BROWSE_COLUMNS);
-  const withTaste = signedIn(context, TASTE_COLUMNS);
+const { count, flag, item, pageOf, plus, serial, text, time } = records;
+const words = z.array(text);
+const scored = { score: z.number(), reasons: words };
+const search = z.object({ id: serial, query: text, filters: z.object({}), createdAt: time });
+const facets = { categories: words, brands: words, colors: words, occasions: words, sizes: words };
 
+const RANKED = pageOf('items', plus(item, scored));
+const FOUND = { ...pageOf('items', plus(item, { neverSend: flag })), total: count };
+const ITEM = {
+  item: plus(item, { ...scored, terms: z.record(text, z.number()), neverSend: flag }),
+};
+
+export function catalogRoutes(api, context) {
   api.get(
     '/items/for-you',
-    withTaste,
-    described('Rank the catalog for her', { query: forYouQuery }),
-    async (request, response) => {
-      const { items, next } = await forYou(context, request.member, request.input);
+    described('Rank the catalog for the member', { query: forYouQuery, reply: RANKED }),
+    async ({ member, input }, response) => {
+      const { items, next } = await forYou(context, member, input);
       const nextCursor = next ? Buffer.from(JSON.stringify(next)).toString('base64url') : null;
       response.json({ items, nextCursor });
     },
@@ -71,13 +60,12 @@ export function itemRoutes(api, context) {
 
   api.get(
     '/items',
-    withProfile,
-    described('Browse and search the catalog', { query: browseQuery }),
-    async (request, response) => {
-      const { q: query, cursor, limit, remember, ...filters } = request.input;
+    described('Browse and search the catalog', { query: browseQuery, reply: FOUND }),
+    async ({ member, input }, response) => {
+      const { q: query, cursor, limit, remember, ...filters } = input;
       const [page] = await Promise.all([
-        browse(context, request.member, { query, filters }, { cursor, limit }),
-        remember && !cursor && rememberSearch(context, request.member.id, { query, filters }),
+        browse(context, member, { query, filters }, { cursor, limit }),
+        remember && !cursor && rememberSearch(context, member.id, { query, filters }),
       ]);
       response.json(page);
     },
@@ -85,127 +73,51 @@ export function itemRoutes(api, context) {
 
   api.get(
     '/items/vocabulary',
-    withProfile,
-    described('List the words that filters can take'),
+    described('List the words that filters can take', { reply: { vocabulary: z.object(facets) } }),
     async (_request, response) => {
-      const { search } = await context.catalog.refresh();
-      response.json({ vocabulary: search.vocabulary() });
+      const catalog = await context.catalog.refresh();
+      response.json({ vocabulary: catalog.search.vocabulary() });
     },
   );
 
-  api.get('/items/:itemId', withTaste, described('Read an item'), async (request, response) => {
-    response.json({ item: await itemFor(context, request.member, itemIdOf(request)) });
-  });
+  api.get(
+    '/items/:itemId',
+    described('Read an item', { reply: ITEM }),
+    async ({ member, params }, response) => {
+      response.json({ item: await itemFor(context, member, params.itemId) });
+    },
+  );
 
   api.get(
     '/items/:itemId/similar',
-    withTaste,
-    described('List similar items in her size'),
-    async (request, response) => {
-      const items = await similarItems(context, request.member, itemIdOf(request));
-      response.json({ items, nextCursor: null });
+    described('List similar items in the member’s size', { reply: records.ITEMS }),
+    async ({ member, params }, response) => {
+      response.json({
+        items: await similarItems(context, member, params.itemId),
+        nextCursor: null,
+      });
     },
   );
-}
 
-function searchHistoryRoutes(api, context) {
   api.get(
     '/search-history',
-    described('List her searches', { query: pageQuery }),
-    async (request, response) => {
-      response.json(await listSearches(context, request.member.id, request.input));
+    described('List recent searches', { query: pageQuery, reply: pageOf('searches', search) }),
+    async ({ member, input }, response) => {
+      response.json(await listSearches(context, member.id, input));
     },
   );
 
   api.post(
     '/search-history',
     described('Remember a search', { body: searchSchema }),
-    async (request, response) => {
-      await rememberSearch(context, request.member.id, request.input);
+    async ({ member, input }, response) => {
+      await rememberSearch(context, member.id, input);
       response.json({});
     },
   );
 
-  api.delete('/search-history', described('Clear her searches'), async (request, response) => {
-    await clearSearches(context, request.member.id);
+  api.delete('/search-history', described('Clear the searches'), async ({ member }, response) => {
+    await clearSearches(context, member.id);
     response.json({});
   });
-}
-
-function favoriteRoutes(api, context) {
-  const favoritesOf = (request) => listFavorites(context, request.member.id, request.input);
-
-  api.get(
-    '/favorites',
-    described('List her favorites', { query: pageQuery }),
-    async (request, response) => {
-      response.json(await favoritesOf(request));
-    },
-  );
-
-  api.get(
-    '/favorites/ids',
-    described('List the ids of all her favorites'),
-    async (request, response) => {
-      response.json({ itemIds: await favoriteIds(context, request.member.id) });
-    },
-  );
-
-  api.put(
-    '/favorites/:itemId',
-    described('Add a favorite', { query: pageQuery }),
-    async (request, response) => {
-      const item = await findItem(context, itemIdOf(request));
-      await addFavorites(context, request.member.id, [item.id]);
-      response.json(await favoritesOf(request));
-    },
-  );
-
-  api.delete(
-    '/favorites/:itemId',
-    described('Remove a favorite', { query: pageQuery }),
-    async (request, response) => {
-      await removeFavorite(context, request.member.id, itemIdOf(request));
-      response.json(await favoritesOf(request));
-    },
-  );
-}
-
-function previewRoutes(api, context) {
-  api.get(
-    '/previews',
-    described('List the previews that she has not rated', { query: pageQuery }),
-    async (request, response) => {
-      response.json(await listUnrated(context, request.member.id, request.input));
-    },
-  );
-
-  api.get(
-    '/preview-ratings',
-    described('List her preview ratings', { query: pageQuery }),
-    async (request, response) => {
-      response.json(await listRated(context, request.member.id, request.input));
-    },
-  );
-
-  api.put(
-    '/preview-ratings/:itemId',
-    membersOnly,
-    described('Rate a preview', { body: previewRatingSchema }),
-    async (request, response) => {
-      const rating = await ratePreview(
-        context,
-        request.member.id,
-        itemIdOf(request),
-        request.input,
-      );
-      response.json({ rating });
-    },
-  );
-}
-
-export function catalogRoutes(api, context) {
-  for (const addRoutes of [searchHistoryRoutes, favoriteRoutes, previewRoutes]) {
-    addRoutes(api, context);
-  }
 }

@@ -3,91 +3,88 @@ import {
   closetItemsSchema,
   fillSchema,
 } from '@clothing-rental/rules/schemas/shipping';
-import { membersOnly } from '../middleware/access.js';
+import { z } from 'zod';
 import { described } from '../middleware/described.js';
-import { replyOnce } from '../middleware/idempotency.js';
+import { replyOnceInStatement } from '../middleware/idempotency.js';
+import { MEMBERS } from '../services/accounts/roles.js';
 import { findItem } from '../services/catalog/memory/snapshot.js';
-import { draftEdit, editCloset, presentCloset, readCloset } from '../services/closet/closet.js';
+import { editCloset, presentCloset, readCloset } from '../services/closet/closet.js';
 import { fillBox } from '../services/closet/fill.js';
-import { itemIdOf } from './ids.js';
+import * as records from './records.js';
+
+const { count, entry, flag, id, text } = records;
+
+const CLOSET = {
+  entries: z.array(entry),
+  ship: z.object({ enabled: flag, reason: text.nullable(), message: text }),
+  standing: z.object({ itemsOut: count, returnPending: flag }),
+};
+
+// The key is how the app replays its offline queue only once.
+const EDIT = { roles: MEMBERS, idempotent: true };
+const LIST_EDIT = { ...EDIT, body: closetItemsSchema, reply: CLOSET };
 
 export function closetRoutes(api, context) {
-  api.use('/closet', membersOnly);
-
-  // Edits honor Idempotency-Key, which is how the app replays its offline queue only once.
-  function editEntry(request, response, edit, item) {
-    const memberId = request.member.id;
-    const entryIn = (entries) => entries.find((entry) => entry.itemId === item?.id);
-    const present = (entry) => ({ entry: entry ? { memberId, ...entry } : null });
-    return replyOnce(context, request, response, {
+  /** @param present makes the reply from the entries after the edit */
+  function applyEdit(request, response, { item, ...edit }, present) {
+    return replyOnceInStatement(context, request, response, {
       input: edit,
-      commit: async (context) => entryIn(await editCloset(context, memberId, { ...edit, item })),
-      present,
-      async draft() {
-        const { entries, store } = await draftEdit(context, memberId, { ...edit, item });
-        return { body: present(entryIn(entries)), store };
-      },
+      change: (keyFor) =>
+        editCloset(context, request.member.id, { ...edit, item }, async (entries) =>
+          keyFor(await present(entries)),
+        ),
     });
   }
 
   const editList = (type) => (request, response) => {
-    const memberId = request.member.id;
-    const edit = { type, ...request.input };
-    async function draft() {
-      const { entries, store } = await draftEdit(context, memberId, edit);
-      return { body: await presentCloset(context, memberId, entries), store };
-    }
-    return replyOnce(context, request, response, {
-      input: edit,
-      async commit(context) {
-        await editCloset(context, memberId, edit);
-      },
-      present: () => readCloset(context, memberId),
-      // A draft stores only the closet, and a move changes Favorites too.
-      draft: type === 'toFavorites' ? null : draft,
-    });
+    const present = (entries) => presentCloset(context, request.member.id, entries);
+    return applyEdit(request, response, { type, ...request.input }, present);
   };
 
   api.get(
     '/closet',
-    described('Read her closet and whether it can ship'),
-    async (request, response) => {
-      response.json(await readCloset(context, request.member.id));
-    },
+    described('Read the closet and whether it can ship', { roles: MEMBERS, reply: CLOSET }),
+    async ({ member }, response) => response.json(await readCloset(context, member.id)),
   );
 
   api.put(
     '/closet/:itemId',
-    described('Add an entry, or change its size', { body: closetEntrySchema }),
+    described('Add or resize an entry', { ...EDIT, body: closetEntrySchema, reply: { entry } }),
     async (request, response) => {
-      const item = await findItem(context, itemIdOf(request));
-      await editEntry(request, response, { type: 'put', ...request.input }, item);
+      const { member, params, input } = request;
+      const item = await findItem(context, params.itemId);
+      await applyEdit(request, response, { type: 'put', ...input, item }, (entries) => ({
+        entry: { memberId: member.id, ...entries.find(({ itemId }) => itemId === item.id) },
+      }));
     },
   );
 
-  api.delete('/closet/:itemId', described('Remove an entry'), (request, response) => {
-    const itemIds = [itemIdOf(request)];
-    return editEntry(request, response, { type: 'remove', itemIds });
-  });
-
-  api.post(
-    '/closet/order',
-    described('Reorder her closet', { body: closetItemsSchema }),
-    editList('order'),
+  api.delete(
+    '/closet/:itemId',
+    described('Remove an entry', { ...EDIT, reply: { entry: z.null() } }),
+    (request, response) => {
+      const edit = { type: 'remove', itemIds: [request.params.itemId] };
+      return applyEdit(request, response, edit, () => ({ entry: null }));
+    },
   );
 
+  api.post('/closet/order', described('Reorder the closet', LIST_EDIT), editList('order'));
   api.post(
     '/closet/to-favorites',
-    described('Move entries to Favorites', { body: closetItemsSchema }),
+    described('Move to Favorites', LIST_EDIT),
     editList('toFavorites'),
   );
 
   api.post(
     '/closet/fill',
-    described('Fill her box with her best-ranked pieces', { body: fillSchema }),
-    async (request, response) => {
-      const addedItemIds = await fillBox(context, request.member, request.input.exceptItemIds);
-      response.json({ ...(await readCloset(context, request.member.id)), addedItemIds });
+    described('Fill the box with the best-ranked pieces', {
+      roles: MEMBERS,
+      body: fillSchema,
+      reply: { ...CLOSET, addedItemIds: z.array(id) },
+    }),
+    async ({ member, input }, response) => {
+      const addedItemIds = await fillBox(context, member, input.exceptItemIds);
+      response.json({ ...(await readCloset(context, member.id)), addedItemIds });
     },
   );
 }

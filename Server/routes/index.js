@@ -4,12 +4,15 @@ import { jsonBodies } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import { accountRoutes } from './account.js';
 import { billingRoutes, planRoutes } from './billing.js';
-import { catalogRoutes, itemRoutes } from './catalog.js';
+import { blockRoutes } from './blocks.js';
+import { catalogRoutes } from './catalog.js';
 import { closetRoutes } from './closet.js';
+import { commentRoutes } from './comments.js';
+import { favoriteRoutes } from './favorites.js';
 import { feedRoutes } from './feed.js';
-import { healthRoutes } from './health.js';
 import { photoRoutes, uploadRoutes } from './media.js';
 import { notificationRoutes } from './notifications.js';
+import { previewRoutes } from './previews.js';
 import { reviewRoutes } from './reviews.js';
 import { serviceRoutes } from './service.js';
 import { shipmentRoutes } from './shipments.js';
@@ -23,21 +26,25 @@ import { teamRoutes } from './staff/team.js';
 import { chatRoutes } from './stylist/chat.js';
 import { stylistRoutes } from './stylist/clients.js';
 
+const PUBLIC_ROUTES = [serviceRoutes, signInRoutes, photoRoutes, planRoutes];
+
+// Express tries them in turn, so the busiest come first.
 const SIGNED_IN_ROUTES = [
   catalogRoutes,
   closetRoutes,
-  accountRoutes,
+  feedRoutes,
   shipmentRoutes,
+  favoriteRoutes,
+  previewRoutes,
+  accountRoutes,
   billingRoutes,
   notificationRoutes,
-  feedRoutes,
+  commentRoutes,
+  blockRoutes,
   reviewRoutes,
   chatRoutes,
   stylistRoutes,
   uploadRoutes,
-];
-
-const STAFF_ROUTES = [
   staffShipmentRoutes,
   staffItemRoutes,
   staffMemberRoutes,
@@ -55,17 +62,9 @@ function neverCached(_request, response, next) {
 export function apiRoutes(context) {
   const api = Router();
   api.use(neverCached, jsonBodies);
-  healthRoutes(api, context);
-  serviceRoutes(api, context);
-  itemRoutes(api, context);
-  signInRoutes(api, context);
-  photoRoutes(api, context);
-  planRoutes(api, context);
-
+  for (const addRoutes of PUBLIC_ROUTES) addRoutes(api, context);
   api.use(signedIn(context), rateLimit(context, 'writes'));
-  for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(api, context);
-
   api.use('/staff', opsOnly);
-  for (const addRoutes of STAFF_ROUTES) addRoutes(api, context);
+  for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(api, context);
   return api;
 }

@@ -2,22 +2,22 @@ import { wholeNumber } from '@clothing-rental/rules/schemas/fields';
 import { z } from 'zod';
 import { identify } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
-import { idOf } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
 import { FILE_FIELD, receiveUpload } from '../middleware/uploads.js';
 import { checkMayView } from '../services/feed/photoAccess.js';
 import { findPhoto, readPhoto, storeUploadInTurn } from '../services/media/photos.js';
 
 const photoQuery = z.object({ w: z.preprocess(Number, wholeNumber('w', 1, 10_000)).optional() });
+const url = z.string().describe('A path from the server’s root');
 
 /** Catalog photos are public. A member's are checked on every request, even a cached one. */
 export function photoRoutes(api, context) {
   api.get(
     '/media/:mediaId',
-    described('Read a photo', { query: photoQuery, isPublicInPart: true }),
+    described('Read a photo', { query: photoQuery, isPublicInPart: true, replyType: 'image/*' }),
     async (request, response) => {
       const { w: width } = request.input;
-      const photo = await findPhoto(context, idOf(request, 'mediaId', 'photo'));
+      const photo = await findPhoto(context, request.params.mediaId);
       const isPublic = photo.purpose === 'catalog';
       if (!isPublic) {
         await identify(context, request);
@@ -39,7 +39,7 @@ export function uploadRoutes(api, context) {
   api.post(
     '/media',
     rateLimit(context, 'uploads'),
-    described('Upload a photo', { file: FILE_FIELD, status: 201 }),
+    described('Upload a photo', { file: FILE_FIELD, status: 201, reply: { url } }),
     async (request, response) => {
       const store = (upload) => storeUploadInTurn(context, request.member.id, upload);
       response.json({ url: await receiveUpload(request, response, store) });

@@ -1,33 +1,36 @@
 import { z } from 'zod';
 import { described } from '../middleware/described.js';
-import { idOf, pageQuery, serialNumber } from '../middleware/input.js';
+import { pageQuery, serialNumber } from '../middleware/input.js';
 import { listUpdates, markAllRead, markRead } from '../services/notifications/updates.js';
+import * as records from './records.js';
 
 const readAllSchema = z.object({ upToId: serialNumber.optional() });
+
+const UNREAD = { unread: records.count };
+const UPDATES = { ...records.pageOf('notifications', records.notification), ...UNREAD };
 
 export function notificationRoutes(api, context) {
   api.get(
     '/notifications',
-    described('List her updates, newest first', { query: pageQuery }),
-    async (request, response) => {
-      response.json(await listUpdates(context, request.member.id, request.input));
+    described('List the updates, newest first', { query: pageQuery, reply: UPDATES }),
+    async ({ member, input }, response) => {
+      response.json(await listUpdates(context, member.id, input));
     },
   );
 
   api.post(
     '/notifications/read',
-    described('Mark her updates as read', { body: readAllSchema }),
-    async (request, response) => {
-      response.json(await markAllRead(context, request.member.id, request.input.upToId));
+    described('Mark the updates as read', { body: readAllSchema, reply: UNREAD }),
+    async ({ member, input }, response) => {
+      response.json(await markAllRead(context, member.id, input.upToId));
     },
   );
 
   api.post(
     '/notifications/:notificationId/read',
-    described('Mark one update as read'),
-    async (request, response) => {
-      const notificationId = idOf(request, 'notificationId', 'update', serialNumber);
-      response.json(await markRead(context, request.member.id, notificationId));
+    described('Mark one update as read', { reply: UNREAD }),
+    async ({ member, params }, response) => {
+      response.json(await markRead(context, member.id, params.notificationId));
     },
   );
 }

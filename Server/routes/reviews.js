@@ -1,9 +1,10 @@
 import { reviewSchema } from '@clothing-rental/rules/schemas/reviews';
-import { membersOnly } from '../middleware/access.js';
+import { z } from 'zod';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
 import { pageQuery } from '../middleware/input.js';
 import { rateLimit } from '../middleware/rateLimits.js';
+import { MEMBERS } from '../services/accounts/roles.js';
 import { findItem } from '../services/catalog/memory/snapshot.js';
 import { deleteReview, reportReview } from '../services/moderation/reviews.js';
 import {
@@ -12,64 +13,70 @@ import {
   readOwnReview,
   saveReview,
 } from '../services/reviews/reviews.js';
-import { itemIdOf, reviewIdOf } from './ids.js';
+import * as records from './records.js';
+
+const { count, fit, ITEMS, pageOf, review, size } = records;
+const REVIEWS = { ...pageOf('reviews', review), fitCounts: z.record(fit, count) };
+const OWN_REVIEW = { review: review.nullable(), sizeRented: size.nullable() };
 
 export function reviewRoutes(api, context) {
   api.get(
     '/items/:itemId/reviews',
-    described('List an item’s reviews, with a count for each fit', { query: pageQuery }),
-    async (request, response) => {
-      const item = await findItem(context, itemIdOf(request));
-      response.json(await listReviews(context, request.member, item.id, request.input));
+    described('List an item’s reviews, and count each fit', { query: pageQuery, reply: REVIEWS }),
+    async ({ member, params, input }, response) => {
+      const item = await findItem(context, params.itemId);
+      response.json(await listReviews(context, member, item.id, input));
     },
   );
 
   api.post(
     '/items/:itemId/reviews',
-    membersOnly,
     rateLimit(context, 'posts'),
-    described('Write or replace her review', { body: reviewSchema, status: 201 }),
-    (request, response) =>
-      replyOnce(context, request, response, {
-        commit: (context) =>
-          saveReview(context, request.member.id, itemIdOf(request), request.input),
-        present: (review) => ({ review }),
-      }),
+    described('Write or replace the member’s review', {
+      roles: MEMBERS,
+      body: reviewSchema,
+      idempotent: true,
+      status: 201,
+      reply: { review },
+    }),
+    (request, response) => {
+      const { member, params, input } = request;
+      return replyOnce(context, request, response, {
+        commit: (context) => saveReview(context, member.id, params.itemId, input),
+        present: (saved) => ({ review: saved }),
+      });
+    },
   );
 
   api.get(
     '/items/:itemId/reviews/mine',
-    membersOnly,
-    described('Read her review, and the size that she rented'),
-    async (request, response) => {
-      response.json(await readOwnReview(context, request.member.id, itemIdOf(request)));
+    described('Read the member’s review and size rented', { roles: MEMBERS, reply: OWN_REVIEW }),
+    async ({ member, params }, response) => {
+      response.json(await readOwnReview(context, member.id, params.itemId));
     },
   );
 
   api.delete(
     '/items/:itemId/reviews/mine',
-    membersOnly,
-    described('Delete her review'),
-    async (request, response) => {
-      await deleteReview(context, request.member.id, itemIdOf(request));
+    described('Delete the member’s review', { roles: MEMBERS }),
+    async ({ member, params }, response) => {
+      await deleteReview(context, member.id, params.itemId);
       response.json({});
     },
   );
 
   api.post(
     '/reviews/:reviewId/reports',
-    membersOnly,
-    described('Report a review'),
-    async (request, response) => {
-      await reportReview(context, request.member, reviewIdOf(request));
+    described('Report a review', { roles: MEMBERS }),
+    async ({ member, params }, response) => {
+      await reportReview(context, member, params.reviewId);
       response.json({});
     },
   );
 
   api.get(
     '/members/me/unreviewed-items',
-    membersOnly,
-    described('List the items that await her review', { query: pageQuery }),
+    described('List what awaits a review', { roles: MEMBERS, query: pageQuery, reply: ITEMS }),
     async ({ member, input }, response) => {
       response.json(await listUnreviewed(context, member.id, input));
     },

@@ -3,10 +3,10 @@ import {
   purchaseSchema,
   shipSchema,
 } from '@clothing-rental/rules/schemas/shipping';
-import { membersOnly } from '../middleware/access.js';
 import { described } from '../middleware/described.js';
 import { replyOnce } from '../middleware/idempotency.js';
-import { idOf, pageQuery, queryFlag } from '../middleware/input.js';
+import { pageQuery, queryFlag } from '../middleware/input.js';
+import { MEMBERS } from '../services/accounts/roles.js';
 import { collectOrRefuse } from '../services/billing/collect.js';
 import { bringUpToDate } from '../services/billing/renewals.js';
 import { moveShipment } from '../services/shipping/delivery.js';
@@ -15,69 +15,80 @@ import { listShipments, readShipment } from '../services/shipping/records.js';
 import { startReturn, withdrawReturn } from '../services/shipping/returns.js';
 import { ship } from '../services/shipping/ship.js';
 import { listHeldPieces } from '../services/standing/standing.js';
-import { returnIdOf, shipmentIdOf } from './ids.js';
+import * as records from './records.js';
 
 const shipmentsQuery = pageQuery.extend({ current: queryFlag.optional() });
 
+const { heldPiece, pageOf, purchase, sentBack, SHIPMENTS } = records;
+const SHIPMENT = { reply: { shipment: records.shipment } };
+const ORDER = { roles: MEMBERS, idempotent: true, status: 201 };
+
 export function shipmentRoutes(api, context) {
-  const shown = async ({ member }, shipmentId) => ({
-    shipment: await readShipment(context, member, shipmentId),
-  });
+  const shown = async (viewer, id) => ({ shipment: await readShipment(context, viewer, id) });
 
   const moveTo = (status) => async (request, response) => {
-    await moveShipment(context, request.member, shipmentIdOf(request), { status });
-    response.json(await shown(request, shipmentIdOf(request)));
+    const { member, params } = request;
+    await moveShipment(context, member, params.shipmentId, { status });
+    response.json(await shown(member, params.shipmentId));
   };
 
   api.post(
     '/shipments',
-    membersOnly,
-    described('Ship her closet', { body: shipSchema, status: 201 }),
+    described('Ship the closet', { ...ORDER, body: shipSchema, ...SHIPMENT }),
     async (request, response) => {
-      await bringUpToDate(context, request.member.id);
+      const { member, input } = request;
+      await bringUpToDate(context, member.id);
       await replyOnce(context, request, response, {
-        commit: (context) => ship(context, request.member.id, request.input.items),
-        present: (shipmentId) => shown(request, shipmentId),
+        commit: (context) => ship(context, member.id, input.items),
+        present: (shipmentId) => shown(member, shipmentId),
       });
     },
   );
 
   api.get(
     '/shipments',
-    described('List her shipments, newest first', { query: shipmentsQuery }),
-    async (request, response) => {
-      response.json(await listShipments(context, request.member, request.input));
+    described('List the shipments, newest first', { query: shipmentsQuery, reply: SHIPMENTS }),
+    async ({ member, input }, response) => {
+      response.json(await listShipments(context, member, input));
     },
   );
 
-  api.get('/shipments/:shipmentId', described('Read a shipment'), async (request, response) => {
-    response.json(await shown(request, shipmentIdOf(request)));
-  });
+  api.get(
+    '/shipments/:shipmentId',
+    described('Read a shipment', SHIPMENT),
+    async ({ member, params }, response) => response.json(await shown(member, params.shipmentId)),
+  );
 
   api.get(
     '/members/me/pieces',
-    membersOnly,
-    described('List the pieces that she has out or owns'),
+    described('List the pieces out or owned', {
+      roles: MEMBERS,
+      reply: pageOf('pieces', heldPiece),
+    }),
     async ({ member }, response) => {
       response.json({ pieces: await listHeldPieces(context, member.id), nextCursor: null });
     },
   );
 
-  api.post('/shipments/:shipmentId/cancel', described('Cancel a shipment'), moveTo('canceled'));
+  api.post(
+    '/shipments/:shipmentId/cancel',
+    described('Cancel a shipment', SHIPMENT),
+    moveTo('canceled'),
+  );
+
   api.post(
     '/shipments/:shipmentId/confirm-delivery',
-    described('Confirm that a shipment arrived'),
+    described('Confirm that a shipment arrived', SHIPMENT),
     moveTo('delivered'),
   );
 
   api.post(
     '/shipments/:shipmentId/returns',
-    membersOnly,
-    described('Start a return', { body: newReturnSchema, status: 201 }),
+    described('Start a return', { ...ORDER, body: newReturnSchema, reply: { return: sentBack } }),
     (request, response) => {
-      const { member, input } = request;
+      const { member, params, input } = request;
       return replyOnce(context, request, response, {
-        commit: (context) => startReturn(context, member, shipmentIdOf(request), input.itemIds),
+        commit: (context) => startReturn(context, member, params.shipmentId, input.itemIds),
         present: (started) => ({ return: started }),
       });
     },
@@ -85,19 +96,20 @@ export function shipmentRoutes(api, context) {
 
   api.delete(
     '/returns/:returnId',
-    membersOnly,
-    described('Take a return back'),
-    async (request, response) => {
-      const returnId = returnIdOf(request);
-      await bringUpToDate(context, request.member.id);
-      response.json(await shown(request, await withdrawReturn(context, request.member, returnId)));
+    described('Cancel a return', { roles: MEMBERS, ...SHIPMENT }),
+    async ({ member, params }, response) => {
+      await bringUpToDate(context, member.id);
+      response.json(await shown(member, await withdrawReturn(context, member, params.returnId)));
     },
   );
 
   api.post(
     '/purchases',
-    membersOnly,
-    described('Buy a piece that she has at home', { body: purchaseSchema, status: 201 }),
+    described('Buy a piece that is at home', {
+      ...ORDER,
+      body: purchaseSchema,
+      reply: { purchase },
+    }),
     (request, response) => {
       const { member, input } = request;
       return replyOnce(context, request, response, {
@@ -112,10 +124,9 @@ export function shipmentRoutes(api, context) {
 
   api.get(
     '/purchases/:purchaseId',
-    described('Read a purchase and its receipt'),
-    async (request, response) => {
-      const purchaseId = idOf(request, 'purchaseId', 'purchase');
-      response.json({ purchase: await readPurchase(context, request.member.id, purchaseId) });
+    described('Read a purchase and its receipt', { reply: { purchase } }),
+    async ({ member, params }, response) => {
+      response.json({ purchase: await readPurchase(context, member.id, params.purchaseId) });
     },
   );
 }

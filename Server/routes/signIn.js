@@ -10,20 +10,24 @@ import { createAccount, signIn } from '../services/accounts/credentials.js';
 import { inviteToConfirm } from '../services/accounts/emails.js';
 import { mailResetCode, resetPassword } from '../services/accounts/passwords.js';
 import { startSession } from '../services/accounts/sessions.js';
-import { shownMember } from './shownMember.js';
+import { withVisibleTestCard } from '../services/billing/testCards.js';
+import * as records from './records.js';
+
+const SIGNED_IN = { token: records.text, member: records.member };
 
 export function signInRoutes(api, context) {
   const byAddress = rateLimit(context, 'signInsByAddress');
-  const signedIn = ({ token, member }) => ({ token, member: shownMember(context, member) });
+  const shown = ({ token, member }) => ({ token, member: withVisibleTestCard(context, member) });
+  const signsIn = { isPublic: true, reply: SIGNED_IN };
 
   api.post(
     '/auth/signup',
     byAddress,
-    described('Create an account', { body: signUpSchema, status: 201, isPublic: true }),
+    described('Create an account', { ...signsIn, body: signUpSchema, status: 201 }),
     async ({ input }, response) => {
       const member = await createAccount(context, input);
       await inviteToConfirm(context, member);
-      response.json(signedIn(await startSession(context, member)));
+      response.json(shown(await startSession(context, member)));
     },
   );
 
@@ -31,17 +35,15 @@ export function signInRoutes(api, context) {
     '/auth/login',
     byAddress,
     rateLimit(context, 'signInsByEmail'),
-    described('Sign in', { body: signInSchema, isPublic: true }),
-    async ({ input }, response) => {
-      response.json(signedIn(await signIn(context, input)));
-    },
+    described('Sign in', { ...signsIn, body: signInSchema }),
+    async ({ input }, response) => response.json(shown(await signIn(context, input))),
   );
 
   api.post(
     '/auth/reset-code',
     byAddress,
     rateLimit(context, 'resetCodesByEmail'),
-    described('Mail a code for a new password', { body: emailSchema, isPublic: true }),
+    described('Mail a code for a new password', { isPublic: true, body: emailSchema }),
     async ({ input }, response) => {
       await mailResetCode(context, input.email);
       response.json({});
@@ -52,14 +54,11 @@ export function signInRoutes(api, context) {
     '/auth/reset-password',
     byAddress,
     rateLimit(context, 'resetTriesByEmail'),
-    described('Set a new password with a mailed code, and sign in', {
-      body: passwordResetSchema,
-      isPublic: true,
-    }),
+    described('Set a new password with a code', { ...signsIn, body: passwordResetSchema }),
     async ({ input }, response) => {
       const session = await resetPassword(context, input);
       await liftSignInLimits(context, input.email);
-      response.json(signedIn(session));
+      response.json(shown(session));
     },
   );
 }

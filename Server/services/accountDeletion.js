@@ -4,6 +4,7 @@ import { transaction } from '../database/transaction.js';
 import { lockMember } from './accounts/members.js';
 import { endSessionsOf } from './accounts/sessions.js';
 import { paymentPending, pendingCharge } from './billing/ledger.js';
+import { forgetKeysOfChat } from './idempotencyKeys.js';
 import { readStanding } from './standing/standing.js';
 
 /** The tables whose rows outlive an account, and the column by which each refers to the member. */
@@ -23,20 +24,14 @@ async function checkNothingOpen(context, memberId) {
   if (await pendingCharge(context, memberId)) throw paymentPending();
 }
 
-async function removeQuotesOf({ db }, memberId) {
-  await db.rows(
+async function removeQuotesOf(context, memberId) {
+  await context.db.rows(
     `delete from notifications n using comments c join looks l on l.id = c.look_id
      where c.author_id = $1 and n.member_id = l.author_id
        and n.kind = 'look_comment' and n.data ->> 'commentId' = c.id::text`,
     [memberId],
   );
-  // The replies kept for her stylists' retries hold their messages to her. They are found by the
-  // message's id, since the reply itself may be written a moment from now.
-  await db.rows(
-    `delete from idempotency_keys k using chat_messages c
-     where c.thread_id = $1 and k.member_id = c.sender_id and k.committed #>> '{}' = c.id::text`,
-    [memberId],
-  );
+  await forgetKeysOfChat(context, memberId);
 }
 
 async function anonymizeRecords(context, memberId) {

@@ -1,60 +1,64 @@
 import { moderationSchema } from '@clothing-rental/rules/schemas/feed';
 import { described } from '../../middleware/described.js';
 import { pageQuery } from '../../middleware/input.js';
+import { OPS } from '../../services/accounts/roles.js';
 import { listReportedComments, moderateComment } from '../../services/moderation/comments.js';
 import { listReported, moderateLook } from '../../services/moderation/looks.js';
 import { listReportedReviews, moderateReview } from '../../services/moderation/reviews.js';
-import { commentIdOf, lookIdOf, reviewIdOf } from '../ids.js';
+import * as records from '../records.js';
+
+const { count, item, pageOf, plus } = records;
+const reportedLook = plus(records.look, { reportCount: count });
+const reportedReview = plus(records.review, { item, reportCount: count });
+
+const DECISION = { roles: OPS, body: moderationSchema };
+
+function queueOf(name, record) {
+  return { roles: OPS, query: pageQuery, reply: { ...pageOf(name, record), total: count } };
+}
 
 export function moderationRoutes(api, context) {
+  const listBy = (list) => async (request, response) => {
+    response.json(await list(context, request.input));
+  };
+  const decideBy = (moderate, idName) => async (request, response) => {
+    await moderate(context, request.params[idName], request.input.status);
+    response.json({});
+  };
+
   api.get(
     '/staff/looks',
-    described('List the Looks that reports have hidden', { query: pageQuery }),
-    async ({ input }, response) => {
-      response.json(await listReported(context, input));
-    },
+    described('List the Looks that reports have hidden', queueOf('looks', reportedLook)),
+    listBy(listReported),
   );
 
   api.patch(
     '/staff/looks/:lookId',
-    described('Restore or remove a Look', { body: moderationSchema }),
-    async (request, response) => {
-      await moderateLook(context, lookIdOf(request), request.input.status);
-      response.json({});
-    },
+    described('Restore or remove a Look', DECISION),
+    decideBy(moderateLook, 'lookId'),
   );
 
   api.get(
     '/staff/comments',
-    described('List the reported comments', { query: pageQuery }),
-    async ({ input }, response) => {
-      response.json(await listReportedComments(context, input));
-    },
+    described('List the reported comments', queueOf('comments', records.reportedComment)),
+    listBy(listReportedComments),
   );
 
   api.patch(
     '/staff/comments/:commentId',
-    described('Keep or remove a comment', { body: moderationSchema }),
-    async (request, response) => {
-      await moderateComment(context, commentIdOf(request), request.input.status);
-      response.json({});
-    },
+    described('Keep or remove a comment', DECISION),
+    decideBy(moderateComment, 'commentId'),
   );
 
   api.get(
     '/staff/reviews',
-    described('List the reported reviews', { query: pageQuery }),
-    async ({ input }, response) => {
-      response.json(await listReportedReviews(context, input));
-    },
+    described('List the reported reviews', queueOf('reviews', reportedReview)),
+    listBy(listReportedReviews),
   );
 
   api.patch(
     '/staff/reviews/:reviewId',
-    described('Keep or remove a review', { body: moderationSchema }),
-    async (request, response) => {
-      await moderateReview(context, reviewIdOf(request), request.input.status);
-      response.json({});
-    },
+    described('Keep or remove a review', DECISION),
+    decideBy(moderateReview, 'reviewId'),
   );
 }

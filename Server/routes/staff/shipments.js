@@ -6,87 +6,77 @@ import {
   shipmentStepSchema,
 } from '@clothing-rental/rules/schemas/shipping';
 import { WORK_QUEUES } from '@clothing-rental/rules/shipmentSteps';
+import { z } from 'zod';
 import { described } from '../../middleware/described.js';
 import { searchPageQuery } from '../../middleware/input.js';
+import { OPS } from '../../services/accounts/roles.js';
 import { cleanReturn, receiveReturn, settleKeptPiece } from '../../services/shipping/checkIn.js';
 import { moveShipment } from '../../services/shipping/delivery.js';
 import { packingSlip } from '../../services/shipping/packingSlip.js';
 import { readShipment } from '../../services/shipping/records.js';
 import { countWork, listQueue } from '../../services/shipping/workQueues.js';
-import { itemIdOf, returnIdOf, shipmentIdOf } from '../ids.js';
+import * as records from '../records.js';
 
 const queueQuery = searchPageQuery.extend({ queue: oneOf('queue', WORK_QUEUES).default('all') });
 
-export function staffShipmentRoutes(api, context) {
-  const shipmentOf = (request) => readShipment(context, request.member, shipmentIdOf(request));
+const COUNTS = { counts: z.record(records.text, records.count) };
+const SHIPMENT = { roles: OPS, reply: { shipment: records.shipment } };
+const RETURN = { roles: OPS, reply: { return: records.sentBack } };
 
+export function staffShipmentRoutes(api, context) {
   api.get(
     '/staff/counts',
-    described('Count the work in each queue'),
-    async (_request, response) => {
-      response.json({ counts: await countWork(context) });
-    },
+    described('Count the work in each queue', { roles: OPS, reply: COUNTS }),
+    async (_request, response) => response.json({ counts: await countWork(context) }),
   );
 
   api.get(
     '/staff/shipments',
-    described('List a work queue', { query: queueQuery }),
-    async (request, response) => {
-      response.json(await listQueue(context, request.member, request.input));
-    },
+    described('List a work queue', { roles: OPS, query: queueQuery, reply: records.SHIPMENTS }),
+    async ({ member, input }, response) => response.json(await listQueue(context, member, input)),
   );
 
   api.patch(
     '/staff/shipments/:shipmentId',
-    described('Move a shipment one step, or correct its tracking code', {
-      body: shipmentStepSchema,
-    }),
-    async (request, response) => {
-      await moveShipment(context, request.member, shipmentIdOf(request), request.input);
-      response.json({ shipment: await shipmentOf(request) });
+    described('Take a step, or correct a tracking code', { ...SHIPMENT, body: shipmentStepSchema }),
+    async ({ member, params, input }, response) => {
+      await moveShipment(context, member, params.shipmentId, input);
+      response.json({ shipment: await readShipment(context, member, params.shipmentId) });
     },
   );
 
   api.patch(
     '/staff/shipments/:shipmentId/items/:itemId',
-    described('Settle a piece that was missing from a return', { body: keptPieceSchema }),
-    async (request, response) => {
-      await settleKeptPiece(context, request.member, {
-        shipmentId: shipmentIdOf(request),
-        itemId: itemIdOf(request),
-        ...request.input,
-      });
-      response.json({ shipment: await shipmentOf(request) });
+    described('Settle a piece missing from a return', { ...SHIPMENT, body: keptPieceSchema }),
+    async ({ member, params, input }, response) => {
+      await settleKeptPiece(context, member, { ...params, ...input });
+      response.json({ shipment: await readShipment(context, member, params.shipmentId) });
     },
   );
 
   api.get(
     '/staff/shipments/:shipmentId/packing-slip',
-    described('Print a packing slip'),
-    async (request, response) => {
-      const shipment = await shipmentOf(request);
-      await pipeline(
-        packingSlip(shipment, context.settings.service.name),
-        response.attachment(`packing-slip-${shipment.seq}.pdf`),
-      );
+    described('Print a packing slip', { roles: OPS, replyType: 'application/pdf' }),
+    async ({ member, params }, response) => {
+      const shipment = await readShipment(context, member, params.shipmentId);
+      response.attachment(`packing-slip-${shipment.seq}.pdf`);
+      await pipeline(packingSlip(shipment, context.settings.service.name), response);
     },
   );
 
   api.post(
     '/staff/returns/:returnId/receive',
-    described('Check a return in', { body: checkInSchema }),
-    async (request, response) => {
-      const { items } = request.input;
-      const received = await receiveReturn(context, request.member, returnIdOf(request), items);
-      response.json({ return: received });
+    described('Check a return in', { ...RETURN, body: checkInSchema }),
+    async ({ member, params, input }, response) => {
+      response.json({ return: await receiveReturn(context, member, params.returnId, input.items) });
     },
   );
 
   api.post(
     '/staff/returns/:returnId/clean',
-    described('Put a cleaned return back on the shelf'),
-    async (request, response) => {
-      response.json({ return: await cleanReturn(context, request.member, returnIdOf(request)) });
+    described('Put a cleaned return back on the shelf', RETURN),
+    async ({ member, params }, response) => {
+      response.json({ return: await cleanReturn(context, member, params.returnId) });
     },
   );
 }

@@ -1,5 +1,4 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { LRUCache } from 'lru-cache';
 import { publish } from '../../database/events.js';
 import { sharedLookup } from '../../database/lookups.js';
 import { transaction } from '../../database/transaction.js';
@@ -20,21 +19,16 @@ export async function startSession({ db }, member) {
   return { token, member: { ...member, pushToken: null } };
 }
 
-const lookupsByColumns = new LRUCache({
-  max: 10,
-  memoMethod: (columns) =>
-    sharedLookup(
-      'bytea',
-      `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
-         s.push_token, ${columns}
-       from sessions s join members m on m.id = s.member_id
-       where s.token_hash = wanted.key and s.expires_at > now() and m.is_active`,
-    ),
-});
+const lookUpSession = sharedLookup(
+  'bytea',
+  `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
+     s.push_token, ${MEMBER_COLUMNS}
+   from sessions s join members m on m.id = s.member_id
+   where s.token_hash = wanted.key and s.expires_at > now() and m.is_active`,
+);
 
-/** @param columns what to read of the member `m`; adding to them can save a route a query */
-export async function findSession({ db }, token, columns = MEMBER_COLUMNS) {
-  const found = await lookupsByColumns.memo(columns)(db, hashOf(token));
+export async function findSession({ db }, token) {
+  const found = await lookUpSession(db, hashOf(token));
   if (!found) return null;
   const { sessionId, isAging, ...member } = found;
   if (isAging) {

@@ -1,8 +1,5 @@
 import { pageOf } from '../../database/paging.js';
 
-/** All that browsing reads of the member `m`. */
-export const BROWSE_COLUMNS = 'm.id, m.sizes, to_json(m.never_send) as never_send';
-
 /** Live items that match a search, newest first. Never-send items stay, marked. */
 export async function browse(context, member, search, { cursor, limit }) {
   const { live, search: index } = await context.catalog.refresh();

@@ -1,23 +1,21 @@
 import { neverSendMatches } from '@clothing-rental/rules/catalog';
 import { hasFitProfile, reasonsFor, scoreOf, scoreTerms } from '@clothing-rental/rules/score';
-import { BROWSE_COLUMNS } from './browse.js';
+import { sharedLookup } from '../../database/lookups.js';
 import { bestItems } from './memory/ranking.js';
 
 const SIMILAR_COUNT = 8;
 
-const MARKS = `json_build_object(
-  'favoriteIds', array(select item_id from favorites where member_id = m.id),
-  'wouldRentIds', array(select item_id from preview_ratings where member_id = m.id and would_rent)
-) as marks`;
+const lookUpMarks = sharedLookup(
+  'uuid',
+  `select to_json(array(select item_id from favorites where member_id = wanted.key)) as favorite_ids,
+     to_json(array(
+       select item_id from preview_ratings where member_id = wanted.key and would_rent
+     )) as would_rent_ids`,
+);
 
-/** All that ranking reads of the member `m`. Signing her in with these saves a query. */
-export const TASTE_COLUMNS = `${BROWSE_COLUMNS}, to_json(m.style_tags) as style_tags, ${MARKS}`;
-
-/** The current catalog, and everything about her that the score reads. */
+/** The current catalog, and everything about a member that the score reads. */
 export async function catalogAndTaste(context, member) {
-  const { marks } = member.marks
-    ? member
-    : await context.db.one(`select ${MARKS} from members m where id = $1`, [member.id]);
+  const marks = await lookUpMarks(context.db, member.id);
   const catalog = await context.catalog.refresh();
   const categories = marks.favoriteIds.map((itemId) => catalog.item(itemId).category);
   const taste = {

@@ -1,7 +1,7 @@
 import { CATEGORIES, ITEM_STATUSES, OCCASIONS, STYLE_TAGS } from '@clothing-rental/rules/catalog';
 import { parseDollars } from '@clothing-rental/rules/money';
 import { ITEM_PHOTO_LIMIT, itemFields, stockCount } from '@clothing-rental/rules/schemas/catalog';
-import { distinctList, line, size, text } from '@clothing-rental/rules/schemas/fields';
+import { distinctList, singleLine, size, text } from '@clothing-rental/rules/schemas/fields';
 import { z } from 'zod';
 import { keywordAmong, plainNumber, plainWholeNumber } from './cells.js';
 
@@ -28,7 +28,7 @@ const count = z
   .transform((cell) => Number.parseInt(cell, 10))
   .pipe(stockCount);
 
-const styleCode = line('Style code', 60).refine(
+const styleCode = singleLine('Style code', 60).refine(
   (code) => !/^\d[.,]\d+E\+\d+$/.test(code),
   'A spreadsheet has rounded this code. Format the column as text, and enter it again.',
 );

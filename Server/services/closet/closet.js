@@ -2,7 +2,6 @@ import { applyClosetEdit, CLOSET_LIMIT } from '@clothing-rental/rules/closet';
 import { invalid } from '@clothing-rental/rules/refusal';
 import { shipGate } from '@clothing-rental/rules/shipGate';
 import { transaction } from '../../database/transaction.js';
-import { lockMember } from '../accounts/members.js';
 import { addFavorites } from '../catalog/favorites.js';
 import { withItems } from '../catalog/memory/snapshot.js';
 import { readStanding } from '../standing/standing.js';
@@ -29,32 +28,33 @@ function afterEdit(entries, edit) {
   return applyClosetEdit(entries, edit);
 }
 
-/**
- * Works out an edit without locking her. Resolves to the `entries` after it, and `store(receipt)`,
- * which takes one round trip and resolves to false if her closet has changed meanwhile.
- */
-export async function draftEdit(context, memberId, edit) {
-  const { version, entries: before } = await readVersionedEntries(context, memberId);
-  const entries = afterEdit(before, edit);
-  return {
-    entries,
-    store: (receipt) => writeEntries(context, memberId, entries, { version, receipt }),
-  };
+function moveToFavorites(context, memberId, itemIds, write) {
+  return transaction(context, async (context) => {
+    const outcome = await write(context);
+    if (outcome.isWritten) await addFavorites(context, memberId, itemIds);
+    return outcome;
+  });
 }
 
-/** @param edit as `applyClosetEdit` takes it */
-export function editCloset(context, memberId, edit) {
-  return transaction(context, async (context) => {
-    await lockMember(context, memberId);
-    const before = await readEntries(context, memberId);
-    const after = afterEdit(before, edit);
-    await writeEntries(context, memberId, after);
-    if (edit.type === 'toFavorites') {
-      const moved = before.map((entry) => entry.itemId).filter((id) => edit.itemIds.includes(id));
-      await addFavorites(context, memberId, moved);
-    }
-    return after;
-  });
+/**
+ * An edit is worked out without a lock, and starts again if the closet has changed by the time that
+ * it is written. docs/performance.md says what that buys over a transaction.
+ * @param edit as `applyClosetEdit` takes it
+ * @param keyFor gives the idempotency key to take with the new entries, if any
+ * @returns false if that key was taken already, in which case nothing has changed
+ */
+export async function editCloset(context, memberId, edit, keyFor = () => null) {
+  const { version, entries: before } = await readVersionedEntries(context, memberId);
+  const entries = afterEdit(before, edit);
+  const key = await keyFor(entries);
+  const write = (context) => writeEntries(context, memberId, entries, { version, key });
+  const removedIds = () =>
+    before.map(({ itemId }) => itemId).filter((id) => edit.itemIds.includes(id));
+
+  const { isStale, isWritten } = await (edit.type === 'toFavorites'
+    ? moveToFavorites(context, memberId, removedIds(), write)
+    : write(context));
+  return isStale ? editCloset(context, memberId, edit, keyFor) : isWritten;
 }
 
 /** Puts a canceled box back at the top. What no longer fits goes to Favorites, not away. */

@@ -1,6 +1,8 @@
 import { isAvailable } from '@clothing-rental/rules/catalog';
+import { notFound } from '@clothing-rental/rules/refusal';
 import { sharedLookup } from '../../database/lookups.js';
 import { isoTime } from '../../database/queries.js';
+import { takingKey } from '../idempotencyKeys.js';
 
 const lookUpCloset = sharedLookup(
   'uuid',
@@ -17,10 +19,11 @@ const lookUpCloset = sharedLookup(
    from members where id = wanted.key`,
 );
 
-/** Her `entries`, with the `version` that they are of. */
+/** A member's `entries`, with the `version` that they are of. */
 export async function readVersionedEntries({ db }, memberId) {
-  const { version, rows } = (await lookUpCloset(db, memberId)) ?? { version: 0, rows: [] };
-  const entries = rows.map(({ itemId, size, addedAt, status, stock }, position) => ({
+  const closet = await lookUpCloset(db, memberId);
+  if (!closet) throw notFound('member');
+  const entries = closet.rows.map(({ itemId, size, addedAt, status, stock }, position) => ({
     memberId,
     itemId,
     size,
@@ -28,24 +31,20 @@ export async function readVersionedEntries({ db }, memberId) {
     position,
     available: isAvailable({ status, sizes: [{ size, stock }] }, size),
   }));
-  return { version, entries };
+  return { version: closet.version, entries };
 }
 
 export async function readEntries(context, memberId) {
   return (await readVersionedEntries(context, memberId)).entries;
 }
 
-// Updating her row takes her lock, and PostgreSQL checks the version again after any wait for it.
+// Updating the member's row locks it, and PostgreSQL checks the version again after any wait for it.
 const WRITE_ENTRIES = `
-  with her as (
+  with locked as (
     update members set closet_version = closet_version + 1
     where id = $1 and closet_version = coalesce($5, closet_version) returning id
-  ), claimed as (
-    insert into idempotency_keys (member_id, key, fingerprint, reply)
-    select id, $6, $7, $8 from her where $6::text is not null
-    on conflict do nothing returning key
-  ), writable as (
-    select id from her where $6 is null or exists (select from claimed)
+  ), writable as materialized (
+    select id from locked where $6::json is null or ${takingKey('$6')}
   ), dropped as (
     delete from closet_entries where member_id = (select id from writable) and item_id <> all($2)
   ), stored as (
@@ -57,23 +56,16 @@ const WRITE_ENTRIES = `
     )
     on conflict (member_id, item_id) do update set size = excluded.size, position = excluded.position
   )
-  select id from writable`;
+  select not exists (select from locked) as is_stale, exists (select from writable) as is_written`;
 
 /**
- * Makes her closet exactly this list, and resolves to whether it did.
- * @param terms.version the version that the list was made from. Without one, she must be locked.
- * @param terms.receipt an unused Idempotency-Key's `value`, `fingerprint` and `reply`, to keep with it
+ * Makes a closet exactly this list, in one statement.
+ * @param terms.version the version that the list was made from. Without one, lock the member first
+ * @param terms.key an idempotency key to take with it
+ * @returns whether it `isWritten` and, if not, whether that is because the version `isStale`
  */
-export async function writeEntries(context, memberId, entries, { version, receipt } = {}) {
-  const written = await context.db.one(WRITE_ENTRIES, [
-    memberId,
-    entries.map((entry) => entry.itemId),
-    entries.map((entry) => entry.size),
-    context.now(),
-    version,
-    receipt?.value,
-    receipt?.fingerprint,
-    receipt?.reply,
-  ]);
-  return written !== null;
+export function writeEntries(context, memberId, entries, { version, key } = {}) {
+  const itemIds = entries.map((entry) => entry.itemId);
+  const sizes = entries.map((entry) => entry.size);
+  return context.db.one(WRITE_ENTRIES, [memberId, itemIds, sizes, context.now(), version, key]);
 }

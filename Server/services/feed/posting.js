@@ -57,7 +57,7 @@ export function postLook(context, author, { photoUrls, caption, taggedItemIds, a
 }
 
 /** Its photos, its comments, the notices that quote them and unsent fit requests go with it. */
-export function deleteLook(context, authorId, lookId) {
+export function deleteLook(context, { id: authorId }, lookId) {
   return transaction(context, async (context) => {
     const deleted = await context.db.one(
       'delete from looks where id = $1 and author_id = $2 returning id',

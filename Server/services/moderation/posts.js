@@ -1,8 +1,8 @@
 import { REPORTS_TO_HIDE } from '@clothing-rental/rules/feed';
 import { Refusal } from '@clothing-rental/rules/refusal';
 import { refreshFeedOf } from '../feed/blocks.js';
+import { followPostStatus } from '../idempotencyKeys.js';
 import { notify } from '../notifications/notify.js';
-import { eraseKeptReplies, restoreKeptReplies, withholdKeptReplies } from './keptReplies.js';
 
 /*
  * What comments and reviews share. A `post` has an `id`, `writerId` and `status`, and is locked by
@@ -36,14 +36,14 @@ function tellWriter(context, kind, post, status) {
 async function setStatus(context, kind, post, status) {
   if (post.status === status) return;
   await context.db.rows(`update ${kind.noun}s set status = $2 where id = $1`, [post.id, status]);
-  await (status === 'visible' ? restoreKeptReplies : withholdKeptReplies)(context, kind, post);
+  await followPostStatus(context, kind, post, status);
   await kind.afterChange?.(context, post, status);
   await tellWriter(context, kind, post, status);
 }
 
 export async function deletePost(context, kind, post) {
   await context.db.rows(`delete from ${kind.noun}s where id = $1`, [post.id]);
-  await eraseKeptReplies(context, kind, post);
+  await followPostStatus(context, kind, post, 'removed');
   await kind.afterChange?.(context, post, 'removed');
 }
 

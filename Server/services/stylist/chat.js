@@ -1,4 +1,4 @@
-import { forbidden, invalid, notFound } from '@clothing-rental/rules/refusal';
+import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { counted } from '@clothing-rental/rules/text';
 import { publish } from '../../database/events.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
@@ -13,9 +13,6 @@ const MESSAGES = `select c.*, ${AUTHOR} as sender
 
 /** A thread's id is its member's. It is open to her and to every stylist. */
 async function checkMayChat(context, viewer, threadId) {
-  if (viewer.role === 'ops') {
-    throw forbidden('wrong_role', 'Chats are between a member and the stylists.');
-  }
   if (viewer.role === 'stylist') await findClient(context, threadId);
   else if (viewer.id !== threadId) throw notFound('chat');
 }

@@ -45,7 +45,7 @@ async function checkKey(route, operation, request, first) {
   const isListed = operation.parameters.some(({ name }) => name === 'Idempotency-Key');
   const { db } = scene.world.context;
   const kept = await db.one('select key from idempotency_keys where key = $1', [route.name]);
-  assert.equal(isListed, Boolean(kept), 'Mark the replies that honor a key with `once`.');
+  assert.equal(isListed, Boolean(kept), 'An `idempotent` route must answer through `replyOnce`.');
   if (!isListed) return;
   const second = await send(scene.world, route, request);
   assert.deepEqual([second.status, second.body], [first.status, first.body]);

@@ -29,8 +29,13 @@ const paymentStatus = z.enum(['pending', 'paid', 'failed']);
 const lines = z.array(named('Line', { label: text, amount: cents }));
 const styleTags = z.array(z.enum(STYLE_TAGS));
 
+/** The reply that lists records under this name. */
+export const pageOf = (name, record) => ({ [name]: z.array(record), nextCursor: text.nullable() });
+
+export const plus = (record, fields) => record.and(z.object(fields));
+
 export const testCard = z.enum(TEST_CARDS);
-export const subscriptionStatus = z.enum(['trialing', 'active', 'past_due', 'paused', 'canceled']);
+const subscriptionStatus = z.enum(['trialing', 'active', 'past_due', 'paused', 'canceled']);
 
 export const error = named('Error', {
   code: text,
@@ -79,6 +84,21 @@ export const member = named('Member', {
   pushToken: text.nullable(),
   testCard: testCard.nullable().describe('Null where payments are real'),
   createdAt: time,
+});
+
+/** A member as ops sees her. */
+export const memberSummary = z.object({
+  id,
+  displayName: text,
+  email: text,
+  emailConfirmed: flag,
+  status: subscriptionStatus.nullable(),
+  planName: text.nullable(),
+  itemsOut: count,
+  piecesNotSentBack: count,
+  overdueReasons: z.array(
+    z.enum(['at_home', 'missing', 'return_late', 'returning', 'undelivered']),
+  ),
 });
 
 export const staffMember = named('StaffMember', {
@@ -178,6 +198,8 @@ export const item = named('Item', {
   sizes: z.array(z.object({ size, stock: count })),
 });
 
+export const ITEMS = pageOf('items', item);
+
 export const rating = named('PreviewRating', {
   memberId: id,
   itemId: id,
@@ -214,6 +236,8 @@ const piece = z.object({
   item,
 });
 
+export const heldPiece = z.object({ itemId: id, size, state: text, shipmentId: id });
+
 export const shipment = named('Shipment', {
   id,
   seq: serial.describe('Its number'),
@@ -230,6 +254,8 @@ export const shipment = named('Shipment', {
   shippedAt: time.nullable(),
   deliveredAt: time.nullable(),
 });
+
+export const SHIPMENTS = pageOf('shipments', shipment);
 
 export const purchase = named('Purchase', {
   id,
@@ -272,13 +298,11 @@ export const comment = named('Comment', {
   createdAt: time,
 });
 
-export const reportedComment = comment.and(
-  z.object({
-    status: postStatus,
-    reportCount: count,
-    look: z.object({ id, author: person, photoUrls: z.array(text), caption: text, status: text }),
-  }),
-);
+export const reportedComment = plus(comment, {
+  status: postStatus,
+  reportCount: count,
+  look: z.object({ id, author: person, photoUrls: z.array(text), caption: text, status: text }),
+});
 
 export const fit = z.enum(Object.keys(FITS));
 
