@@ -16,6 +16,12 @@ const USUAL = {
 
 const GIRTHS = ['bustCm', 'waistCm', 'hipCm'];
 
+// A girth above this is plainly in centimeters.
+const MOST_INCHES = USUAL.hipCm.in[1];
+
+// How many times one girth may be another that is plainly in centimeters.
+const MOST_GIRTHS_DIFFER = 1.6;
+
 const otherUnit = (unit) => (unit === 'cm' ? 'in' : 'cm');
 
 function isUsual(field, number, unit) {
@@ -62,7 +68,12 @@ export function readOrAskUnit(field, typed, unit) {
  */
 export function figuresToCheck(profile, confirmed = {}) {
   const open = GIRTHS.filter((field) => profile[field] && profile[field] !== confirmed[field]);
-  const doubted = open.filter((field) => isLikelierInOtherUnit(field, profile[field], 'cm'));
+  const inCentimeters = GIRTHS.map((field) => profile[field]).filter((cm) => cm > MOST_INCHES);
+  // A petite member's bust of 66 can't be inches beside a hip of 80 cm.
+  const largestLikely = MOST_GIRTHS_DIFFER * Math.min(...inCentimeters);
+  const doubted = open
+    .filter((field) => isLikelierInOtherUnit(field, profile[field], 'cm'))
+    .filter((field) => toCentimeters(profile[field], 'in') <= largestLikely);
   if (doubted.length === 0) return [];
 
   // A waist of 55 or 62 could be in cm, but not beside a hip of 66 inches.

@@ -22,7 +22,7 @@ export function piecesToReturn({ subscription, itemsOut, returnedSinceLastShipme
 }
 
 /** Why a member's last box blocks the next one, if it does. */
-export function holdOn(standing) {
+export function shippingHold(standing) {
   if (!standing.subscription) return null;
   if (standing.returnPending) return 'return_pending';
   if (piecesToReturn(standing) > 0) return 'items_out';
@@ -92,7 +92,7 @@ export function standingBlock(standing, timeZone) {
   const { subscription } = standing;
   if (!subscription) return closed('no_plan', 'Choose a plan to ship your first box.');
   if (!hasPaidPeriod(subscription)) return closed('billing', billingMessage(standing));
-  const hold = holdOn(standing);
+  const hold = shippingHold(standing);
   return hold ? closed(hold, holdMessage(hold, standing, timeZone)) : null;
 }
 

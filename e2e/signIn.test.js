@@ -87,6 +87,19 @@ test('ops corrects a locked-out member’s email, and gives her a code that lets
   await device.see('Your next box');
 });
 
+test('a sign-in that meets a busy server goes through by itself', async () => {
+  const member = await stage.member();
+  const device = await stage.newDevice({ refusals: [[503, '/auth/login']] });
+  const busy = {
+    status: 503,
+    headers: { 'Retry-After': '1' },
+    json: { code: 'busy', message: 'Busy.' },
+  };
+  await device.page.route('**/api/auth/login', (route) => route.fulfill(busy), { times: 2 });
+  await device.signIn(member);
+  await device.see('Your next box');
+});
+
 test('a manager deactivates a stylist, whose open app signs out', async () => {
   const stylist = await stage.stylistDevice({ refusals: [[401, '/']] });
   const manager = await stage.opsDevice({ path: '/account' });

@@ -30,7 +30,7 @@ export function withChanges(subscription, changes) {
  * What Ship does: the `changes` to the subscription, and what the `box` must remember.
  * An owed box goes last, since any other would expire.
  */
-export function takeBox(subscription) {
+export function consumeShipment(subscription) {
   const { swapsUsedThisPeriod, boxesOwed, isSwapOwed, currentPeriodStart } = subscription;
   const isSwap = subscription.cadence !== 'monthly';
   const wasOwed = isSwap ? isSwapOwed : boxesLeft(subscription) <= boxesOwed;
@@ -48,7 +48,7 @@ export function takeBox(subscription) {
  * The changes that give a canceled or lost box back. One that a member cancels lasts only for the
  * present period, unless we owed it to her before.
  */
-export function giveBoxBack(subscription, box, { isOurDoing }) {
+export function restoreShipment(subscription, box, { isOurDoing }) {
   const { swapsUsedThisPeriod, extraShipments, boxesOwed, isSwapOwed } = subscription;
   const isOfThisPeriod = Number(box.periodStart) === Number(subscription.currentPeriodStart);
   const uncounted = isOfThisPeriod

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { boxesLeft, giveBoxBack, takeBox, withChanges } from '../billing/allowance.js';
+import { boxesLeft, consumeShipment, restoreShipment, withChanges } from '../billing/allowance.js';
 import * as decisions from '../billing/decisions.js';
 import { DAY_MS } from '../billing/periods.js';
 import { prorationLines } from '../billing/proration.js';
@@ -128,7 +128,7 @@ class BoxHistory extends History {
     const { subscription, unused } = this;
     if (this.travelling || !hasPaidPeriod(subscription)) return;
     if (isMonthlyShipmentUsed(subscription)) return;
-    const { box, changes } = takeBox(subscription);
+    const { box, changes } = consumeShipment(subscription);
     this.apply({ changes });
 
     const order = box.isSwap ? ['owedSwap'] : ['expiring', 'owedSwap', 'owed'];
@@ -143,7 +143,7 @@ class BoxHistory extends History {
     this.travelling = null;
     if (ending === 'delivered') return;
     const isOurDoing = ending === 'lost';
-    this.apply({ changes: giveBoxBack(this.subscription, box, { isOurDoing }) });
+    this.apply({ changes: restoreShipment(this.subscription, box, { isOurDoing }) });
 
     if (!isOurDoing && !wasOwed) this.unused.push('expiring');
     else if (!box.isSwap) this.unused.push('owed');

@@ -71,6 +71,8 @@ test('a stored waist that could be either goes with the figures beside it', () =
   assert.equal(figuresToCheck(girths(60, 55, 64)).length, 3);
   assert.equal(figuresToCheck(girths(64, 62, 66)).length, 3);
   assert.deepEqual(figuresToCheck(girths(76, 55, 82)), []);
+  assert.deepEqual(figuresToCheck(girths(66, 56, 80)), []);
+  assert.deepEqual(figuresToCheck(girths(76, 51, 80)), []);
   assert.deepEqual(figuresToCheck(girths(null, null, null)), []);
 });
 

@@ -74,7 +74,8 @@ export function readSettings(environment = process.env) {
     logLevel: data.LOG_LEVEL,
     webRoot: WEB_ROOT,
     passwordCost: 12,
-    gatewayTimeoutMs: 15_000,
+    // The app gives up after 10 seconds, and should hear why first.
+    gatewayTimeoutMs: 8000,
     limitsRates: true,
   };
 }

@@ -27,7 +27,7 @@ const LIMITS = {
   signInsByAddress: { points: 60, duration: 10 * MINUTE, keyOf: networkOf },
   signInsByEmail: { points: 15, duration: 10 * MINUTE, keyOf: emailOf, countsOnlyFailures: true },
   resetCodesByEmail: { points: 5, duration: HOUR, keyOf: emailOf },
-  resetTriesByEmail: { points: 10, duration: HOUR, keyOf: emailOf },
+  resetTriesByEmail: { points: 10, duration: HOUR, keyOf: emailOf, countsOnlyFailures: true },
   confirmCodes: { points: 5, duration: HOUR, keyOf: memberOf },
   passwordChecks: { points: 10, duration: 10 * MINUTE, keyOf: memberOf },
   uploads: { points: 100, duration: 10 * MINUTE, keyOf: memberOf },
@@ -52,6 +52,9 @@ function sharedLimiter(context, name, allowance) {
 
 const hashOf = (text) => createHash('sha256').update(text).digest('base64url');
 
+// A fault or a busy moment of ours is not the caller's failure.
+const isRefusal = ({ statusCode }) => statusCode >= 400 && statusCode < 500;
+
 function refuse(response, rejection) {
   if (!(rejection instanceof RateLimiterRes)) throw rejection;
   response.set('Retry-After', String(Math.ceil(rejection.msBeforeNext / 1000)));
@@ -74,7 +77,7 @@ export function rateLimit(context, name) {
     const key = isPerProcess ? keyOf(request) : hashOf(keyOf(request));
     await limiter.consume(key).catch((rejection) => refuse(response, rejection));
     // Counted first and given back, so that tries made all at once are still limited.
-    if (countsOnlyFailures) response.on('finish', () => response.statusCode < 400 && giveBack(key));
+    if (countsOnlyFailures) response.on('finish', () => isRefusal(response) || giveBack(key));
     next();
   };
 }

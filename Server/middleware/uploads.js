@@ -12,7 +12,7 @@ import { unreadable } from './errors.js';
 export const FILE_FIELD = 'file';
 
 /** How many uploads a process has under way, and how long one may send nothing. */
-export const UPLOAD_LIMITS = { inAll: 100, perMember: 5, silentMs: 30_000 };
+export const UPLOAD_LIMITS = { inAll: 100, perMember: 30, silentMs: 30_000 };
 
 const FORM_LIMITS = { fileSize: PHOTO_BYTES_LIMIT + 1, parts: 10, fieldSize: 1024 };
 const NO_FILE = 'Send one photo, as multipart form data in the field “file”.';

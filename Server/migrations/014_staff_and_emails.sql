@@ -18,7 +18,9 @@ create table mailed_codes (
   code_hash bytea not null,
   tries_left integer not null,
   expires_at timestamptz not null,
-  primary key (member_id, purpose)
+  -- A code from ops stands beside a mailed one, which anyone can ask for.
+  is_from_ops boolean not null default false,
+  primary key (member_id, purpose, is_from_ops)
 );
 insert into mailed_codes
 select member_id, 'reset', email, code_hash, tries_left, expires_at

@@ -77,7 +77,7 @@ export function accountRoutes(api, context) {
     '/members/me/pending-email',
     described('Keep the old address', { reply: MEMBER }),
     async ({ member }, response) => {
-      response.json(shown(member, await cancelEmailChange(context, member.id)));
+      response.json(shown(member, await cancelEmailChange(context, member)));
     },
   );
 

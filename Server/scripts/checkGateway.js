@@ -8,6 +8,7 @@ import { checkGatewayIsNamed } from '../gateways/choice.js';
 import { checkContract } from '../gateways/contract.js';
 import { openGateway } from '../gateways/index.js';
 import { usageOf } from './commands.js';
+import { endCommand } from './withContext.js';
 
 function memberIdFrom(option, gateway) {
   if (!option && gateway.hasTestCards) return randomUUID();
@@ -46,7 +47,7 @@ await runCommand(async () => {
   // Its charges are in no ledger, so they must not reach the shop's database.
   const context = await openContext({ ...settings, databaseUrl: undefined, dataDir: null });
   console.error(`Checking the gateway “${context.gateway.name}”, on a database in memory.`);
-  const results = await tryGateway(context, values).finally(context.db.close);
+  const results = await tryGateway(context, values).finally(() => endCommand(context));
   for (const { name, problem } of results) {
     console.log(problem ? `FAILED  ${name}. ${problem}` : `passed  ${name}`);
   }

@@ -6,12 +6,14 @@ import { runCommand, StartupProblem } from '../config/startupProblem.js';
 import { parse } from '../middleware/input.js';
 import { liftSignInLimits } from '../middleware/rateLimits.js';
 import { createAccount } from '../services/accounts/credentials.js';
+import { mailConfirmCode } from '../services/accounts/emails.js';
 import {
   generatePassword,
   giveNewPassword,
   listStaff,
   updateStaff,
 } from '../services/accounts/team.js';
+import { isMailSetUp } from '../services/mail.js';
 import { usageOf } from './commands.js';
 import { withContext, withExistingDatabase } from './withContext.js';
 
@@ -24,8 +26,11 @@ function add(settings, { email, name, role }) {
   const password = generatePassword();
   const account = parse(newStaffSchema, { email, displayName: name, role, password });
   return withContext(settings, async (context) => {
-    await createAccount(context, account, { role: account.role });
+    const member = await createAccount(context, account, { role: account.role });
     console.log(`Added ${account.email} as ${account.role}. Password, shown once: ${password}`);
+    if (!isMailSetUp(context)) return;
+    // The account stands, and can ask for another code under Account.
+    await mailConfirmCode(context, member).catch(({ message }) => console.error(message));
   });
 }
 

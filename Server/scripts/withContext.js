@@ -15,6 +15,12 @@ export async function demoAdvice(context) {
   return `This database holds the demo. Before real use, run: ${commandLine('remove-samples')}`;
 }
 
+export async function endCommand({ db }) {
+  await db.close();
+  // An operator's gateway may hold a timer or a connection, which would keep the process alive.
+  setTimeout(() => process.exit(), 1000).unref();
+}
+
 /** Opens the database for one command's `work(context)`, and closes it whatever happens. */
 export async function withContext(settings, work) {
   const context = await openNamedContext(settings);
@@ -24,7 +30,7 @@ export async function withContext(settings, work) {
     if (advice) console.log(advice);
     return result;
   } finally {
-    await context.db.close();
+    await endCommand(context);
   }
 }
 

@@ -7,6 +7,7 @@ import { useAppearance } from '../Context/AppearanceContext';
 import { LiveProvider } from '../Context/LiveContext';
 import { MessagesProvider } from '../Context/MessagesContext';
 import { useSession } from '../Context/SessionContext';
+import { useService } from '../hooks/useService';
 import { navigationTheme } from '../theme/libraryThemes';
 import { lazyModule } from './lazyModule';
 import { LINKS_OF_ROLE, SIGNED_OUT_LINKS } from './links';
@@ -16,18 +17,17 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 const staffScreens = lazyModule('staffScreens', () => import('./StaffNavigator'));
 const StaffNavigator = staffScreens.component('StaffNavigator');
 
-const DOCUMENT_TITLE = { formatter: () => 'Clothing Rental' };
-
 const ONBOARDING = { routes: [{ name: 'FitProfile' }] };
 
 function Navigation({ links, initialState, hasTopBar, children }) {
   const { colors, isDark } = useAppearance();
+  const { name } = useService();
   return (
     <NavigationContainer
       theme={navigationTheme(colors, isDark)}
       linking={links}
       initialState={initialState}
-      documentTitle={DOCUMENT_TITLE}
+      documentTitle={{ formatter: () => name }}
     >
       <StatusBar style={isDark || hasTopBar ? 'light' : 'dark'} />
       {children}

@@ -3,7 +3,7 @@ import { Refusal } from '@clothing-rental/rules/refusal';
 import { CONFIRM_CODE_HOURS } from '@clothing-rental/rules/schemas/account';
 import { transaction } from '../../database/transaction.js';
 import { checkMailIsSetUp, sendMail, sendMailInBackground } from '../mail.js';
-import { newCode, spendCode, storeCode, tryCode } from './codes.js';
+import { isRightCode, newCode, spendCode, storeCode, wrongCode } from './codes.js';
 import { checkPassword, emailTaken } from './credentials.js';
 import { confirmationMail, emailChangedMail } from './mails.js';
 import { lockMember, saveMember } from './members.js';
@@ -35,17 +35,19 @@ export async function mailConfirmCode(context, member) {
   await storeConfirmCode(context, member.id, email, await mailNewCode(context, email));
 }
 
-export function cancelEmailChange(context, memberId) {
-  return transaction(context, async (context) => {
-    const member = await lockMember(context, memberId);
-    return saveMember(context, { ...member, pendingEmail: null });
-  });
+export async function cancelEmailChange(context, { id, pendingEmail }) {
+  const member = await transaction(context, async (context) =>
+    saveMember(context, { ...(await lockMember(context, id)), pendingEmail: null }),
+  );
+  // The new address's code took the place of the old one's.
+  if (pendingEmail && !member.emailConfirmed) await inviteToConfirm(context, member);
+  return member;
 }
 
 /** The old address goes on signing in until the new one is confirmed. Returns the member. */
 export async function beginEmailChange(context, member, { email, password }) {
   const checkStillHolds = await checkPassword(context, member.id, password, 'password');
-  if (email === member.email && member.emailConfirmed) return cancelEmailChange(context, member.id);
+  if (email === member.email && member.emailConfirmed) return cancelEmailChange(context, member);
   const holder = await context.db.one('select id from members where email = $1', [email]);
   if (holder && holder.id !== member.id) throw emailTaken();
 
@@ -76,12 +78,19 @@ export function tellFormerAddress(context, before, after) {
 export async function confirmEmail(context, member, code) {
   const email = addressToConfirm(member);
   if (!email) return member;
-  await tryCode(context, { memberId: member.id, purpose: 'confirm', email, code });
+  const isRight = await isRightCode(context, {
+    memberId: member.id,
+    purpose: 'confirm',
+    email,
+    code,
+  });
 
   const { before, after } = await transaction(context, async (context) => {
     const locked = await lockMember(context, member.id);
     const awaited = addressToConfirm(locked);
+    // A second tap finds the code spent by the first, which is no failure.
     if (!awaited) return { before: locked, after: locked };
+    if (!isRight) throw wrongCode();
     await spendCode(context, { memberId: member.id, purpose: 'confirm', email: awaited, code });
     const confirmed = await replaceEmail(context, locked, { email, emailConfirmed: true });
     return { before: locked, after: confirmed };

@@ -1,7 +1,7 @@
 import { RESET_CODE_MINUTES } from '@clothing-rental/rules/schemas/account';
 import { transaction } from '../../database/transaction.js';
 import { checkMailIsSetUp, sendMail } from '../mail.js';
-import { dropCode, newCode, spendCode, storeCode, tryCode } from './codes.js';
+import { dropCode, isRightCode, newCode, spendCode, storeCode, wrongCode } from './codes.js';
 import { checkPassword } from './credentials.js';
 import { resetMail } from './mails.js';
 import { lockMember } from './members.js';
@@ -57,7 +57,7 @@ export async function mailResetCode(context, email) {
 export async function resetPassword(context, { email, code, password }) {
   const account = await findActiveAccount(context, email);
   const reset = { memberId: account?.id, purpose: 'reset', email, code };
-  await tryCode(context, reset);
+  if (!(await isRightCode(context, reset))) throw wrongCode();
 
   const passwordHash = await hashPassword(context, password);
   return transaction(context, async (context) => {

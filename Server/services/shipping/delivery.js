@@ -1,4 +1,4 @@
-import { giveBoxBack } from '@clothing-rental/rules/billing/allowance';
+import { restoreShipment } from '@clothing-rental/rules/billing/allowance';
 import { invalid } from '@clothing-rental/rules/refusal';
 import { canMove } from '@clothing-rental/rules/shipmentSteps';
 import { bringUpToDate } from '../billing/renewals.js';
@@ -10,9 +10,8 @@ import { changeShipment, outOfOrder, recordStep, setPieceStates, tellMember } fr
 import { findOwnerId } from './records.js';
 
 function whatWeOwe({ isSwap }) {
-  return isSwap
-    ? 'We owe you a box in its place, even if you change your plan first.'
-    : 'We owe you a box in its place, and it won’t expire.';
+  const promise = isSwap ? 'even if you change your plan first' : 'and it won’t expire';
+  return `We owe you a box in its place, ${promise}. It can ship while your membership is active.`;
 }
 
 const NOTICES = {
@@ -36,7 +35,7 @@ async function giveShipmentBack(context, shipment, actor) {
   const { memberId } = shipment;
   const standing = await readStanding(context, memberId);
   const isOurDoing = actor.id !== memberId;
-  const changes = giveBoxBack(standing.subscription, shipment, { isOurDoing });
+  const changes = restoreShipment(standing.subscription, shipment, { isOurDoing });
   await saveSubscriptions(context, [{ memberId, standing, changes }]);
 }
 

@@ -1,4 +1,4 @@
-import { takeBox } from '@clothing-rental/rules/billing/allowance';
+import { consumeShipment } from '@clothing-rental/rules/billing/allowance';
 import { invalid, Refusal } from '@clothing-rental/rules/refusal';
 import { shipGate, standingBlock } from '@clothing-rental/rules/shipGate';
 import { readEntries, writeEntries } from '../closet/entries.js';
@@ -28,7 +28,7 @@ function checkBox(standing, entries, seen) {
 }
 
 async function insertShipment(context, member, subscription, pieces) {
-  const { box, changes } = takeBox(subscription);
+  const { box, changes } = consumeShipment(subscription);
   const shipment = await context.db.one(
     `with box as (
        insert into shipments (member_id, status, address, period_start, created_at, is_swap, was_owed)

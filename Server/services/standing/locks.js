@@ -1,5 +1,5 @@
 import { hasPaidPeriod } from '@clothing-rental/rules/billing/status';
-import { holdOn } from '@clothing-rental/rules/shipGate';
+import { shippingHold } from '@clothing-rental/rules/shipGate';
 import { transaction } from '../../database/transaction.js';
 import { lockMember } from '../accounts/members.js';
 import { notify } from '../notifications/notify.js';
@@ -9,10 +9,10 @@ const memberIdsOf = (standings) => standings.map(({ subscription }) => subscript
 
 /** Tells those whose last hold on their next box has been cleared since these standings. */
 async function announceIfReady(context, standingsBefore) {
-  const held = standingsBefore.filter(holdOn);
+  const held = standingsBefore.filter(shippingHold);
   if (held.length === 0) return;
   const standings = await readStandings(context, memberIdsOf(held));
-  const ready = standings.filter((now) => !holdOn(now) && hasPaidPeriod(now.subscription));
+  const ready = standings.filter((now) => !shippingHold(now) && hasPaidPeriod(now.subscription));
   await notify(context, memberIdsOf(ready), {
     kind: 'box_ready',
     title: 'Your next box is ready to fill',

@@ -6,6 +6,7 @@ import { recordAccountEvent } from '../accounts/accountEvents.js';
 import { newCode, storeCode } from '../accounts/codes.js';
 import { inviteToConfirm, replaceEmail, tellFormerAddress } from '../accounts/emails.js';
 import { lockMember } from '../accounts/members.js';
+import { replacePassword } from '../accounts/passwords.js';
 import { bringUpToDate } from '../billing/renewals.js';
 import { beginPlanChange, readSubscription } from '../billing/subscriptions.js';
 import { notify } from '../notifications/notify.js';
@@ -14,6 +15,9 @@ import { notify } from '../notifications/notify.js';
 
 // It may travel by a reply to her email, which she may not read today.
 const ISSUED_CODE_MINUTES = 24 * 60;
+
+// No password has this hash.
+const NO_PASSWORD = '';
 
 const NOTICES = {
   email_corrected: {
@@ -48,11 +52,13 @@ async function record(context, event) {
   await notify(context, [event.memberId], { kind: 'service', ...NOTICES[event.action] });
 }
 
-/** The new address signs in at once, and is unconfirmed until she enters the code mailed to it. */
+/** The new address signs in at once, and is unconfirmed until the member enters its mailed code. */
 export async function correctEmail(context, actor, memberId, email) {
   const { before, after } = await withMember(context, memberId, async (context, member) => {
     if (member.email === email) return {};
     const corrected = await replaceEmail(context, member, { email, emailConfirmed: false });
+    // Whoever reads a confirmed address can have reset the password, and be signed in.
+    if (member.emailConfirmed) await replacePassword(context, memberId, NO_PASSWORD);
     const detail = `From ${member.email} to ${email}`;
     await record(context, { memberId, actor, action: 'email_corrected', detail });
     return { before: member, after: corrected };
@@ -66,7 +72,7 @@ export async function correctEmail(context, actor, memberId, email) {
 export function issueResetCode(context, actor, memberId) {
   return withMember(context, memberId, async (context, { email }) => {
     const code = newCode();
-    const reset = { memberId, purpose: 'reset', email, code };
+    const reset = { memberId, purpose: 'reset', email, code, isFromOps: true };
     const expiresAt = await storeCode(context, reset, ISSUED_CODE_MINUTES);
     await record(context, { memberId, actor, action: 'reset_code_issued' });
     return { email, code, expiresAt };

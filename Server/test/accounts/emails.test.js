@@ -149,6 +149,14 @@ describe('a change of email', () => {
     await assert.rejects(confirm(member, await codeSentTo(hers)), { code: 'wrong_code' });
   });
 
+  test('that is dropped mails a new code to an old address that was unconfirmed', async () => {
+    const member = await world.member();
+    await codeSentTo(member.email);
+    await changeTo(member, newEmail());
+    await member.delete('/members/me/pending-email');
+    assert.equal((await confirm(member, await codeSentTo(member.email))).emailConfirmed, true);
+  });
+
   const WAYS_OUT = {
     'she keeps the old address': (member) => member.delete('/members/me/pending-email'),
     'she types the old address again': (member) => changeTo(member, member.email),

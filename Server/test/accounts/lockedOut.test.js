@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
+import bcrypt from 'bcrypt';
+import { apiClient } from '../../../testing/client.js';
 import { codeIn } from '../../../testing/mailbox.js';
 import { APRIL_1, at, laterCharges, MAY_1, pastDueMember, subscriber } from '../billing/support.js';
 import { updatesOf } from '../community/support.js';
@@ -71,6 +73,25 @@ test('a correction refuses another account’s address, and voids a code sent to
   assert.match((await mailbox.next(member.email)).subject, /email has changed/);
 });
 
+test('correcting a confirmed address puts out a stranger who has taken the account', async () => {
+  const member = await shop.confirmedMember();
+  const { token } = await reset(member, await shop.mailedCode(member), 'a stranger’s password');
+  const email = `right-${member.email}`;
+  await correctEmail(member, email);
+
+  await assert.rejects(apiClient(world.url, token).get('/members/me'), { status: 401 });
+  await assert.rejects(signIn({ email }, 'a stranger’s password'), { status: 401 });
+  assert.equal((await reset({ email }, (await issueCode(member)).code)).member.id, member.id);
+});
+
+test('an issued code outlasts a request for a mailed one, and either ends both', async () => {
+  const member = await shop.confirmedMember();
+  const { code } = await issueCode(member);
+  const mailed = await shop.mailedCode(member);
+  assert.equal((await reset(member, code)).member.id, member.id);
+  await assert.rejects(reset(member, mailed), { code: 'wrong_code' });
+});
+
 test('none of it opens a colleague’s account', async () => {
   const manager = await world.staff('ops');
   await assert.rejects(correctEmail(manager, 'mine@example.com'), { status: 404 });
@@ -78,6 +99,9 @@ test('none of it opens a colleague’s account', async () => {
 });
 
 describe('the limits on failed tries', () => {
+  // All these tries come from one address, which has a limit too.
+  beforeEach(() => world.context.db.rows('delete from rate_limits'));
+
   async function lockOut(t, member) {
     shop.useSettings(t, { limitsRates: true });
     for (let tries = 0; tries < 15; tries += 1) await assert.rejects(signIn(member, 'a guess'));
@@ -89,6 +113,18 @@ describe('the limits on failed tries', () => {
     await lockOut(t, member);
     await reset(member, await shop.mailedCode(member));
     assert.equal((await signIn(member, NEW_PASSWORD)).member.id, member.id);
+  });
+
+  test('do not count a try that failed on our side', async (t) => {
+    const member = await shop.confirmedMember();
+    const code = await shop.mailedCode(member);
+    shop.useSettings(t, { limitsRates: true });
+    const broken = t.mock.method(bcrypt, 'hash', () => Promise.reject(new Error('Failed')));
+    for (let tries = 0; tries < 11; tries += 1) {
+      await assert.rejects(reset(member, code), { status: 500 });
+    }
+    broken.mock.restore();
+    assert.equal((await reset(member, code)).member.id, member.id);
   });
 
   test('do not hold up a code that ops has issued', async (t) => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
+import { openMailbox } from '../../../testing/mailbox.js';
 import { onPostgres, startWorld } from '../../../testing/server.js';
 import { scratchFolder } from '../catalogImport/fixtures.js';
 import { listenAs } from '../community/sockets.js';
@@ -21,8 +22,14 @@ test('only adding an account makes a database', onEmbedded, async (t) => {
 describe('beside a running server', onPostgres, async () => {
   const world = await startWorld();
   after(world.stop);
-  const staff = (...args) =>
-    runScript('scripts/staff.js', { DATABASE_URL: world.databaseUrl }, args);
+  const mailbox = await openMailbox();
+  after(mailbox.close);
+  const settings = {
+    DATABASE_URL: world.databaseUrl,
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'shop@example.com',
+  };
+  const staff = (...args) => runScript('scripts/staff.js', settings, args);
   const signIn = (password) =>
     world.visitor.post('/auth/login', { email: 'sam@example.com', password });
 
@@ -30,6 +37,7 @@ describe('beside a running server', onPostgres, async () => {
     const added = await staff('--email', 'sam@example.com', '--name', 'Sam', '--role', 'ops');
     const session = await signIn(passwordIn(added));
     assert.equal(session.member.emailConfirmed, false);
+    assert.match((await mailbox.next('sam@example.com')).subject, /Confirm your email/);
     const listener = await listenAs(world, session);
 
     await staff('deactivate', ' Sam@Example.com');

@@ -25,7 +25,11 @@ describe('check-gateway', onEmbedded, () => {
     const [paying, declining] = [randomUUID(), randomUUID()];
     provider.declining.add(declining);
     provider.trouble = trouble;
-    const settings = { PAYMENT_GATEWAY: OWN_GATEWAY, PROVIDER_URL: provider.url };
+    const settings = {
+      PAYMENT_GATEWAY: OWN_GATEWAY,
+      PROVIDER_URL: provider.url,
+      PROVIDER_KEEPS_TIMER: 'yes',
+    };
     const members = ['--paying', paying, '--declining', declining];
     return runScript('scripts/checkGateway.js', settings, members);
   }

@@ -1,5 +1,8 @@
 /** A gateway as an operator would write one. It imports nothing of ours. */
 export default function createGateway() {
+  // As one that refreshes a token would. No command may wait for it.
+  if (process.env.PROVIDER_KEEPS_TIMER) setInterval(() => {}, 1000);
+
   async function call(method, path, body) {
     const response = await fetch(process.env.PROVIDER_URL + path, {
       method,

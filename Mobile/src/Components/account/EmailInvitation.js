@@ -1,3 +1,4 @@
+import { addressToConfirm } from '@clothing-rental/rules/account';
 import { useNavigation } from '@react-navigation/native';
 import { useCloset } from '../../Context/ClosetContext';
 import { useMember } from '../../Context/SessionContext';
@@ -13,16 +14,16 @@ const UNANSWERED = { isPutOff: false };
 /** Asks a member who has paid to confirm her email. If she puts it off, Account goes on asking. */
 export function EmailInvitation() {
   const navigation = useNavigation();
-  const { email, emailConfirmed } = useMember();
+  const address = addressToConfirm(useMember());
   const { standing } = useCloset();
   const { sendsMail } = useService();
   const [{ isPutOff }, answer] = useDraft(queryKeys.emailInvitation(), UNANSWERED);
-  if (emailConfirmed !== false || !standing?.subscription || !sendsMail || isPutOff) return null;
+  if (!address || !standing?.subscription || !sendsMail || isPutOff) return null;
 
   return (
     <Note
       icon="email-outline"
-      text={`Is ${email} right? Confirm it, so that you can always get back in.`}
+      text={`Is ${address} right? Confirm it, so that you can always get back in.`}
     >
       <Row wrap gap={8}>
         <Button small label="Confirm email" onPress={() => navigation.navigate('Email')} />

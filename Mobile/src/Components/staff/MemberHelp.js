@@ -19,6 +19,10 @@ import { SecretSheet } from './SecretSheet';
 const IDENTITY_REMINDER =
   'First make sure that it is really her. She is told, and your name is recorded.';
 
+const SIGNS_IN = 'She signs in with the new address at once.';
+const LOCKS_OUT =
+  'In case a stranger has the old address, this signs everyone out and stops her password. Issue a reset code next.';
+
 const useAccountChange = (send, onSuccess) =>
   useChange(send, { refreshes: queryKeys.afterStaffChange, onSuccess });
 
@@ -35,7 +39,7 @@ function CorrectEmail({ member, onDone, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form} label="Save email" />}
     >
-      <Text>{`She signs in with the new address at once. ${IDENTITY_REMINDER}`}</Text>
+      <Text>{`${member.emailConfirmed ? LOCKS_OUT : SIGNS_IN} ${IDENTITY_REMINDER}`}</Text>
       <EmailField form={form} autoComplete="off" onSubmitEditing={() => form.submit()} />
     </Sheet>
   );

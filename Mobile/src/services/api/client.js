@@ -8,6 +8,7 @@ export const OFFLINE_MESSAGE = "You're offline — try again when connected.";
 
 const TIMEOUT_MS = 10_000;
 const QUICK_FAILURE_MS = 3000;
+const BUSY_RETRIES = 4;
 const SAME_ATTEMPT_MS = 60 * 60 * 1000;
 
 export const http = create({ baseURL: `${SERVER_URL}/api`, timeout: TIMEOUT_MS });
@@ -47,6 +48,15 @@ function toRefusal(error) {
   return new Refusal(code, message, { ...details, status: response.status });
 }
 
+/** A busy server has done nothing, and says when to ask again. */
+function retryIfBusy({ response, config }) {
+  const busyReplies = (config?.busyReplies ?? 0) + 1;
+  if (response?.data?.code !== 'busy' || busyReplies > BUSY_RETRIES) return null;
+  const waitMs = Number(response.headers['retry-after'] ?? 1) * 1000;
+  const waited = new Promise((resolve) => setTimeout(resolve, waitMs));
+  return waited.then(() => http.request({ ...config, busyReplies }));
+}
+
 http.interceptors.request.use(
   (config) => {
     // A request that names its own session keeps it.
@@ -62,7 +72,7 @@ http.interceptors.response.use(
     onlineManager.setOnline(true);
     return response.data;
   },
-  (error) => Promise.reject(toRefusal(error)),
+  (error) => retryIfBusy(error) ?? Promise.reject(toRefusal(error)),
 );
 
 export function sendWithKey(key, method, url, data) {
