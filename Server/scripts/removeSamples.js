@@ -11,7 +11,13 @@ const ADD_MANAGER = commandLine('staff', '--email EMAIL --name NAME --role ops')
 
 const listed = (names, noun) => `${counted(names.length, noun)} (${names.join(', ')})`;
 
-function summaryLines({ styles, accounts, boxes, looks }) {
+function adoptedAccountLine({ email, newPassword }) {
+  const line = `Kept as yours, for its new email: ${email}.`;
+  if (!newPassword) return line;
+  return `${line} The demo's password no longer opens it. Its new one, shown once: ${newPassword}`;
+}
+
+function summaryLines({ adopted, photos, styles, accounts, boxes, looks }) {
   const removed = [
     counted(styles.removed, 'style'),
     counted(accounts.removed, 'account'),
@@ -22,8 +28,11 @@ function summaryLines({ styles, accounts, boxes, looks }) {
     `Samples removed: ${removed.join(', ')}.`,
     boxes.garmentsPutBack > 0 &&
       `Back in stock from sample boxes: ${counted(boxes.garmentsPutBack, 'garment')} of your own.`,
-    styles.adopted.length > 0 &&
-      `Kept as yours, for a new brand, name or photo: ${listed(styles.adopted, 'style')}. Check the stock.`,
+    photos.saved > 0 &&
+      `Saved in ${photos.folder}: ${counted(photos.saved, 'photo')} uploaded through sample accounts.`,
+    ...adopted.accounts.map(adoptedAccountLine),
+    adopted.styles.length > 0 &&
+      `Kept as yours, for a new brand, name or photo: ${listed(adopted.styles, 'style')}. Check the stock.`,
     styles.retired.length > 0 &&
       `Kept but retired, as edited or in a real record: ${listed(styles.retired, 'style')}.`,
     accounts.closed.length > 0 &&

@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { apiClient } from '../../testing/client.js';
+import { upload } from '../../testing/photos.js';
+import { PASSWORD } from '../../testing/world.js';
 import { transaction } from '../database/transaction.js';
 import { ensureDemo } from '../demo/index.js';
 import { removeSamples } from '../demo/removal/index.js';
 import { audit } from '../services/audit/audit.js';
 import { startStandIn } from '../standIn/standIn.js';
 import { scratchFolder } from './catalogImport/fixtures.js';
-import { updatesOf } from './community/support.js';
-import { clean, reread, stockOf } from './shipping/helpers.js';
+import { postLook, updatesOf } from './community/support.js';
+import { clean, moveTo, reread, stockOf } from './shipping/helpers.js';
 import { chargeForReal, playMixedShop } from './startupMixedShop.js';
 import { onEmbedded, runScript } from './startupProcesses.js';
 
@@ -172,13 +174,112 @@ describe('removing the samples from a shop that grew among them', onEmbedded, ()
   });
 
   test('a second run removes nothing more, and the demo stays away', async () => {
-    const { styles, accounts, boxes, looks } = await removeSamples(server.context);
+    const { adopted, styles, accounts, boxes, looks } = await removeSamples(server.context);
     assert.deepEqual(
       [styles.removed, accounts.removed, boxes.removed, boxes.garmentsPutBack, looks.removed],
       [0, 0, 0, 0, 0],
     );
-    assert.deepEqual([styles.retired, styles.adopted], [codesOf(shop.retired), []]);
+    assert.deepEqual(styles.retired, codesOf(shop.retired));
+    assert.deepEqual(adopted, { accounts: [], styles: [] });
     assert.deepEqual(Object.values(await audit(server.context)).flat(), []);
     assert.equal(await ensureDemo(server.context), null);
+  });
+});
+
+describe('removing the samples once the demo’s accounts were given real emails', onEmbedded, () => {
+  let folder;
+  let server;
+  let demoPassword;
+  let look;
+  let box;
+  let printed;
+
+  const start = () => startStandIn({ PORT: '0' }, { dataDir: folder.path });
+  const startDemo = async () => /password +(\S+)/.exec(await ensureDemo(server.context))[1];
+  const problems = async () => Object.values(await audit(server.context)).flat();
+
+  async function signIn(email, password = PASSWORD) {
+    const { token, member } = await apiClient(server.url).post('/auth/login', { email, password });
+    return { ...apiClient(server.url, token), ...member };
+  }
+
+  before(async () => {
+    folder = scratchFolder();
+    server = await start();
+    demoPassword = await startDemo();
+    const [member, ops] = await Promise.all(
+      ['member', 'ops'].map((role) => signIn(`${role}@example.com`, demoPassword)),
+    );
+    for (const client of [member, ops]) {
+      const change = { currentPassword: demoPassword, newPassword: PASSWORD };
+      await client.put('/members/me/password', change);
+    }
+    await server.context.db.rows(
+      `update members set email = replace(email, 'example.com', 'shop.test')
+       where email ~ '^(member|ops|sample.ada)@'`,
+    );
+    // The stylist keeps her demo address, and Ada the demo's password.
+    rmSync(path.join(folder.path, 'demo-password'));
+    demoPassword = await startDemo();
+    await server.context.db.rows(
+      `update members set password_hash =
+         (select password_hash from members where email = 'stylist@example.com')
+       where email = 'sample.ada@shop.test'`,
+    );
+    await upload(await signIn('stylist@example.com', demoPassword));
+    look = await postLook(member);
+    box = (await (await signIn('sample.ada@shop.test', demoPassword)).get('/shipments'))
+      .shipments[0];
+
+    await server.stop();
+    const result = await runScript('scripts/removeSamples.js', { DATA_DIR: folder.path });
+    assert.equal(result.status, 0, result.stderr);
+    printed = result.stdout;
+    server = await start();
+  });
+
+  after(async () => {
+    await server?.stop();
+    folder.remove();
+  });
+
+  test('they are the shop’s own, with their passwords, a Look and the manager', async () => {
+    assert.match(printed, /new email: member@shop.test\.\n/);
+    assert.match(printed, /new email: ops@shop.test\.\n/);
+    assert.doesNotMatch(printed, /No manager/);
+    const { looks } = await (await signIn('member@shop.test')).get('/looks');
+    assert.deepEqual([looks[0].id, looks[0].author.isSample], [look.id, false]);
+    assert.deepEqual(await problems(), []);
+  });
+
+  test('one that still had the demo’s password gets a new one', async () => {
+    const [, password] = /sample.ada@shop.test.*shown once: (\S+)/.exec(printed);
+    await assert.rejects(signIn('sample.ada@shop.test', demoPassword), { status: 401 });
+    assert.equal((await signIn('sample.ada@shop.test', password)).id, box.memberId);
+  });
+
+  test('a photo uploaded through an account that stayed a sample is saved as a file', async () => {
+    await assert.rejects(signIn('stylist@example.com', demoPassword), { status: 401 });
+    assert.match(printed, /demo-photos: 1 photo uploaded/);
+    assert.equal(readdirSync(path.join(folder.path, 'demo-photos')).length, 1);
+  });
+
+  test('their box of sample styles can be finished', async () => {
+    const ops = await signIn('ops@shop.test');
+    const ada = await signIn('sample.ada@shop.test', /shown once: (\S+)/.exec(printed)[1]);
+    await moveTo(ops, box, 'packing');
+    await moveTo(ops, box, 'shipped', 'REAL-1');
+    await moveTo(ops, box, 'delivered');
+    const started = (await ada.post(`/shipments/${box.id}/returns`, {})).return;
+    const items = started.itemIds.map((itemId) => ({ itemId, condition: 'good' }));
+    await ops.post(`/staff/returns/${started.id}/receive`, { items });
+    await clean(ops, started);
+    assert.equal((await reread(ada, box)).status, 'cleaned');
+    assert.deepEqual(await problems(), []);
+  });
+
+  test('a second run spares the books of one that was deleted since', async () => {
+    await (await signIn('member@shop.test')).delete('/account');
+    assert.equal((await removeSamples(server.context)).boxes.removed, 0);
   });
 });
