@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
+import { crc32 } from 'node:zlib';
 import bcrypt from 'bcrypt';
 import sharp from 'sharp';
 import { samplePhoto, upload } from '../../../testing/photos.js';
@@ -171,4 +172,37 @@ test('a large file, which another process decodes, gets the answers that a small
     code: 'not_a_photo',
     fields: { file: 'That file is not a JPEG, PNG or WebP photo.' },
   });
+});
+
+test('a photo that is decoded whole is refused from its header above 180 MB', async () => {
+  const member = await newMember();
+
+  // Only the header grows, so a photo that is admitted then fails to decode, with a 422.
+  async function jpegOf(height, chromaSubsampling) {
+    const jpeg = await sharp(photo).jpeg({ progressive: true, chromaSubsampling }).toBuffer();
+    const frameHeader = jpeg.indexOf(Buffer.from([0xff, 0xc2]));
+    jpeg.writeUInt16BE(height, frameHeader + 5);
+    jpeg.writeUInt16BE(10_000, frameHeader + 7);
+    return jpeg.subarray(0, jpeg.length / 2);
+  }
+  async function pngOf(height, progressive) {
+    const deep = sharp(photo).ensureAlpha().toColourspace('rgb16');
+    const png = await deep.png({ progressive }).toBuffer();
+    png.writeUInt32BE(10_000, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    return png;
+  }
+
+  for (const file of [jpegOf(3001, '4:4:4'), pngOf(2251, true)]) {
+    await assert.rejects(upload(member, await file), { status: 413, message: /plain JPEG/ });
+  }
+  for (const file of [
+    jpegOf(3000, '4:4:4'),
+    jpegOf(6000, '4:2:0'),
+    pngOf(2250, true),
+    pngOf(6000, false),
+  ]) {
+    await assert.rejects(upload(member, await file), { status: 422 });
+  }
 });
