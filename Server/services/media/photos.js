@@ -2,7 +2,7 @@ import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { id } from '@clothing-rental/rules/schemas/fields';
 import { queueThumbnail, queueUpload } from '../threadPool.js';
 import { encodePhoto, encodeVersion, VERSION_WIDTHS } from './encode.js';
-import { encodePhotoApart } from './encodeApart.js';
+import { encodeInChildProcess } from './encodeInChildProcess.js';
 
 const URL_PREFIX = '/api/media/';
 const SMALL_UPLOAD_BYTES = 2 * 1024 * 1024;
@@ -28,7 +28,7 @@ export async function storeUploadInTurn(context, ownerId, { file, checkIsWanted 
   const { size } = await file.stat();
   async function encode() {
     checkIsWanted();
-    if (size > SMALL_UPLOAD_BYTES) return encodePhotoApart(file.fd);
+    if (size > SMALL_UPLOAD_BYTES) return encodeInChildProcess(file.fd);
     const { buffer } = await file.read(Buffer.alloc(size), 0, size, 0);
     return encodePhoto(buffer);
   }

@@ -1,4 +1,4 @@
-// Started by encodeApart.js, with the photo's file as its standard input.
+// Started by encodeInChildProcess.js, with the photo's file as its standard input.
 import { fstatSync, readSync } from 'node:fs';
 import { encodePhoto } from './encode.js';
 

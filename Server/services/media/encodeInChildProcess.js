@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { Refusal } from '@clothing-rental/rules/refusal';
 
 /**
- * As `encodePhoto`, on an open file and in a process of its own. glibc keeps much of what a large
+ * As `encodePhoto`, on an open file and in a child process. glibc keeps much of what a large
  * decode frees, in every thread that has run one, and gives it back only when the process ends.
  */
-export async function encodePhotoApart(fd) {
-  const child = fork(new URL('encodeApartProcess.js', import.meta.url), {
+export async function encodeInChildProcess(fd) {
+  const child = fork(new URL('encodeWorker.js', import.meta.url), {
     execArgv: [],
     serialization: 'advanced',
     stdio: [fd, 'ignore', 'inherit', 'ipc'],
