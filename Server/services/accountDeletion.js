@@ -57,19 +57,20 @@ async function anonymizeRecords(context, memberId) {
 }
 
 /**
- * Her row really goes, taking all that is hers with it, so a request still in flight can add
- * nothing in her name afterwards.
+ * The member's row really goes, taking all that is hers with it, so a request still in flight can
+ * add nothing in her name afterwards.
  */
 export function deleteAccount(context, memberId) {
   return transaction(context, async (context) => {
     // Members who reacted to each other's Looks would deadlock, so deletions take turns.
     await context.db.rows(`select pg_advisory_xact_lock(hashtext('account deletion'))`);
     await lockMember(context, memberId);
-    // A comment locks her Look and then needs her row for its notice, so the Looks come first.
+    // A comment locks the member's Look and then needs her row for its notice, so the Looks come
+    // first.
     await context.db.rows('select from looks where author_id = $1 order by id for update', [
       memberId,
     ]);
-    // The stronger lock also waits for rows that are being added in her name.
+    // The stronger lock also waits for rows that are being added in the member's name.
     await context.db.rows('select from members where id = $1 for update', [memberId]);
     await checkNothingOpen(context, memberId);
     await removeQuotesOf(context, memberId);

@@ -38,7 +38,8 @@ export function searchTextOf({ displayName, email }) {
 }
 
 /**
- * Every change to her closet, shipments or plan takes this lock first, so they happen in turn.
+ * Every change to the member's closet, shipments or plan takes this lock first, so they happen in
+ * turn.
  * It still lets others insert rows that refer to her.
  */
 export async function lockMember({ db }, memberId) {

@@ -47,7 +47,7 @@ export async function mailResetCode(context, email) {
   const member = await findActiveAccount(context, email);
   if (!member?.emailConfirmed) return;
   const code = newCode();
-  // Mailed first, so that a failure leaves the code that she already has in force.
+  // Mailed first, so that a failure leaves the code that the member already has in force.
   await sendMail(context, resetMail(context.settings, member, code));
   const reset = { memberId: member.id, purpose: 'reset', email, code };
   await storeCode(context, reset, RESET_CODE_MINUTES);

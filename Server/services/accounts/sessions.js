@@ -44,7 +44,7 @@ export function endSession(context, sessionId) {
   });
 }
 
-/** Signs her out of every device, or of all but the one with `keptSessionId`. */
+/** Signs the member out of every device, or of all but the one with `keptSessionId`. */
 export async function endSessionsOf(context, memberId, keptSessionId = null) {
   const sessions = await context.db.rows(
     'select id from sessions where member_id = $1 and id is distinct from $2',

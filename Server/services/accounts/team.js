@@ -76,9 +76,11 @@ export function updateStaff(context, actor, staffId, changes) {
   });
 }
 
-/** Replaces a staff member's password and ends her sessions. Returns `{ staffMember, password }`. */
+/**
+ * Replaces a staff member's password and ends her sessions. Returns `{ staffMember, password }`.
+ */
 export async function giveNewPassword(context, actor, staffId) {
-  // It would end the session that waits for the reply, so a lost reply would lock her out.
+  // It would end the session that waits for the reply, so a lost reply would lock the member out.
   if (actor?.id === staffId) {
     throw new Refusal('own_account', 'Change your own password under Account.');
   }

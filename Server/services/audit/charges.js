@@ -46,7 +46,7 @@ const noPeriodIsPaidTwice = `
   ) paid
   where period_start < paid_until`;
 
-// With no period running, she can choose another plan without paying.
+// With no period running, the member can choose another plan without paying.
 const subscriptionsAreWhatWasPaidFor = `
   with bought as (
     select member_id, (array_agg(plan_id order by seq desc))[1] as plan_id,

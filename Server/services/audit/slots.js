@@ -1,4 +1,5 @@
-// After a downgrade she may still hold the larger box, but then she can't have shipped since.
+// After a downgrade the member may still hold the larger box, but then she can't have shipped
+// since.
 const piecesFitSlots = `
   with held as (
     select box.member_id, count(*) as pieces

@@ -30,7 +30,10 @@ const WORDING = {
   }),
 };
 
-/** A notice that asks for her pieces counts as that week's reminder, which a retry must not repeat. */
+/**
+ * A notice that asks for the member's pieces counts as that week's reminder, which a retry must not
+ * repeat.
+ */
 function noticeOf({ standing, changes, charge }) {
   const { status } = changes;
   const { title, body } = WORDING[status](standing, charge, changes);

@@ -45,13 +45,15 @@ function settle(context, answers) {
       planChanges.push({ memberId: charge.memberId, standing: standings[index], changes, charge });
     }
     await saveSubscriptions(context, planChanges);
-    // Only the clock's charges have `onFailure`. She is there to see how her own turn out.
+    // Only the clock's charges have `onFailure`. The member is there to see how her own turn out.
     const scheduled = planChanges.filter(({ charge }) => charge.effect.onFailure);
     await announceScheduledChanges(context, scheduled);
   });
 }
 
-/** Safe to repeat, and never inside a transaction. The outcome is 'paid', 'declined' or 'timeout'. */
+/**
+ * Safe to repeat, and never inside a transaction. The outcome is 'paid', 'declined' or 'timeout'.
+ */
 async function sendToGateway({ gateway }, charge) {
   const { id, memberId, amount, lines } = charge;
   const answer = await gateway.charge({ id, memberId, amount, description: lines[0].label });
@@ -77,13 +79,14 @@ export function abandonedBy(context) {
 }
 
 /**
- * An abandoned charge is only asked about, never sent: she has long stopped waiting for it, and
- * the period that it was priced for may be over.
+ * An abandoned charge is only asked about, never sent: the member has long stopped waiting for it,
+ * and the period that it was priced for may be over.
  */
 async function answerTo(context, charge) {
   if (charge.createdAt > abandonedBy(context)) return sendToGateway(context, charge);
   const outcome = await context.gateway.outcomeOf(charge.id);
-  // A renewal that never reached her card has not failed. It stays due, and is opened afresh.
+  // A renewal that never reached the member's card has not failed. It stays due, and is opened
+  // afresh.
   return { charge: outcome === 'timeout' ? { ...charge, effect: {} } : charge, outcome };
 }
 

@@ -23,7 +23,7 @@ async function warnOfBlockedPauses(context) {
   }
 }
 
-// A notice that her membership has ended also starts her week. So a member whose payment is about
+// A notice that a membership has ended also starts the week. So a member whose payment is about
 // to be retried waits, since that may end it.
 const MEMBERS_TO_REMIND = `
   select s.member_id, last.id as last_notice_id from subscriptions s
@@ -50,7 +50,8 @@ async function remindOfUnpaidPieces(context) {
       kind: 'billing',
       ...reminder,
       data: { status: standing.subscription.status, asksForPieces: true },
-      // Two processes that find her at once make the same key, so only one reminder is stored.
+      // Two processes that find the member at once make the same key, so only one reminder is
+      // stored.
       onceKey: `overdue after ${lastNoticeId}`,
     });
   }

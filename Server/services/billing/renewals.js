@@ -61,7 +61,10 @@ async function runWhatIsDue(context, memberIds, { lock, onGatewayError }) {
   }
 }
 
-/** Runs her renewal now if the job has not reached it, so she never acts on a lapsed period. */
+/**
+ * Runs the member's renewal now if the job has not reached it, so she never acts on a lapsed
+ * period.
+ */
 export async function bringUpToDate(context, memberId) {
   await runWhatIsDue(context, await dueAmong(context, [memberId]), {
     lock: lockStandings,

@@ -33,8 +33,8 @@ function withScore(item, taste, terms = scoreTerms(item, taste)) {
 }
 
 /**
- * @param cursor the last page's end and her inputs from the first page. "Would rent" needs no
- *   keeping, as it is fixed before an item goes live; her never-send list applies at once.
+ * @param cursor the last page's end and the member's inputs from the first page. "Would rent" needs
+ *   no keeping, as it is fixed before an item goes live; her never-send list applies at once.
  */
 export async function forYou(context, member, { cursor, limit }) {
   const { catalog, taste: currentTaste } = await catalogAndTaste(context, member);
@@ -62,7 +62,7 @@ export async function itemFor(context, member, itemId) {
   return { terms, neverSend, ...withScore(item, taste, terms) };
 }
 
-/** Her best pieces that are in stock in her size. */
+/** The member's best pieces that are in stock in her size. */
 export function bestInSize({ catalog, taste }, member, { limit, category, exceptIds }) {
   const { live } = catalog;
   const among = live
@@ -73,7 +73,7 @@ export function bestInSize({ catalog, taste }, member, { limit, category, except
   return bestItems(live, among, taste, { limit });
 }
 
-/** Pieces of the same category in her size, ranked as if her style were this item's. */
+/** Pieces of the same category in the member's size, ranked as if her style were this item's. */
 export async function similarItems(context, member, itemId) {
   const { catalog, taste } = await catalogAndTaste(context, member);
   const { category, styleTags } = catalog.item(itemId);

@@ -4,7 +4,7 @@ import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 
 const STILL_TYPING_MS = 10_000;
 
-/** Saves a search. One that she has only typed further since is replaced. */
+/** Saves a search. One that the member has only typed further since is replaced. */
 export async function rememberSearch(context, memberId, { query, filters: allFilters }) {
   const filters = Object.fromEntries(Object.entries(allFilters).filter(([, value]) => value));
   if (!query && Object.keys(filters).length === 0) return;

@@ -8,7 +8,7 @@ import { readStanding } from '../standing/standing.js';
 import { readEntries, readVersionedEntries, writeEntries } from './entries.js';
 
 /**
- * @param stored her entries, or a promise of them
+ * @param stored the member's entries, or a promise of them
  * @returns also her `standing`, so the app can run the same gate on edits that it has not sent yet
  */
 export async function presentCloset(context, memberId, stored) {

@@ -10,7 +10,7 @@ import { readEntries, writeEntries } from './entries.js';
 
 const idsOf = (rows) => rows.map(({ itemId }) => itemId);
 
-/** Never one that she has or owns, and one that she has worn only if nothing new is left. */
+/** Never one that the member has or owns, and one that she has worn only if nothing new is left. */
 async function choose(context, ranking, member, { limit, exceptIds }) {
   const history = await context.db.rows(
     `select item_id, state = 'returned' as is_returned from pieces
@@ -32,7 +32,7 @@ async function choose(context, ranking, member, { limit, exceptIds }) {
 }
 
 /**
- * Adds her best-ranked pieces in her size until the box is full. Returns their ids.
+ * Adds the member's best-ranked pieces in her size until the box is full. Returns their ids.
  * @param exceptItemIds those that she has just turned down
  */
 export async function fillBox(context, member, exceptItemIds = []) {

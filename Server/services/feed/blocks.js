@@ -3,7 +3,9 @@ import { publish } from '../../database/events.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 
-/** Has her devices fetch other members' posts again. It doesn't say why: a block is not announced. */
+/**
+ * Has the member's devices fetch others' posts again. It doesn't say why: a block is not announced.
+ */
 export function refreshFeedOf(context, memberId) {
   return publish(context, { type: 'changed', subject: 'feed', memberId });
 }

@@ -50,7 +50,7 @@ export async function withTaggedItems(context, looks) {
 }
 
 /**
- * Up to `limit` rows of the Looks that she may see.
+ * Up to `limit` rows of the Looks that the member may see.
  * @param filters.mySize keeps to fit requests in her dress size
  * @param filters.inOrder keeps to these `seq`s, in this order; without it the newest come first
  */

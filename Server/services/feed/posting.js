@@ -8,7 +8,7 @@ import { checkMayPost } from './access.js';
 
 const IS_RENTED = `shipment_status not in ('canceled', 'lost')`;
 
-/** The items that she may tag. */
+/** The items that the member may tag. */
 export function listRentedItems(context, memberId, page) {
   return listItemsRented(context, memberId, IS_RENTED, page);
 }
@@ -24,7 +24,7 @@ async function checkRented({ db }, memberId, itemIds) {
   }
 }
 
-// It does not name her, since it outlives her Look and her account.
+// It does not name the member, since it outlives her Look and her account.
 function fitRequestNotice(size, lookId) {
   return {
     kind: 'fit_feedback',

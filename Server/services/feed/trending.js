@@ -17,8 +17,8 @@ async function currentRanking({ db }) {
 
 /**
  * The Looks with the most recent likes and comments, and then all others, newest first.
- * @param cursor `[after, ...ranking]`: the last Look shown, and the ranking as her first page found
- *   it, so that likes arriving while she scrolls make nothing repeat or go missing
+ * @param cursor `[after, ...ranking]`: the last Look shown, and the ranking as the member's first
+ *   page found it, so that likes arriving while she scrolls make nothing repeat or go missing
  */
 export async function listTrending(context, viewer, { cursor, limit, ...filters }) {
   await checkMayRead(context, viewer);

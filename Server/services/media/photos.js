@@ -83,7 +83,7 @@ export async function claimForReview(context, urls, ownerId, reviewId) {
   ]);
 }
 
-/** Makes this her avatar, and deletes the last one. Null leaves her without. */
+/** Makes this the member's avatar, and deletes the last one. Null leaves her without. */
 export async function claimForAvatar(context, url, ownerId) {
   await context.db.rows(`delete from media where owner_id = $1 and purpose = 'avatar'`, [ownerId]);
   await claim(

@@ -4,7 +4,7 @@ import { CHANNEL } from '../../database/events.js';
 // A NOTIFY payload must stay under 8,000 bytes.
 const IDS_PER_EVENT = 100;
 
-// What these toggles silence also changes her screens, which must follow all the same.
+// What these toggles silence also changes the member's screens, which must follow all the same.
 const TOGGLES_OF_CHANGES = ['shipments', 'stylist'];
 
 function refreshSilently({ db }, memberIds, toggle) {

@@ -45,7 +45,7 @@ export function refreshUpdatesOf(context, memberId) {
   return publish(context, { type: 'changed', subject: 'updates', memberId });
 }
 
-/** Takes back her notices of one kind whose `data` includes `subject`. */
+/** Takes back the member's notices of one kind whose `data` includes `subject`. */
 export async function withdrawNotices(context, memberId, kind, subject) {
   const withdrawn = await context.db.one(
     'delete from notifications where member_id = $1 and kind = $2 and data @> $3 returning id',
@@ -69,7 +69,9 @@ export async function markRead(context, memberId, notificationId) {
   return afterReading(context, memberId);
 }
 
-/** @param upToId the newest that she has seen, so that one arriving meanwhile stays unread */
+/**
+ * @param upToId the newest that the member has seen, so that one arriving meanwhile stays unread
+ */
 export async function markAllRead(context, memberId, upToId = BEFORE_ALL) {
   await context.db.rows(
     'update notifications set read_at = $3 where member_id = $1 and id <= $2 and read_at is null',

@@ -14,7 +14,7 @@ const REVIEWS = `select ${REVIEW_COLUMNS} from reviews r join members m on m.id 
 
 const IS_REVIEWABLE = `state in (${REVIEWABLE_STATES.map((state) => `'${state}'`)})`;
 
-/** Newest first, with how many of all that she can see chose each fit. */
+/** Newest first, with how many of all that the member can see chose each fit. */
 export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
   const rows = await db.rows(
     `${REVIEWS} where r.item_id = $1 and r.seq < $2 and ${reviewShownTo('$3')}
@@ -45,7 +45,7 @@ function findReview({ db }, memberId, itemId) {
   return db.one(`${REVIEWS} where r.member_id = $1 and r.item_id = $2`, [memberId, itemId]);
 }
 
-/** `sizeRented` is null until she has returned or bought the item, and so may review it. */
+/** `sizeRented` is null until the member has returned or bought the item, and so may review it. */
 export async function readOwnReview(context, memberId, itemId) {
   return {
     review: await findReview(context, memberId, itemId),
@@ -59,7 +59,7 @@ export function listUnreviewed(context, memberId, page) {
   return listItemsRented(context, memberId, condition, page);
 }
 
-/** She has one review of an item, so writing again replaces it. Its reports stay with it. */
+/** The member has one review of an item, so writing again replaces it. Its reports stay with it. */
 export function saveReview(context, memberId, itemId, { fit, sizeWorn, text, stars, photoUrls }) {
   return transaction(context, async (context) => {
     await lockItemOrGiveUp(context, itemId);

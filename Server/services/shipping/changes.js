@@ -31,7 +31,7 @@ export async function setPieceStates({ db }, shipmentId, pieces, state) {
   );
 }
 
-/** She is not told of a step that she took herself. */
+/** The member is not told of a step that she took herself. */
 export async function tellMember(context, shipment, actor, { title, body }) {
   if (actor.id === shipment.memberId) return;
   await notify(context, [shipment.memberId], {

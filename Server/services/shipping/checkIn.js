@@ -73,7 +73,7 @@ export function cleanReturn(context, actor, returnId) {
   });
 }
 
-/** @param state 'out' if she still has the piece, or 'written_off' */
+/** @param state 'out' if the member still has the piece, or 'written_off' */
 export function settleKeptPiece(context, actor, { shipmentId, itemId, state }) {
   return changeShipment(context, actor, shipmentId, async (context, shipment) => {
     const piece = shipment.items.find((candidate) => candidate.itemId === itemId);

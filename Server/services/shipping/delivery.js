@@ -90,7 +90,7 @@ async function correctTracking(context, shipment, actor, { status, trackingCode 
 
 /** Moves a shipment one step, or corrects its tracking code. Repeating a step changes nothing. */
 export async function moveShipment(context, actor, shipmentId, step) {
-  // A box that she cancels would be wiped by the renewal of a period that has already ended.
+  // A box that the member cancels would be wiped by the renewal of a period that has already ended.
   await bringUpToDate(context, await findOwnerId(context, actor, shipmentId));
 
   return changeShipment(context, actor, shipmentId, async (context, shipment) => {

@@ -69,7 +69,7 @@ export function startReturn(context, member, shipmentId, chosenIds) {
 function checkMayKeepPieces(context, { subscription }) {
   const block = returnWithdrawalBlock(subscription);
   if (block) throw block;
-  // Her period has ended this moment, and whether another follows is not yet known.
+  // The member's period has ended this moment, and whether another follows is not yet known.
   if (isDue({ subscription, now: context.now() })) throw paymentPending();
 }
 

@@ -60,7 +60,7 @@ async function insertShipment(context, member, subscription, pieces) {
   return shipment.id;
 }
 
-/** Ships exactly the pieces that she saw, all or none. Returns the shipment's id. */
+/** Ships exactly the pieces that the member saw, all or none. Returns the shipment's id. */
 export function ship(context, memberId, seen) {
   return changeStanding(context, memberId, async (context, standing, member) => {
     const block = standingBlock(standing, 'UTC');
@@ -74,7 +74,7 @@ export function ship(context, memberId, seen) {
     }
 
     const shipmentId = await insertShipment(context, member, standing.subscription, pieces);
-    // Her entries go first, so that she is not told of a sell-out that she caused.
+    // The member's entries go first, so that she is not told of a sell-out that she caused.
     const staying = entries.filter((entry) => !entry.available);
     await writeEntries(context, memberId, staying);
     const cause = { reason: 'shipped', actorId: memberId, shipmentId };

@@ -71,7 +71,8 @@ export function sendMessage(context, sender, threadId, { text, suggestedItemIds 
   return transaction(context, async (context) => {
     await checkMayChat(context, sender, threadId);
     await checkSuggestions(context, sender, suggestedItemIds);
-    // Locking her before taking an id makes the thread's messages commit in the order of their ids.
+    // Locking the member before taking an id makes the thread's messages commit in the order of
+    // their ids.
     await lockMember(context, threadId);
     const { id } = await context.db.one(
       `insert into chat_messages (thread_id, sender_id, text, suggested_item_ids, created_at)

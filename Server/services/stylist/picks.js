@@ -9,14 +9,16 @@ import { findClient } from './clients.js';
 
 const PICK_LIMIT = 20;
 
-/** Why the item cannot stand in her row now, or null. */
+/** Why the item cannot stand in the member's row now, or null. */
 function objectionTo(item, member) {
   if (!isInStock(item)) return new Refusal('unavailable', `${item.name} isn’t available to rent.`);
   if (neverSendMatches(item, member.neverSend).length === 0) return null;
   return new Refusal('never_send', `${item.name} is on her never-send list.`);
 }
 
-/** The latest first, without those that have since sold out or joined her never-send list. */
+/**
+ * The latest first, without those that have since sold out or joined the member's never-send list.
+ */
 export async function listPicks(context, member) {
   const rows = await context.db.rows(
     'select item_id from stylist_picks where member_id = $1 order by seq desc',

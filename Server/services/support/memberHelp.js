@@ -13,7 +13,7 @@ import { notify } from '../notifications/notify.js';
 
 /* What ops can do for a member who is locked out. Each is recorded, and the member is told. */
 
-// It may travel by a reply to her email, which she may not read today.
+// It may travel by a reply to the member's email, which she may not read today.
 const ISSUED_CODE_MINUTES = 24 * 60;
 
 // No password has this hash.
@@ -91,7 +91,7 @@ async function withSubscription(context, memberId, work) {
   });
 }
 
-/** As her own cancellation would, it waits for the end of a paid period. */
+/** As the member's own cancellation would, it waits for the end of a paid period. */
 export function cancelPlan(context, actor, memberId) {
   return withSubscription(context, memberId, async (context, subscription) => {
     if (isEnding(subscription)) return;

@@ -73,7 +73,7 @@ export class LiveItems {
     return unionOf(values.filter(Boolean).map(({ indexes }) => indexes));
   }
 
-  /** Those in stock in a size that matches hers for their category. */
+  /** Those in stock in a size that matches the member's for their category. */
   stockedFor(profileSizes) {
     const labels = Object.entries(profileSizes ?? {}).flatMap(([name, size]) =>
       sizesMatching(size).map((match) => fitLabel(name, match)),
@@ -85,7 +85,7 @@ export class LiveItems {
     return unionOf([this.withAny('neverSend', neverSend), this.withIds(neverSend.map(fold))]);
   }
 
-  /** Those that can be recommended to her: in stock, and not on her never-send list. */
+  /** Those that can be recommended to the member: in stock, and not on her never-send list. */
   offeredTo({ neverSend }) {
     const offered = this.#inStock.new_difference(this.ruledOutBy(neverSend));
     // Sets grow by doubling, and ranking would otherwise copy the spare half many times.

@@ -36,7 +36,7 @@ class Leaders {
   }
 }
 
-/** Set number N holds those of `among` that have at least that many of her tags. */
+/** Set number N holds those of `among` that have at least that many of the member's tags. */
 function sharingAtLeast(live, among, memberTags) {
   const sharing = [among];
   for (const tag of memberTags) {
