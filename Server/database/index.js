@@ -71,8 +71,8 @@ async function inTransaction(client, begin, work) {
 }
 
 /**
- * Connects and migrates. `generation()` changes whenever the database has been away, since what comes
- * back may be an earlier or another one.
+ * Connects and migrates. `generation()` changes whenever the database has been away, since what
+ * comes back may be an earlier or another one.
  * @param settings with `needsExistingDatabase`, it creates neither a database nor a first schema
  */
 export async function openDatabase(settings, log) {

@@ -1,7 +1,7 @@
 const OUTCOME_OF_CARD = { approves: 'paid', declines: 'declined' };
 
 /**
- * Obeys each member's test card, and moves no money. Like a real gateway it keeps its own books,
+ * Obeys each member's test card, and moves no money. Like a real gateway it keeps its own records,
  * outside our transactions, and acts at most once on a charge's id.
  */
 export default function createGateway({ db }) {

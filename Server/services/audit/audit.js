@@ -32,7 +32,7 @@ function checkOwnBooks(context) {
 }
 
 /**
- * Checks the books as they stood at one instant, without holding up anyone's changes.
+ * Checks stock, shipments and charges as they stood at one instant, without holding up any change.
  * @returns for each book, a sentence for each discrepancy
  */
 export async function audit(context) {

@@ -23,7 +23,7 @@ function agree(ours, theirs) {
 
 /**
  * Compares each charge that went through the present gateway with its record there, both ways.
- * The gateway's books cannot share our instant, so they are read after ours: a settled charge
+ * The gateway's records can't be read in our snapshot, so they come after: a settled charge
  * never changes, and a payment that is newer than our reading is looked for again.
  */
 export async function compareWithGateway({ db, gateway }) {
