@@ -84,6 +84,36 @@ test('a push still arrives while the socket is cut', async () => {
   assert.deepEqual(await audit(device, 'The banner'), []);
 });
 
+test('a block takes a comment out of the open Updates while the socket is cut', async () => {
+  const [author, writer] = [await stage.member(), await stage.member()];
+  const look = await postLook(author);
+  const device = await deviceWithPushes(author);
+  await device.tap(/^Updates/);
+  await device.setNetwork({ isSocketDown: true });
+  await writer.post(`/looks/${look.id}/comments`, { text: 'Rude words' });
+  await device.control('button', 'Dismiss notification').waitFor();
+  await eventually(() => device.text('Rude words').count(), 2);
+  await writer.put(`/blocks/${author.id}`);
+  await eventually(() => device.text('Rude words').count(), 0);
+});
+
+test('the banner of a removed comment gives way at once to the next', async () => {
+  const [author, writer] = [await stage.member(), await stage.member()];
+  const path = `/looks/${(await postLook(author)).id}/comments`;
+  const device = await deviceWithPushes(author);
+  // A banner's own timer must not be what closes it.
+  await device.page.evaluate(() => {
+    const { setTimeout: start } = globalThis;
+    globalThis.setTimeout = (run, ms, ...rest) => (ms >= 2000 ? 0 : start(run, ms, ...rest));
+  });
+  const { comment } = await writer.post(path, { text: 'Rude words' });
+  await device.see('Rude words');
+  await writer.post(path, { text: 'Kind words' });
+  await stage.ops.delete(`${path}/${comment.id}`);
+  await device.see('Kind words');
+  assert.equal(await device.text('Rude words').count(), 0);
+});
+
 test('when another member signs in on her device, none of her pushes arrive', async () => {
   const [first, second] = [await stage.member(), await stage.member()];
   const device = await deviceWithPushes(first);

@@ -11,10 +11,17 @@ import { usePushPermission } from './usePushPermission';
 
 const UpdatesContext = createContext(null);
 
+/** With `goneIds`: those that had arrived before this request, and are no longer among the latest. */
+async function fetchLatest(seenIds) {
+  const arrivedIds = [...seenIds];
+  const latest = await updatesApi.latest();
+  const listedIds = latest.notifications.map(({ id }) => id);
+  return { ...latest, goneIds: arrivedIds.filter((id) => !listedIds.includes(id)) };
+}
+
 /** Each notification reaches PushService once, whether the socket or a catch-up brings it first. */
-function useArrivals(latest) {
+function useArrivals(latest, seenIds) {
   const client = useQueryClient();
-  const [seenIds] = useState(() => new Set());
   const hasLoaded = useRef(false);
 
   const arrive = useMemo(
@@ -44,11 +51,12 @@ export function UpdatesProvider({ children }) {
   const { member, refreshMember } = useSession();
   const client = useQueryClient();
   const push = usePushPermission();
+  const [seenIds] = useState(() => new Set());
   const { data: latest } = useQuery({
     queryKey: queryKeys.latestUpdates(),
-    queryFn: updatesApi.latest,
+    queryFn: () => fetchLatest(seenIds),
   });
-  const arrive = useArrivals(latest);
+  const arrive = useArrivals(latest, seenIds);
 
   useLiveTopic(`member:${member.id}`, {
     onMessage({ type, subject, notification }) {
@@ -60,13 +68,14 @@ export function UpdatesProvider({ children }) {
     },
     catchUp() {
       refetchLatest(client, queryKeys.latestUpdates());
+      invalidate(client, queryKeys.afterChangedEvent.updates);
       refreshMember();
     },
   });
 
   const updates = useMemo(() => {
-    const { unread = 0, notifications = [] } = latest ?? {};
-    return { unread, latestUnread: notifications.filter(({ readAt }) => !readAt), push };
+    const { unread = 0, notifications = [], goneIds = [] } = latest ?? {};
+    return { unread, latestUnread: notifications.filter(({ readAt }) => !readAt), goneIds, push };
   }, [latest, push]);
   return <UpdatesContext value={updates}>{children}</UpdatesContext>;
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../Context/AppearanceContext';
+import { useUpdates } from '../../Context/UpdatesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenUpdate } from '../../hooks/useOpenUpdate';
 import { PushService } from '../../services/push/PushService';
@@ -30,6 +31,10 @@ export function PushBanner() {
   const { scrim } = useColors();
   const openUpdate = useOpenUpdate();
   const [pushes, setPushes] = useState([]);
+  const { goneIds } = useUpdates();
+  // A banner must not go on quoting what has been removed, reported or blocked.
+  const stillListed = pushes.filter(({ id, data }) => !(data?.lookId && goneIds.includes(id)));
+  if (stillListed.length < pushes.length) setPushes(stillListed);
   const [shown] = pushes;
   const areOthersWaiting = pushes.length > 1;
   const dismiss = () => setPushes((waiting) => waiting.slice(1));
