@@ -84,7 +84,7 @@ const ops = (scene) => ({
   ...everyone(scene),
   Inbox: {
     shows: 'Start packing',
-    views: { 'Reported · 3': 'In dispute', 'Comments · 1': 'Lovely', 'Reviews · 1': 'Snug.' },
+    views: { 'Reported 3': 'In dispute', 'Comments 1': 'Lovely', 'Reviews 1': 'Snug.' },
   },
   Stock: { shows: 'Sample Piece' },
   Members: { shows: 'Sample Other' },

@@ -140,7 +140,7 @@ test('a third report hides a Look, until ops restores it or removes it for good'
   await reader.seeGone('In dispute');
 
   const ops = await stage.opsDevice();
-  await ops.tap('Reported · 1', 'radio');
+  await ops.tap('Reported 1', 'radio');
   await ops.see('3 reports');
   await ops.tap('Restore');
   await ops.see('No Look is waiting.');
@@ -172,7 +172,7 @@ test('a Look’s author deletes one comment and reports another, which ops remov
   await device.see('No comments yet.');
 
   const ops = await stage.opsDevice();
-  await ops.tap('Reported · 1', 'radio');
+  await ops.tap('Reported 1', 'radio');
   await ops.see('Unkind words');
   await ops.see('My best dress');
   await ops.tap('Remove');

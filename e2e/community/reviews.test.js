@@ -69,7 +69,7 @@ test('a reported review leaves her screen; ops keeps it, and later removes it', 
   await device.seeGone('Runs small');
 
   const ops = await stage.opsDevice();
-  await ops.tap('Reported · 1', 'radio');
+  await ops.tap('Reported 1', 'radio');
   await ops.see('Disputed Dress');
   await ops.tap('Keep');
   await ops.see('No review is waiting.');

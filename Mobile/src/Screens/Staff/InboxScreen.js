@@ -1,3 +1,4 @@
+import { ChipGroup } from '../../Components/controls/Chips';
 import { Segments } from '../../Components/controls/Segments';
 import { Page, Toolbar } from '../../Components/layout/Page';
 import { BoxQueues } from '../../Components/staff/BoxQueues';
@@ -6,7 +7,7 @@ import { useReported } from '../../hooks/data/useStaffData';
 
 const KINDS = Object.keys(REPORT_KINDS);
 
-const withCount = (label, count) => (count ? `${label} · ${count}` : label);
+const withCount = (label, count) => (count ? `${label} ${count}` : label);
 
 export function InboxScreen({ navigation, route }) {
   const lists = {
@@ -21,18 +22,16 @@ export function InboxScreen({ navigation, route }) {
   const show = (next) => navigation.setParams({ view: next, kind: KINDS.find(waiting) });
 
   const views = { shipments: 'Shipments', reports: withCount('Reported', total) };
-  const kinds = Object.fromEntries(
-    KINDS.map((name) => [name, withCount(REPORT_KINDS[name].label, waiting(name))]),
-  );
 
   return (
     <Page title="Inbox">
       <Toolbar>
         <Segments label="Show" options={views} value={view} onChange={show} />
         {view === 'reports' && (
-          <Segments
+          <ChipGroup
             label="Reported"
-            options={kinds}
+            options={KINDS}
+            labelOf={(name) => withCount(REPORT_KINDS[name].label, waiting(name))}
             value={kind}
             onChange={(next) => navigation.setParams({ kind: next })}
           />
