@@ -141,7 +141,8 @@ describe('a Look', () => {
 
   test('takes 1 to 5 photos, all her own uploads, and a refusal spends none', async () => {
     const her = await world.member();
-    const six = await Promise.all(Array.from({ length: 6 }, () => upload(her)));
+    const six = [];
+    while (six.length < 6) six.push(await upload(her));
     const notHers = [
       await upload(await world.member()),
       `/api/media/${randomUUID()}`,
