@@ -22,10 +22,21 @@ export function hasBlocks(memberId) {
     or exists (select from blocks where blocked_id = ${memberId}))`;
 }
 
-/** SQL that is true if the comment `c` may be shown to a viewer of its Look. */
-export function commentShownTo(viewerId) {
+/** SQL that is true unless reports, or a block of this member's, keep the comment `c` from her. */
+export function commentOpenTo(viewerId) {
   return `c.status = 'visible' and ${notBlocked('c.author_id', viewerId)}
     and not exists (select from comment_reports where comment_id = c.id and member_id = ${viewerId})`;
+}
+
+/**
+ * SQL that is true if the comment `c` may be shown to a viewer of its Look `l`. The Look's author
+ * can't delete what she can't see, so only its writer and ops are shown that.
+ */
+export function commentShownTo(viewerId) {
+  return `${commentOpenTo(viewerId)} and (
+    not l.may_hide_comments or (${commentOpenTo('l.author_id')})
+    or c.author_id = ${viewerId} or (select role from members where id = ${viewerId}) = 'ops'
+  )`;
 }
 
 /** SQL that is true if the review `r` may be shown to this viewer. */

@@ -1,4 +1,5 @@
 import { moderationSchema } from '@clothing-rental/rules/schemas/feed';
+import { z } from 'zod';
 import { described } from '../../middleware/described.js';
 import { pageQuery } from '../../middleware/input.js';
 import { OPS } from '../../services/accounts/roles.js';
@@ -9,7 +10,12 @@ import * as records from '../records.js';
 
 const { count, item, pageOf, plus } = records;
 const reportedLook = plus(records.look, { reportCount: count });
-const reportedReview = plus(records.review, { item, reportCount: count });
+const reportedComment = plus(records.reportedComment, { isHiddenByAuthor: z.boolean() });
+const reportedReview = plus(records.review, {
+  item,
+  reportCount: count,
+  reportedTexts: z.array(z.string()),
+});
 
 const DECISION = { roles: OPS, body: moderationSchema };
 
@@ -40,7 +46,7 @@ export function moderationRoutes(api, context) {
 
   api.get(
     '/staff/comments',
-    described('List the reported comments', queueOf('comments', records.reportedComment)),
+    described('List the reported comments', queueOf('comments', reportedComment)),
     listBy(listReportedComments),
   );
 

@@ -19,8 +19,8 @@ export function readComment({ db }, commentId) {
 export async function listComments(context, viewer, lookId, { cursor = 0, limit }) {
   await checkMaySee(context, viewer, lookId);
   const rows = await context.db.rows(
-    `${COMMENTS} where c.look_id = $1 and c.id > $2 and ${commentShownTo('$3')}
-     order by c.id limit $4`,
+    `${COMMENTS} join looks l on l.id = c.look_id
+     where c.look_id = $1 and c.id > $2 and ${commentShownTo('$3')} order by c.id limit $4`,
     [lookId, cursor, viewer.id, limit + 1],
   );
   const { rows: comments, nextCursor } = pageOf(rows, limit, 'id');

@@ -31,16 +31,34 @@ export async function selectLooks({ db }, extraFields, clauses, values) {
 
 const IS_LIKED = `'isLiked', exists (select from look_likes where look_id = l.id and member_id = $1)`;
 
-// The stored count is right for most viewers, and the condition is worked out once for the page.
-const COMMENTS_SHOWN = `'commentCount', case
-  when ${hasBlocks('$1')} or exists (select from comment_reports where member_id = $1)
-  then (select count(*) from comments c where c.look_id = l.id and ${commentShownTo('$1')})
-  else l.comment_count end`;
+// The stored count is right for most Looks and viewers. The viewer is looked up once for the page.
+const STORED_COUNT = `'commentCount', case
+  when l.may_hide_comments or ${hasBlocks('$1')}
+    or exists (select from comment_reports where member_id = $1)
+  then null else l.comment_count end`;
+
+/** A query of its own, since even an unused subquery slows the feed's. */
+async function recountComments({ db }, viewerId, looks) {
+  if (looks.length === 0) return;
+  // The inner select keeps PostgreSQL from planning every call anew. Each table needs it to be
+  // read by its index.
+  const ids = 'any(array(select unnest($2::uuid[])))';
+  const rows = await db.rows(
+    `select l.id, count(*)::int as shown from looks l join comments c on c.look_id = l.id
+     where l.id = ${ids} and c.look_id = ${ids} and ${commentShownTo('$1')} group by l.id`,
+    [viewerId, looks.map(({ id }) => id)],
+  );
+  for (const look of looks) look.commentCount = rows.find(({ id }) => id === look.id)?.shown ?? 0;
+}
 
 /** @param values the first is the viewer's id */
-function selectVisible(context, clauses, values) {
-  const fields = `${IS_LIKED}, ${COMMENTS_SHOWN}`;
-  return selectLooks(context, fields, `where ${visibleTo('$1')} and ${clauses}`, values);
+async function selectVisible(context, clauses, values) {
+  const fields = `${IS_LIKED}, ${STORED_COUNT}`;
+  const where = `where ${visibleTo('$1')} and ${clauses}`;
+  const looks = await selectLooks(context, fields, where, values);
+  const uncounted = looks.filter((look) => look.commentCount === null);
+  await recountComments(context, values[0], uncounted);
+  return looks;
 }
 
 export async function withTaggedItems(context, looks) {

@@ -6,7 +6,7 @@ import { transaction } from '../../database/transaction.js';
 import { checkMaySee } from '../feed/access.js';
 import { COMMENT_COLUMNS } from '../feed/comments.js';
 import { refreshUpdatesOf, withdrawNotices } from '../notifications/updates.js';
-import { AUTHOR } from '../visibility.js';
+import { AUTHOR, commentOpenTo } from '../visibility.js';
 import { awaitingOps, deletePost, moderatePost, openReportCount, reportPost } from './posts.js';
 
 const COMMENT = {
@@ -53,6 +53,10 @@ export function reportComment(context, member, lookId, commentId) {
   return transaction(context, async (context) => {
     await checkMaySee(context, member, lookId);
     await reportPost(context, COMMENT, await lockComment(context, commentId, lookId), member);
+    await context.db.rows(
+      'update looks set may_hide_comments = true where id = $1 and author_id = $2',
+      [lookId, member.id],
+    );
   });
 }
 
@@ -74,7 +78,8 @@ const ITS_LOOK = `json_build_object(
 export async function listReportedComments({ db }, { cursor = 0, limit }) {
   const rows = await db.rows(
     `select ${COMMENT_COLUMNS}, c.status, ${ITS_LOOK} as look,
-       ${openReportCount(COMMENT, 'c.id')} as report_count
+       ${openReportCount(COMMENT, 'c.id')} as report_count,
+       c.status = 'visible' and not (${commentOpenTo('l.author_id')}) as is_hidden_by_author
      from (${WAITING}) c join looks l on l.id = c.look_id join members m on m.id = c.author_id
      where c.id > $1 order by c.id limit $2`,
     [cursor, limit + 1],

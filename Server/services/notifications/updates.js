@@ -1,7 +1,7 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { publish } from '../../database/events.js';
 import { BEFORE_ALL, pageOf } from '../../database/paging.js';
-import { commentShownTo, hasBlocks, notBlocked } from '../visibility.js';
+import { commentOpenTo, hasBlocks, notBlocked } from '../visibility.js';
 
 export const NOTIFICATION_COLUMNS =
   'n.id, n.kind, n.title, n.body, n.data, n.read_at, n.created_at';
@@ -14,7 +14,7 @@ export function noticeShownTo(memberId) {
   return `case
     when n.kind = 'look_comment' then not exists (
       select from comments c
-      where c.id = (n.data ->> 'commentId')::bigint and not (${commentShownTo(memberId)})
+      where c.id = (n.data ->> 'commentId')::bigint and not (${commentOpenTo(memberId)})
     )
     when n.kind = 'fit_feedback' and ${hasBlocks(memberId)} then not exists (
       select from looks l

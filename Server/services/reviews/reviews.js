@@ -10,6 +10,9 @@ import { AUTHOR, reviewShownTo } from '../visibility.js';
 /** SQL for the review `r` by the member `m`. */
 export const REVIEW_COLUMNS = `r.*, ${AUTHOR} as author`;
 
+/** SQL that is false if the review `r` was deleted by its writer, and is kept for its reports. */
+export const NOT_DELETED = `r.status in ('visible', 'reported')`;
+
 const REVIEWS = `select ${REVIEW_COLUMNS} from reviews r join members m on m.id = r.member_id`;
 
 const IS_REVIEWABLE = `state in (${REVIEWABLE_STATES.map((state) => `'${state}'`)})`;
@@ -42,7 +45,10 @@ async function sizeLastRented({ db }, memberId, itemId) {
 }
 
 function findReview({ db }, memberId, itemId) {
-  return db.one(`${REVIEWS} where r.member_id = $1 and r.item_id = $2`, [memberId, itemId]);
+  return db.one(`${REVIEWS} where r.member_id = $1 and r.item_id = $2 and ${NOT_DELETED}`, [
+    memberId,
+    itemId,
+  ]);
 }
 
 /** `sizeRented` is null until the member has returned or bought the item, and so may review it. */
@@ -54,8 +60,9 @@ export async function readOwnReview(context, memberId, itemId) {
 }
 
 export function listUnreviewed(context, memberId, page) {
-  const condition = `${IS_REVIEWABLE}
-    and not exists (select from reviews where member_id = $1 and item_id = pieces.item_id)`;
+  const condition = `${IS_REVIEWABLE} and not exists (
+    select from reviews r where member_id = $1 and item_id = pieces.item_id and ${NOT_DELETED}
+  )`;
   return listItemsRented(context, memberId, condition, page);
 }
 
@@ -70,7 +77,9 @@ export function saveReview(context, memberId, itemId, { fit, sizeWorn, text, sta
       `insert into reviews (member_id, item_id, fit, size_worn, text, stars, photo_urls, created_at)
        values ($1, $2, $3, $4, $5, $6, $7, $8)
        on conflict (member_id, item_id) do update
-         set (fit, size_worn, text, stars, photo_urls) = ($3, $4, $5, $6, $7)
+         set (fit, size_worn, text, stars, photo_urls) = ($3, $4, $5, $6, $7),
+           status = case when reviews.status in ('visible', 'deleted') then 'visible'
+             else 'reported' end
        returning id`,
       [memberId, itemId, fit, sizeWorn, text, stars, photoUrls, context.now()],
     );

@@ -132,24 +132,33 @@ describe('a comment', () => {
   });
 
   test('reaches ops at its first report, and leaves only the reporter’s sight', async () => {
-    const { author, writer, look, reportBy, decide, inInbox } = await rudeComment();
+    const { author, writer, look, reportBy, inInbox } = await rudeComment();
     await assert.rejects(reportBy([writer]), { status: 409, code: 'own_comment' });
     assert.equal(await inInbox(), undefined);
 
-    await reportBy([author, author, author]);
+    await reportBy([reporters[0], reporters[0], reporters[0]]);
     const waiting = await inInbox();
     assert.deepEqual(
       [waiting.text, waiting.reportCount, waiting.status, waiting.author.id],
       [RUDE, 1, 'visible', writer.id],
     );
     assert.deepEqual([waiting.look.caption, waiting.look.author.id], ['For work', author.id]);
-    assert.deepEqual(await commentsSeen(author, look), [0, 0, 0]);
-    assert.deepEqual(await updatesSeen(author), []);
+    assert.equal(waiting.isHiddenByAuthor, false);
+    assert.deepEqual(await commentsSeen(reporters[0], look), [0, 0, 0]);
     assert.deepEqual(await commentsSeen(reader, look), [1, 1, 1]);
+  });
+
+  test('that its Look’s author reports is left to its writer and ops, even if kept', async () => {
+    const { author, writer, look, reportBy, decide, inInbox } = await rudeComment();
+    await reportBy([author]);
+    assert.equal((await inInbox()).isHiddenByAuthor, true);
+    assert.deepEqual(await updatesSeen(author), []);
+    assert.deepEqual(await commentsSeen(reader, look), [0, 0, 0]);
 
     await decide('visible');
     assert.equal(await inInbox(), undefined);
-    assert.deepEqual(await commentsSeen(author, look), [0, 0, 0]);
+    for (const her of [author, reader]) assert.deepEqual(await commentsSeen(her, look), [0, 0, 0]);
+    for (const her of [writer, ops]) assert.deepEqual(await commentsSeen(her, look), [1, 1, 1]);
     assert.deepEqual(await told(writer), []);
   });
 
@@ -247,6 +256,44 @@ describe('a review', () => {
     await assertBooksAgree();
   });
 
+  for (const [status, reportCount, seenByReader, rating] of [
+    ['visible', 1, 1, ONE_STAR],
+    ['reported', 3, 0, UNRATED],
+  ]) {
+    test(`is still ${status}, with its reports, once deleted and written again`, async () => {
+      const { writer, path, written, retry, reportBy, inInbox, seenBy, stars } = await rudeReview();
+      await reportBy(reporters.slice(0, reportCount));
+      assert.deepEqual((await inInbox()).reportedTexts, []);
+      await writer.delete(`${path}/mine`);
+      await assert.rejects(retry(), MISSING);
+      await assert.rejects(reportBy([reader]), MISSING);
+      assert.equal((await writer.get(`${path}/mine`)).review, null);
+      assert.deepEqual(await seenBy(ops), NOT_SHOWN);
+      assert.deepEqual(await stars(), UNRATED);
+      assert.equal(await inInbox(), undefined);
+
+      await writer.post(path, { ...written, text: 'Kind words', photoUrls: [] });
+      const waiting = await inInbox();
+      assert.deepEqual(
+        [waiting.status, waiting.reportCount, waiting.text, waiting.reportedTexts],
+        [status, reportCount, 'Kind words', [RUDE]],
+      );
+      assert.equal((await seenBy(reporters[0])).reviews, 0);
+      assert.equal((await seenBy(reader)).reviews, seenByReader);
+      assert.deepEqual(await stars(), rating);
+      await assertBooksAgree();
+    });
+  }
+
+  test('shows ops each text that was reported, once it is edited', async () => {
+    const { writer, path, written, reportBy, inInbox } = await rudeReview();
+    await reportBy([reporters[0]]);
+    await writer.post(path, { ...written, text: 'Ruder words' });
+    await reportBy([reporters[0], reporters[1]]);
+    await writer.post(path, { ...written, text: 'Kind words' });
+    assert.deepEqual((await inInbox()).reportedTexts, [RUDE, 'Ruder words']);
+  });
+
   test('is not hidden by accounts that never had a plan, though ops hears of it', async () => {
     const { reportBy, inInbox, seenBy } = await rudeReview();
     await reportBy(await Promise.all([1, 2, 3].map(() => world.member({ plan: null }))));
@@ -280,13 +327,26 @@ describe('a block', () => {
       await people[blocker].put(path);
       assert.deepEqual(await updatesSeen(author), []);
       assert.deepEqual(await commentsSeen(author, look), [0, 0, 0]);
-      assert.deepEqual(await commentsSeen(reader, look), [1, 1, 1]);
+      assert.deepEqual(await commentsSeen(reader, look), [0, 0, 0]);
+      assert.deepEqual(await commentsSeen(ops, look), [1, 1, 1]);
 
       await people[blocker].delete(path);
       assert.deepEqual(await updatesSeen(author), [RUDE]);
+      assert.deepEqual(await commentsSeen(reader, look), [1, 1, 1]);
       assert.deepEqual(await commentsSeen(author, look), [1, 1, 1]);
     });
   }
+
+  test('keeps the count right for a comment that lands just after it', async () => {
+    const [author, writer] = [await world.member(), await world.member()];
+    const look = await postLook(author);
+    await author.put(`/blocks/${writer.id}`);
+    await world.context.db.rows(
+      'insert into comments (look_id, author_id, text, created_at) values ($1, $2, $3, now())',
+      [look.id, writer.id, RUDE],
+    );
+    assert.deepEqual(await commentsSeen(reader, look), [0, 0, 0]);
+  });
 
   test('takes her review out of the fit counts', async () => {
     const { writer, seenBy } = await rudeReview();

@@ -66,6 +66,12 @@ function ReportedReview({ post: review }) {
   return (
     <>
       <ReviewContent review={review} />
+      {review.reportedTexts.map((text) => (
+        <Column key={text} gap={2}>
+          <Text variant="label">When it was reported, it said</Text>
+          <Text>{text}</Text>
+        </Column>
+      ))}
       <Divider />
       <ItemLine item={review.item} />
     </>
@@ -94,6 +100,7 @@ function ReportCard({ kind, post }) {
   const { Content } = REPORT_KINDS[kind];
   const { confirm, showError } = useMessages();
   const isHidden = post.status === 'reported';
+  const whileUnhidden = post.isHiddenByAuthor ? 'Hidden by the Look’s author' : 'Still showing';
   const keep = useChange(() => staffApi.moderate(kind, post.id, 'visible'), {
     refreshes: queryKeys.afterPostAction,
     onSuccess: () => confirm(isHidden ? 'Restored' : 'Kept'),
@@ -105,7 +112,7 @@ function ReportCard({ kind, post }) {
       <Byline post={post} />
       <Row wrap gap={8}>
         <Pill tone="danger" label={counted(post.reportCount, 'report')} />
-        <Pill label={isHidden ? 'Hidden' : 'Still showing'} />
+        <Pill label={isHidden ? 'Hidden' : whileUnhidden} />
       </Row>
       <Content post={post} />
       <Row>
