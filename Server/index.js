@@ -3,8 +3,10 @@ import { runCommand } from './config/startupProblem.js';
 import { checkGatewayIsNamed, checkGatewayIsNotForgotten } from './gateways/choice.js';
 import { demoAdvice, openNamedContext } from './scripts/withContext.js';
 import { startServer, stopOnSignal } from './server.js';
+import { limitHeapGrowth } from './tuning.js';
 
 await runCommand(async () => {
+  limitHeapGrowth();
   const settings = readSettings();
   checkGatewayIsNamed(settings);
   const context = await openNamedContext(settings);

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createApp, messageClassesOf } from './app.js';
+import { createApp } from './app.js';
 import { StartupProblem } from './config/startupProblem.js';
 import { prepareToDrain } from './drain.js';
 import { startJobs } from './jobs.js';
 import { openLive } from './live/index.js';
+import { createHttpServer } from './tuning.js';
 
 // Longer than a proxy usually keeps an idle connection, so that it never reuses one being closed.
 const KEEP_ALIVE_MS = 65_000;
@@ -31,10 +31,7 @@ export async function startServer(opened, extraRoutes) {
   const jobs = startJobs(baseContext);
   const context = { ...baseContext, jobs };
   const app = createApp(context, extraRoutes?.(context));
-  const server = http.createServer(
-    { ...messageClassesOf(app), keepAliveTimeout: KEEP_ALIVE_MS },
-    app,
-  );
+  const server = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_MS });
   const drain = prepareToDrain(server, context.log);
   const live = await openLive(context, server);
   await listen(server, context.settings);

@@ -11,7 +11,7 @@ const FLOORS = {
     ['test'],
     ['cli.js', 'index.js', 'standIn', 'openapi'],
     ['scripts', 'server.js'],
-    ['app.js', 'context.js', 'demo', 'drain.js', 'jobs.js', 'live'],
+    ['app.js', 'context.js', 'demo', 'drain.js', 'jobs.js', 'live', 'tuning.js'],
     ['routes'],
     ['middleware'],
     ['services'],

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { runs } from '../../testing/properties.js';
 import { boxesLeft, consumeShipment, restoreShipment, withChanges } from '../billing/allowance.js';
 import * as decisions from '../billing/decisions.js';
 import { DAY_MS } from '../billing/periods.js';
@@ -104,7 +105,7 @@ function checkHistory(planPrices, startTime, firstPlanId, steps) {
 
 test('any plan history costs whole cents, as quoted, and at most the dearest plan a period', () => {
   const steps = fc.array(step, { maxLength: 40, size: 'max' });
-  fc.assert(fc.property(prices, start, planId, steps, checkHistory), { seed: 5, numRuns: 1000 });
+  fc.assert(fc.property(prices, start, planId, steps, checkHistory), runs(1000));
 });
 
 /** A history with boxes, beside a plain list of those that she has yet to use, in order of use. */
@@ -171,7 +172,7 @@ function checkBoxes(startTime, firstPlanId, steps) {
 test('in any history a box that we lose is kept until it is used, and no other is', () => {
   const ending = fc.constantFrom(null, null, null, 'delivered', 'lost', 'canceledByMember');
   const steps = fc.array(fc.tuple(step, fc.boolean(), ending), { maxLength: 60, size: 'max' });
-  fc.assert(fc.property(start, planId, steps, checkBoxes), { seed: 5, numRuns: 500 });
+  fc.assert(fc.property(start, planId, steps, checkBoxes), runs(500));
 });
 
 test('half a cent rounds up on both lines of an upgrade', () => {

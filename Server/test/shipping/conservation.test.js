@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { runs } from '../../../testing/properties.js';
 import { startWorld } from '../../../testing/server.js';
 import { checkIn, clean, closetOf, idsOf, itemsOutOf, moveTo, startReturn } from './helpers.js';
 
@@ -162,7 +163,7 @@ test('every garment is always in exactly one place, and no one passes her slots'
   const accepted = new Set();
   await fc.assert(
     fc.asyncProperty(turns, (sequence) => play(sequence, accepted)),
-    { seed: 1, numRuns: 3, endOnFailure: true },
+    { ...runs(3), endOnFailure: true },
   );
   assert.deepEqual([...accepted].sort(), Object.keys(STEPS).sort(), 'a step was never accepted');
 });
