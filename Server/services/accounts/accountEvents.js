@@ -1,4 +1,4 @@
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 
 /** Records what staff did to someone else's account. The staff command has no `actor`. */
 export async function recordAccountEvent(context, { memberId, actor, action, detail = null }) {
@@ -9,13 +9,8 @@ export async function recordAccountEvent(context, { memberId, actor, action, det
   );
 }
 
-export async function listAccountEvents({ db }, memberId, { cursor, limit }) {
-  const rows = await db.rows(
-    `select e.id, e.action, e.detail, e.created_at, actor.display_name as actor_name
-     from account_events e left join members actor on actor.id = e.actor_id
-     where e.member_id = $1 and e.id < $2 order by e.id desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  const { rows: events, nextCursor } = pageOf(rows, limit, 'id');
-  return { events, nextCursor };
+export function listAccountEvents({ db }, memberId, page) {
+  const select = `select e.id, e.action, e.detail, e.created_at, actor.display_name as actor_name
+    from account_events e left join members actor on actor.id = e.actor_id where e.member_id = $1`;
+  return readPage(db, select, [memberId], page, { as: 'events', by: 'id' });
 }

@@ -6,9 +6,7 @@ import { MEMBER_COLUMNS } from './members.js';
 
 const NEW_EXPIRY = `now() + interval '90 days'`;
 
-function hashOf(token) {
-  return createHash('sha256').update(token).digest();
-}
+const hashOf = (token) => createHash('sha256').update(token).digest();
 
 export async function startSession({ db }, member) {
   const token = randomBytes(32).toString('base64url');

@@ -1,5 +1,5 @@
 import { Refusal } from '@clothing-rental/rules/refusal';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 
 export function paymentPending() {
   const message = 'A payment is still going through. Please try again in a moment.';
@@ -40,12 +40,8 @@ export async function openCharge(context, memberId, charge, effect) {
   return chargeId;
 }
 
-export async function listCharges({ db }, memberId, { cursor, limit }) {
-  const rows = await db.rows(
-    `select id, seq, kind, amount, lines, status, failure, created_at from charges
-     where member_id = $1 and seq < $2 order by seq desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  const { rows: charges, nextCursor } = pageOf(rows, limit);
-  return { charges, nextCursor };
+export function listCharges({ db }, memberId, page) {
+  const select = `select id, seq, kind, amount, lines, status, failure, created_at from charges
+    where member_id = $1`;
+  return readPage(db, select, [memberId], page, { as: 'charges' });
 }

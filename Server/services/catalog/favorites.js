@@ -1,13 +1,8 @@
-import { BEFORE_ALL } from '../../database/paging.js';
-import { itemPage } from './itemPages.js';
+import { readItemPage } from './itemPages.js';
 
-export async function listFavorites(context, memberId, { cursor, limit }) {
-  const rows = await context.db.rows(
-    `select item_id, seq from favorites where member_id = $1 and seq < $2
-     order by seq desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  return itemPage(context, rows, limit);
+export function listFavorites(context, memberId, page) {
+  const select = 'select item_id, seq from favorites where member_id = $1';
+  return readItemPage(context, select, [memberId], page);
 }
 
 export async function favoriteIds({ db }, memberId) {

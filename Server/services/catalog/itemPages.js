@@ -1,9 +1,8 @@
-import { pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { withItems } from './memory/snapshot.js';
 
-/** A page of items from rows of `itemId` and `seq`, fetched with `limit + 1`. */
-export async function itemPage(context, rows, limit) {
-  const page = pageOf(rows, limit);
-  const items = (await withItems(context, page.rows)).map(({ item }) => item);
-  return { items, nextCursor: page.nextCursor };
+/** A page of items from a query for `item_id` and `seq`. */
+export async function readItemPage(context, select, values, page) {
+  const { rows, nextCursor } = await readPage(context.db, select, values, page);
+  return { items: (await withItems(context, rows)).map(({ item }) => item), nextCursor };
 }

@@ -1,29 +1,21 @@
 import { Refusal } from '@clothing-rental/rules/refusal';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { lockItemOrGiveUp } from '../inventory/items.js';
-import { itemPage } from './itemPages.js';
+import { readItemPage } from './itemPages.js';
 import { withItems } from './memory/snapshot.js';
 
-export async function listUnrated(context, memberId, { cursor, limit }) {
-  const rows = await context.db.rows(
-    `select i.id as item_id, i.seq from items i
-     where i.status = 'incoming' and i.seq < $2
-       and not exists (select from preview_ratings where member_id = $1 and item_id = i.id)
-     order by i.seq desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  return itemPage(context, rows, limit);
+export function listUnrated(context, memberId, page) {
+  const select = `select i.id as item_id, i.seq from items i where i.status = 'incoming'
+    and not exists (select from preview_ratings where member_id = $1 and item_id = i.id)`;
+  return readItemPage(context, select, [memberId], page);
 }
 
-export async function listRated(context, memberId, { cursor, limit }) {
-  const rows = await context.db.rows(
-    `select member_id, item_id, stars, would_rent, seq from preview_ratings
-     where member_id = $1 and seq < $2 order by seq desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  const page = pageOf(rows, limit);
-  return { ratings: await withItems(context, page.rows), nextCursor: page.nextCursor };
+export async function listRated(context, memberId, page) {
+  const select = `select member_id, item_id, stars, would_rent, seq from preview_ratings
+    where member_id = $1`;
+  const { rows, nextCursor } = await readPage(context.db, select, [memberId], page);
+  return { ratings: await withItems(context, rows), nextCursor };
 }
 
 export function ratePreview(context, memberId, itemId, { stars, wouldRent }) {

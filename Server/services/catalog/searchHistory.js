@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { fold } from '@clothing-rental/rules/text';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 
 const STILL_TYPING_MS = 10_000;
 
@@ -25,14 +25,10 @@ export async function rememberSearch(context, memberId, { query, filters: allFil
   );
 }
 
-export async function listSearches({ db }, memberId, { cursor, limit }) {
-  const rows = await db.rows(
-    `select seq as id, member_id, query, filters, created_at from search_entries
-     where member_id = $1 and seq < $2 order by seq desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  const { rows: searches, nextCursor } = pageOf(rows, limit, 'id');
-  return { searches, nextCursor };
+export function listSearches({ db }, memberId, page) {
+  const select = `select seq as id, member_id, query, filters, created_at from search_entries
+    where member_id = $1`;
+  return readPage(db, select, [memberId], page, { as: 'searches', by: 'id' });
 }
 
 export async function clearSearches({ db }, memberId) {

@@ -1,6 +1,6 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { publish } from '../../database/events.js';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 
 /**
@@ -40,13 +40,8 @@ export function unblock(context, blockerId, blockedId) {
   );
 }
 
-export async function listBlocked({ db }, blockerId, { cursor, limit }) {
-  const rows = await db.rows(
-    `select b.seq, m.id, m.display_name, m.avatar_url
-     from blocks b join members m on m.id = b.blocked_id
-     where b.blocker_id = $1 and b.seq < $2 order by b.seq desc limit $3`,
-    [blockerId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  const { rows: members, nextCursor } = pageOf(rows, limit);
-  return { members, nextCursor };
+export function listBlocked({ db }, blockerId, page) {
+  const select = `select b.seq, m.id, m.display_name, m.avatar_url
+    from blocks b join members m on m.id = b.blocked_id where b.blocker_id = $1`;
+  return readPage(db, select, [blockerId], page, { as: 'members' });
 }

@@ -1,5 +1,5 @@
 import { publish } from '../../database/events.js';
-import { pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { notify } from '../notifications/notify.js';
 import { AUTHOR, commentShownTo, visibleTo } from '../visibility.js';
@@ -11,20 +11,18 @@ export const COMMENT_COLUMNS = `c.id, c.look_id, c.author_id, c.text, c.quick_an
 
 const COMMENTS = `select ${COMMENT_COLUMNS} from comments c join members m on m.id = c.author_id`;
 
+/** Oldest first. The cursor is a comment's id, so a client catches up from the last that it has. */
+export const COMMENT_ORDER = { as: 'comments', by: 'id', oldestFirst: true };
+
 export function readComment({ db }, commentId) {
   return db.one(`${COMMENTS} where c.id = $1`, [commentId]);
 }
 
-/** Oldest first. The cursor is a comment's id, so a client catches up from the last that it has. */
-export async function listComments(context, viewer, lookId, { cursor = 0, limit }) {
+export async function listComments(context, viewer, lookId, page) {
   await checkMaySee(context, viewer, lookId);
-  const rows = await context.db.rows(
-    `${COMMENTS} join looks l on l.id = c.look_id
-     where c.look_id = $1 and c.id > $2 and ${commentShownTo('$3')} order by c.id limit $4`,
-    [lookId, cursor, viewer.id, limit + 1],
-  );
-  const { rows: comments, nextCursor } = pageOf(rows, limit, 'id');
-  return { comments, nextCursor };
+  const select = `${COMMENTS} join looks l on l.id = c.look_id
+    where c.look_id = $1 and ${commentShownTo('$2')}`;
+  return readPage(context.db, select, [lookId, viewer.id], page, COMMENT_ORDER);
 }
 
 export function postComment(context, author, lookId, { text, quickAnswer = null }) {

@@ -1,10 +1,10 @@
 import { mayDeleteComment } from '@clothing-rental/rules/feed';
 import { notFound } from '@clothing-rental/rules/refusal';
 import { publish } from '../../database/events.js';
-import { pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { checkMaySee } from '../feed/access.js';
-import { COMMENT_COLUMNS } from '../feed/comments.js';
+import { COMMENT_COLUMNS, COMMENT_ORDER } from '../feed/comments.js';
 import { refreshUpdatesOf, withdrawNotices } from '../notifications/updates.js';
 import { AUTHOR, commentOpenTo } from '../visibility.js';
 import { awaitingOps, deletePost, moderatePost, openReportCount, reportPost } from './posts.js';
@@ -75,16 +75,11 @@ const ITS_LOOK = `json_build_object(
 )`;
 
 /** Oldest first, each with its Look. */
-export async function listReportedComments({ db }, { cursor = 0, limit }) {
-  const rows = await db.rows(
-    `select ${COMMENT_COLUMNS}, c.status, ${ITS_LOOK} as look,
-       ${openReportCount(COMMENT, 'c.id')} as report_count,
-       c.status = 'visible' and not (${commentOpenTo('l.author_id')}) as is_hidden_by_author
-     from (${WAITING}) c join looks l on l.id = c.look_id join members m on m.id = c.author_id
-     where c.id > $1 order by c.id limit $2`,
-    [cursor, limit + 1],
-  );
-  const { rows: comments, nextCursor } = pageOf(rows, limit, 'id');
+export async function listReportedComments({ db }, page) {
+  const select = `select ${COMMENT_COLUMNS}, c.status, ${ITS_LOOK} as look,
+      ${openReportCount(COMMENT, 'c.id')} as report_count,
+      c.status = 'visible' and not (${commentOpenTo('l.author_id')}) as is_hidden_by_author
+    from (${WAITING}) c join looks l on l.id = c.look_id join members m on m.id = c.author_id`;
   const { total } = await db.one(`select count(*)::int as total from (${WAITING}) c`);
-  return { comments, nextCursor, total };
+  return { ...(await readPage(db, select, [], page, COMMENT_ORDER)), total };
 }

@@ -7,6 +7,7 @@ import { selectLooks, withTaggedItems } from '../feed/looks.js';
 import { notify } from '../notifications/notify.js';
 import { withdrawNotices } from '../notifications/updates.js';
 import { notBlocked } from '../visibility.js';
+import { recordReport } from './posts.js';
 
 const REPORT_COUNT = '(select count(*)::int from look_reports where look_id = l.id)';
 
@@ -40,14 +41,7 @@ export function reportLook(context, member, lookId) {
       [lookId, member.id],
     );
     if (!look) throw notFound('Look');
-    if (look.authorId === member.id) {
-      throw new Refusal('own_look', 'This Look is yours. You can delete it instead.');
-    }
-    await context.db.rows(
-      `insert into look_reports (look_id, member_id, created_at) values ($1, $2, $3)
-       on conflict do nothing`,
-      [lookId, member.id, context.now()],
-    );
+    await recordReport(context, 'Look', { id: lookId, writerId: look.authorId }, member);
     const hidden = await context.db.one(
       `update looks l set status = 'reported'
        where id = $1 and status = 'visible' and ${REPORT_COUNT} >= $2 returning id`,

@@ -47,17 +47,23 @@ export async function deletePost(context, kind, post) {
   await kind.afterChange?.(context, post, 'removed');
 }
 
-/** Each member's report counts once, and she no longer sees the post. */
-export async function reportPost(context, kind, post, reporter) {
-  const { noun } = kind;
+/** Each member's report counts once. A Look's are kept this way too. */
+export async function recordReport(context, shownNoun, post, reporter) {
+  const noun = shownNoun.toLowerCase();
   if (post.writerId === reporter.id) {
-    throw new Refusal(`own_${noun}`, `This ${noun} is yours. You can delete it instead.`);
+    throw new Refusal(`own_${noun}`, `This ${shownNoun} is yours. You can delete it instead.`);
   }
   await context.db.rows(
     `insert into ${noun}_reports (${noun}_id, member_id, created_at) values ($1, $2, $3)
      on conflict do nothing`,
     [post.id, reporter.id, context.now()],
   );
+}
+
+/** The member who reports a post no longer sees it. */
+export async function reportPost(context, kind, post, reporter) {
+  const { noun } = kind;
+  await recordReport(context, noun, post, reporter);
   await refreshFeedOf(context, reporter.id);
 
   // An account costs nothing to make, so only members who have had a plan can hide a post.

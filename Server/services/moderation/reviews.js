@@ -1,6 +1,7 @@
 import { notFound } from '@clothing-rental/rules/refusal';
-import { pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
+import { withItems } from '../catalog/memory/snapshot.js';
 import { followPostStatus } from '../idempotencyKeys.js';
 import { lockItemOrGiveUp } from '../inventory/items.js';
 import { claimForReview } from '../media/photos.js';
@@ -72,17 +73,11 @@ const REPORTED_TEXTS = `array(
 )`;
 
 /** Oldest first, each with its item, and with what it said when reported, if that has changed. */
-export async function listReportedReviews(context, { cursor = 0, limit }) {
-  const rows = await context.db.rows(
-    `select ${REVIEW_COLUMNS}, ${openReportCount(REVIEW, 'r.id')} as report_count,
-       ${REPORTED_TEXTS} as reported_texts
-     from (${WAITING}) r join members m on m.id = r.member_id
-     where r.seq > $1 order by r.seq limit $2`,
-    [cursor, limit + 1],
-  );
-  const page = pageOf(rows, limit);
+export async function listReportedReviews(context, page) {
+  const select = `select ${REVIEW_COLUMNS}, ${openReportCount(REVIEW, 'r.id')} as report_count,
+      ${REPORTED_TEXTS} as reported_texts
+    from (${WAITING}) r join members m on m.id = r.member_id`;
+  const { rows, nextCursor } = await readPage(context.db, select, [], page, { oldestFirst: true });
   const { total } = await context.db.one(`select count(*)::int as total from (${WAITING}) r`);
-  const catalog = await context.catalog.refresh();
-  const reviews = page.rows.map((review) => ({ ...review, item: catalog.item(review.itemId) }));
-  return { reviews, nextCursor: page.nextCursor, total };
+  return { reviews: await withItems(context, rows), nextCursor, total };
 }

@@ -1,6 +1,6 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { publish } from '../../database/events.js';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { BEFORE_ALL, readPage } from '../../database/paging.js';
 import { commentOpenTo, hasBlocks, notBlocked } from '../visibility.js';
 
 export const NOTIFICATION_COLUMNS =
@@ -31,14 +31,11 @@ function countUnread({ db }, memberId) {
   );
 }
 
-export async function listUpdates(context, memberId, { cursor, limit }) {
-  const rows = await context.db.rows(
-    `select ${NOTIFICATION_COLUMNS} from notifications n
-     where member_id = $1 and id < $2 and ${noticeShownTo('$1')} order by id desc limit $3`,
-    [memberId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  const { rows: notifications, nextCursor } = pageOf(rows, limit, 'id');
-  return { notifications, nextCursor, ...(await countUnread(context, memberId)) };
+export async function listUpdates(context, memberId, page) {
+  const select = `select ${NOTIFICATION_COLUMNS} from notifications n
+    where member_id = $1 and ${noticeShownTo('$1')}`;
+  const { rows, nextCursor } = await readPage(context.db, select, [memberId], page, { by: 'id' });
+  return { notifications: rows, nextCursor, ...(await countUnread(context, memberId)) };
 }
 
 export function refreshUpdatesOf(context, memberId) {

@@ -1,6 +1,6 @@
 import { Refusal } from '@clothing-rental/rules/refusal';
 import { REVIEWABLE_STATES } from '@clothing-rental/rules/reviews';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { listItemsRented } from '../catalog/rentedItems.js';
 import { lockItemOrGiveUp } from '../inventory/items.js';
@@ -18,12 +18,9 @@ const REVIEWS = `select ${REVIEW_COLUMNS} from reviews r join members m on m.id 
 const IS_REVIEWABLE = `state in (${REVIEWABLE_STATES.map((state) => `'${state}'`)})`;
 
 /** Newest first, with how many of all that the member can see chose each fit. */
-export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
-  const rows = await db.rows(
-    `${REVIEWS} where r.item_id = $1 and r.seq < $2 and ${reviewShownTo('$3')}
-     order by r.seq desc limit $4`,
-    [itemId, cursor ?? BEFORE_ALL, viewer.id, limit + 1],
-  );
+export async function listReviews({ db }, viewer, itemId, page) {
+  const select = `${REVIEWS} where r.item_id = $1 and ${reviewShownTo('$2')}`;
+  const listed = await readPage(db, select, [itemId, viewer.id], page, { as: 'reviews' });
   const fitCounts = await db.one(
     `select count(*) filter (where fit = 'small')::int as small,
        count(*) filter (where fit = 'true')::int as "true",
@@ -31,8 +28,7 @@ export async function listReviews({ db }, viewer, itemId, { cursor, limit }) {
      from reviews r where item_id = $1 and ${reviewShownTo('$2')}`,
     [itemId, viewer.id],
   );
-  const { rows: reviews, nextCursor } = pageOf(rows, limit);
-  return { reviews, nextCursor, fitCounts };
+  return { ...listed, fitCounts };
 }
 
 async function sizeLastRented({ db }, memberId, itemId) {

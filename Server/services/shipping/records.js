@@ -1,7 +1,7 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { isOut } from '@clothing-rental/rules/shipmentSteps';
 import { rowsByKey, sharedLookup } from '../../database/lookups.js';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { isoTime } from '../../database/queries.js';
 
 export const SHIPMENT_COLUMNS = `s.id, s.seq, s.member_id, m.display_name as member_name, s.status,
@@ -104,14 +104,9 @@ export async function readShipment(context, viewer, shipmentId) {
 }
 
 /** @param current true or false keeps to shipments with or without a piece out */
-export async function listShipments(context, member, { current, cursor, limit }) {
-  const rows = await context.db.rows(
-    `${SHIPMENTS} where s.member_id = $1 and s.seq < $2
-       and ($4::boolean is null or $4 = exists (select from pieces_out where shipment_id = s.id))
-     order by s.seq desc limit $3`,
-    [member.id, cursor ?? BEFORE_ALL, limit + 1, current],
-  );
-  const page = pageOf(rows, limit);
-  const shipments = await presentShipments(context, member, page.rows);
-  return { shipments, nextCursor: page.nextCursor };
+export async function listShipments(context, member, { current, ...page }) {
+  const select = `${SHIPMENTS} where s.member_id = $1
+    and ($2::boolean is null or $2 = exists (select from pieces_out where shipment_id = s.id))`;
+  const { rows, nextCursor } = await readPage(context.db, select, [member.id, current], page);
+  return { shipments: await presentShipments(context, member, rows), nextCursor };
 }

@@ -1,7 +1,7 @@
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { counted } from '@clothing-rental/rules/text';
 import { publish } from '../../database/events.js';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 import { lockMember } from '../accounts/members.js';
 import { notify } from '../notifications/notify.js';
@@ -32,15 +32,11 @@ export async function readMessage(context, messageId) {
 }
 
 /** The first page holds the latest messages, and each page reads oldest first. */
-export async function listMessages(context, viewer, threadId, { cursor, limit }) {
+export async function listMessages(context, viewer, threadId, page) {
   await checkMayChat(context, viewer, threadId);
-  const rows = await context.db.rows(
-    `${MESSAGES} where c.thread_id = $1 and c.id < $2 order by c.id desc limit $3`,
-    [threadId, cursor ?? BEFORE_ALL, limit + 1],
-  );
-  const page = pageOf(rows, limit, 'id');
-  const messages = await withSuggestedItems(context, page.rows.reverse());
-  return { messages, nextCursor: page.nextCursor };
+  const select = `${MESSAGES} where c.thread_id = $1`;
+  const { rows, nextCursor } = await readPage(context.db, select, [threadId], page, { by: 'id' });
+  return { messages: await withSuggestedItems(context, rows.reverse()), nextCursor };
 }
 
 async function checkSuggestions({ db }, sender, itemIds) {

@@ -1,5 +1,5 @@
 import { notFound } from '@clothing-rental/rules/refusal';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { AUTHOR } from '../visibility.js';
 
 /** A member as a stylist sees her: her fit profile, without her email, address or payments. */
@@ -15,20 +15,15 @@ export async function findClient({ db }, memberId) {
 }
 
 /** Unanswered chats first, the longest waiting on top; then the latest answered. */
-export async function listChats({ db }, { cursor, limit }) {
-  const rows = await db.rows(
-    `select t.member_id as id, t.place, ${AUTHOR} as member, waiting.created_at as waiting_since,
-       last.text as last_text, last.created_at as last_message_at
-     from chat_threads t
-     join members m on m.id = t.member_id
-     join chat_messages last on last.id = t.last_message_id
-     left join chat_messages waiting on waiting.id = t.unanswered_id
-     where t.place < $1 order by t.place desc limit $2`,
-    [cursor ?? BEFORE_ALL, limit + 1],
-  );
+export async function listChats({ db }, page) {
+  const select = `select t.member_id as id, t.place, ${AUTHOR} as member,
+      waiting.created_at as waiting_since, last.text as last_text, last.created_at as last_message_at
+    from chat_threads t
+    join members m on m.id = t.member_id
+    join chat_messages last on last.id = t.last_message_id
+    left join chat_messages waiting on waiting.id = t.unanswered_id`;
   const { unanswered } = await db.one(
     'select count(*)::int as unanswered from chat_threads where unanswered_id is not null',
   );
-  const { rows: chats, nextCursor } = pageOf(rows, limit, 'place');
-  return { chats, nextCursor, unanswered };
+  return { ...(await readPage(db, select, [], page, { as: 'chats', by: 'place' })), unanswered };
 }

@@ -1,6 +1,6 @@
 import { notFound } from '@clothing-rental/rules/refusal';
 import { fold } from '@clothing-rental/rules/text';
-import { BEFORE_ALL, pageOf } from '../../database/paging.js';
+import { readPage } from '../../database/paging.js';
 import { containing } from '../../database/queries.js';
 import { OVERDUE_PIECES, returnCutoff } from '../standing/overdue.js';
 
@@ -20,15 +20,11 @@ const SUMMARIES = `
 const IS_OVERDUE = `m.id in (select member_id from (${OVERDUE_PIECES}) overdue)`;
 
 /** Members as ops sees them, newest first. */
-export async function listMembers(context, { q = '', overdue = false, cursor, limit }) {
-  const rows = await context.db.search(
-    `${SUMMARIES}
-     where m.role = 'member' and m.seq < $2 and m.search_text like $3 and ${overdue ? IS_OVERDUE : 'true'}
-     order by m.seq desc limit $4`,
-    [returnCutoff(context), cursor ?? BEFORE_ALL, containing(fold(q)), limit + 1],
-  );
-  const page = pageOf(rows, limit);
-  return { members: page.rows, nextCursor: page.nextCursor };
+export function listMembers(context, { q = '', overdue = false, ...page }) {
+  const select = `${SUMMARIES}
+    where m.role = 'member' and m.search_text like $2 and ${overdue ? IS_OVERDUE : 'true'}`;
+  const values = [returnCutoff(context), containing(fold(q))];
+  return readPage(context.db, select, values, page, { as: 'members', isSearch: true });
 }
 
 export async function memberSummary(context, memberId) {
