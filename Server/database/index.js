@@ -38,7 +38,7 @@ async function checkIsOurs(connection) {
   );
 }
 
-function migrate(client) {
+export function migrate(client) {
   const quiet = () => {};
   return runMigrations({
     dbClient: client,
@@ -46,6 +46,7 @@ function migrate(client) {
     direction: 'up',
     migrationsTable: 'migrations',
     advisoryLockMode: 'wait',
+    singleTransaction: true,
     logger: { info: quiet, warn: quiet, error: quiet },
   });
 }

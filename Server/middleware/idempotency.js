@@ -88,8 +88,12 @@ export async function replyOnceInStatement(context, request, response, { input, 
 
   const earlier = await change(keyFor).then(
     (isFirst) => (isFirst ? {} : readKey(context, key)),
-    (error) => keepRefusal(context, key, error),
+    (error) => {
+      reply = replyOfRefusal(error);
+      return keepRefusal(context, key, error);
+    },
   );
+  // Keys from 0.1.0 may have been stored without a reply.
   const { status, body } = earlier.reply ?? reply;
   response.status(status).json(body);
 }

@@ -14,9 +14,9 @@ await runCommand(async () => {
     await checkGatewayIsNotForgotten(context);
     return audit(context);
   });
-  for (const [book, problems] of Object.entries(findings)) {
+  for (const [area, problems] of Object.entries(findings)) {
     console.log(
-      `${book}: ${problems.length === 0 ? 'clean' : counted(problems.length, 'problem')}`,
+      `${area}: ${problems.length === 0 ? 'clean' : counted(problems.length, 'problem')}`,
     );
     for (const problem of problems) console.log(`  ${problem}`);
     if (problems.length > 0) process.exitCode = 1;

@@ -58,7 +58,8 @@ export const FULL = {
 
   properties() {
     const seed = process.env.TEST_SEED || String(randomInt(2 ** 31));
-    const files = filesOf('api', 'rules').filter((file) => imports(file, 'fast-check'));
+    const isSeeded = (file) => imports(file, 'fast-check') || imports(file, 'badValues.js');
+    const files = filesOf('api', 'rules').filter(isSeeded);
     return {
       jobs: nodeTests(files, { TEST_SEED: seed }),
       note: `To repeat this run: TEST_SEED=${seed} npm run test:full -- properties`,

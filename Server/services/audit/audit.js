@@ -8,7 +8,7 @@ import { TALLY_CHECKS } from './tallies.js';
 
 // A check is a query with one `problem` for each discrepancy. It works out its own answer, and
 // shares no code with the service that it checks.
-const BOOKS = {
+const AREAS = {
   garments: GARMENT_CHECKS,
   slots: SLOT_CHECKS,
   charges: CHARGE_CHECKS,
@@ -22,10 +22,10 @@ function checkOwnBooks(context) {
     await db.rows('set transaction isolation level repeatable read, read only');
     await db.rows(`set local work_mem = '64MB'`);
     const findings = {};
-    for (const [book, checks] of Object.entries(BOOKS)) {
+    for (const [area, checks] of Object.entries(AREAS)) {
       const found = [];
       for (const check of checks) found.push(await db.rows(check));
-      findings[book] = found.flat().map(({ problem }) => problem);
+      findings[area] = found.flat().map(({ problem }) => problem);
     }
     return findings;
   });
@@ -33,7 +33,7 @@ function checkOwnBooks(context) {
 
 /**
  * Checks stock, shipments and charges as they stood at one instant, without holding up any change.
- * @returns for each book, a sentence for each discrepancy
+ * @returns for each area, a sentence for each discrepancy
  */
 export async function audit(context) {
   const findings = await checkOwnBooks(context);

@@ -21,7 +21,7 @@ const AS_IF_JUST_WRITTEN = `
   update item_sizes set changed_xid = pg_current_xact_id();`;
 
 /** An empty database where the release kept it, with the `settings` that name it. */
-async function emptyDatabase(dataDir) {
+export async function emptyDatabase(dataDir) {
   if (process.env.TEST_DATABASE_URL) {
     const databaseUrl = await createDatabase(process.env.TEST_DATABASE_URL);
     return { settings: { databaseUrl }, client: new pg.Client(databaseUrl) };
@@ -30,7 +30,7 @@ async function emptyDatabase(dataDir) {
   return { settings: { dataDir }, client: new pg.Client(createPgConfig(pglite)), pglite };
 }
 
-async function loadRelease(client) {
+export async function loadRelease(client) {
   await runMigrations({
     dbClient: client,
     dir: path.resolve(import.meta.dirname, '../../migrations'),

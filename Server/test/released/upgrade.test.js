@@ -178,6 +178,7 @@ test('every box is found with its pieces and returns, a deleted member’s too',
   assert.deepEqual(overdue.map(({ displayName }) => displayName).sort(), ['Jo', 'Lea']);
   const [damage] = (await ops.get(`/staff/items/${itemNamed('Wool Coat').id}/damage`)).flags;
   assertHas(damage, { condition: 'major_damage', retired: true });
+  assert.deepEqual(namesOf((await ops.get('/staff/items?q=OOL+coa')).items), ['Wool Coat']);
 });
 
 test('Looks, reviews, blocks, chats and picks are found', async () => {

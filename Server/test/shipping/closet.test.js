@@ -109,6 +109,18 @@ describe('closet edits', () => {
     }
   });
 
+  test('a key that was stored without its reply still gets an answer', async () => {
+    const { her, items } = await memberWithCloset(1, inSizes('S', 'M'));
+    const resize = () => her.put(`/closet/${items[0].id}`, { size: 'M' }, { key: 'cut-short' });
+    await resize();
+    await world.context.db.rows(`update idempotency_keys set reply = null where key = 'cut-short'`);
+    assert.equal((await resize()).entry.size, 'M');
+
+    await her.delete(`/closet/${items[0].id}`);
+    await setStatus(ops, items[0], 'retired');
+    await assert.rejects(resize(), { status: 409 });
+  });
+
   test('a key belongs to one request of one member', async () => {
     const [her, other] = [await world.member(), await world.member()];
     const [first, second] = await world.items(2);
