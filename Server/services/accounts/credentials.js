@@ -1,7 +1,7 @@
 import { DEFAULT_NOTIF_PREFS } from '@clothing-rental/rules/notifications';
 import { forbidden, invalid, Refusal } from '@clothing-rental/rules/refusal';
 import { transaction } from '../../database/transaction.js';
-import { MEMBER_COLUMNS, searchTextOf } from './members.js';
+import { MEMBER, searchTextOf } from './members.js';
 import { hashPassword, passwordMatches } from './passwordHashes.js';
 import { startSession } from './sessions.js';
 
@@ -12,12 +12,12 @@ export function emailTaken() {
 
 /** An ops account starts as a manager. A sample has no mailbox, so its email counts as confirmed. */
 export async function createAccount(context, account, { role = 'member', isSample = false } = {}) {
-  const member = await context.db.one(
+  const created = await context.db.one(
     `insert into members as m (email, password_hash, display_name, search_text, role, is_manager,
        is_sample, email_confirmed, notif_prefs, created_at)
      values ($1, $2, $3, $4, $5, $5 = 'ops', $6, $6, $7, $8)
      on conflict (email) do nothing
-     returning ${MEMBER_COLUMNS}`,
+     returning ${MEMBER} as member`,
     [
       account.email,
       await hashPassword(context, account.password),
@@ -29,8 +29,8 @@ export async function createAccount(context, account, { role = 'member', isSampl
       context.now(),
     ],
   );
-  if (!member) throw emailTaken();
-  return member;
+  if (!created) throw emailTaken();
+  return created.member;
 }
 
 export async function signIn(context, { email, password }) {
@@ -47,16 +47,15 @@ export async function signIn(context, { email, password }) {
   return transaction(context, async (context) => {
     // A password that was replaced during the comparison must not outlive it as a session.
     const account = await context.db.one(
-      `select ${MEMBER_COLUMNS}, is_active from members m
+      `select ${MEMBER} as member, is_active from members m
        where id = $1 and password_hash = $2 for share`,
       [found.id, found.passwordHash],
     );
     if (!account) throw mismatch;
-    const { isActive, ...member } = account;
-    if (!isActive) {
+    if (!account.isActive) {
       throw forbidden('deactivated', 'This account has been deactivated. Please ask a manager.');
     }
-    return startSession(context, member);
+    return startSession(context, account.member);
   });
 }
 

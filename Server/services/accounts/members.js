@@ -2,7 +2,7 @@ import { NEVER_SEND_LIMIT } from '@clothing-rental/rules/catalog';
 import { invalid, notFound } from '@clothing-rental/rules/refusal';
 import { fold } from '@clothing-rental/rules/text';
 import { publish } from '../../database/events.js';
-import { columnName } from '../../database/queries.js';
+import { columnName, isoTime } from '../../database/queries.js';
 import { transaction } from '../../database/transaction.js';
 import { claimForAvatar } from '../media/photos.js';
 
@@ -26,10 +26,11 @@ const EDITABLE_FIELDS = [
   'testCard',
 ];
 
-const FIELDS = ['id', 'authId', 'role', 'createdAt', ...EDITABLE_FIELDS];
+const FIELDS = ['id', 'authId', 'role', ...EDITABLE_FIELDS];
+const PAIRS = FIELDS.map((field) => `'${field}', m.${columnName(field)}`);
 
-/** A member as she sees herself. The table's alias must be `m`. */
-export const MEMBER_COLUMNS = FIELDS.map((field) => `m.${columnName(field)}`).join(', ');
+/** SQL for the member `m` as she sees herself. One JSON value is quicker to read than its columns. */
+export const MEMBER = `json_build_object(${PAIRS}, 'createdAt', ${isoTime('m.created_at')})`;
 
 const ASSIGNMENTS = EDITABLE_FIELDS.map((field, index) => `${columnName(field)} = $${index + 3}`);
 
@@ -43,12 +44,12 @@ export function searchTextOf({ displayName, email }) {
  * It still lets others insert rows that refer to her.
  */
 export async function lockMember({ db }, memberId) {
-  const member = await db.one(
-    `select ${MEMBER_COLUMNS} from members m where id = $1 for no key update`,
+  const found = await db.one(
+    `select ${MEMBER} as member from members m where id = $1 for no key update`,
     [memberId],
   );
-  if (!member) throw notFound('member');
-  return member;
+  if (!found) throw notFound('member');
+  return found.member;
 }
 
 /** Stores a member who was read by `lockMember`, and tells her devices. Returns her. */

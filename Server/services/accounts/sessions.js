@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { publish } from '../../database/events.js';
 import { sharedLookup } from '../../database/lookups.js';
 import { transaction } from '../../database/transaction.js';
-import { MEMBER_COLUMNS } from './members.js';
+import { MEMBER } from './members.js';
 
 const NEW_EXPIRY = `now() + interval '90 days'`;
 
@@ -20,7 +20,7 @@ export async function startSession({ db }, member) {
 const lookUpSession = sharedLookup(
   'bytea',
   `select s.id as session_id, s.expires_at < ${NEW_EXPIRY} - interval '1 day' as is_aging,
-     s.push_token, ${MEMBER_COLUMNS}
+     s.push_token, ${MEMBER} as member
    from sessions s join members m on m.id = s.member_id
    where s.token_hash = wanted.key and s.expires_at > now() and m.is_active`,
 );
@@ -28,11 +28,11 @@ const lookUpSession = sharedLookup(
 export async function findSession({ db }, token) {
   const found = await lookUpSession(db, hashOf(token));
   if (!found) return null;
-  const { sessionId, isAging, ...member } = found;
+  const { sessionId, isAging, pushToken, member } = found;
   if (isAging) {
     await db.rows(`update sessions set expires_at = ${NEW_EXPIRY} where id = $1`, [sessionId]);
   }
-  return { id: sessionId, member };
+  return { id: sessionId, member: { pushToken, ...member } };
 }
 
 export function endSession(context, sessionId) {
