@@ -7,4 +7,3 @@ export function pagedQuery(queryKey, fetchPage) {
     getNextPageParam: (page) => page.nextCursor,
   };
 }
-
