@@ -92,10 +92,8 @@ export function catalogRoutes(api, context) {
     '/items/:itemId/similar',
     described('List similar items in the member’s size', { reply: records.ITEMS }),
     async ({ member, params }, response) => {
-      response.json({
-        items: await similarItems(context, member, params.itemId),
-        nextCursor: null,
-      });
+      const items = await similarItems(context, member, params.itemId);
+      response.json({ items, nextCursor: null });
     },
   );
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { applyClosetEdit, CLOSET_LIMIT } from '@clothing-rental/rules/closet';
 import { invalid } from '@clothing-rental/rules/refusal';
 import { shipGate } from '@clothing-rental/rules/shipGate';
@@ -43,7 +44,7 @@ function moveToFavorites(context, memberId, itemIds, write) {
  * @param keyFor gives the idempotency key to take with the new entries, if any
  * @returns false if that key was taken already, in which case nothing has changed
  */
-export async function editCloset(context, memberId, edit, keyFor = () => null) {
+export async function editCloset(context, memberId, edit, keyFor = () => null, pauseMs = 10) {
   const { version, entries: before } = await readVersionedEntries(context, memberId);
   const entries = afterEdit(before, edit);
   const key = await keyFor(entries);
@@ -54,7 +55,10 @@ export async function editCloset(context, memberId, edit, keyFor = () => null) {
   const { isStale, isWritten } = await (edit.type === 'toFavorites'
     ? moveToFavorites(context, memberId, removedIds(), write)
     : write(context));
-  return isStale ? editCloset(context, memberId, edit, keyFor) : isWritten;
+  if (!isStale) return isWritten;
+  // Random, growing pauses keep a burst of edits from all starting again together.
+  await sleep(Math.random() * pauseMs);
+  return editCloset(context, memberId, edit, keyFor, Math.min(3 * pauseMs, 1000));
 }
 
 /** Puts a canceled box back at the top. What no longer fits goes to Favorites, not away. */

@@ -3,9 +3,7 @@ import { publish } from '../../database/events.js';
 import { readPage } from '../../database/paging.js';
 import { transaction } from '../../database/transaction.js';
 
-/**
- * Has the member's devices fetch others' posts again. It doesn't say why: a block is not announced.
- */
+/** Has a member's devices fetch posts again, without saying why: a block is not announced. */
 export function refreshFeedOf(context, memberId) {
   return publish(context, { type: 'changed', subject: 'feed', memberId });
 }
