@@ -1,6 +1,6 @@
 const BROKEN_REQUEST =
   /^Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|CONNECTION_RESET)$/;
-const REFUSED_REQUEST = /^Failed to load resource: the server responded with a status of (4\d\d) /;
+const REFUSED_REQUEST = /^Failed to load resource: the server responded with a status of (\d{3}) /;
 
 /**
  * Collects a page's uncaught errors and console errors. Chromium logs a line of its own for every
