@@ -164,6 +164,8 @@ test('a Look’s author deletes one comment and reports another, which ops remov
     await writer.post(`/looks/${look.id}/comments`, { text });
   }
   const device = await stage.deviceOf(author, { path: `/looks/${look.id}` });
+  // The list draws its rows one after another, and a tap goes to the last that is there.
+  await device.see('More of them');
   await device.tap('Options: Comment by Sample Rude');
   await device.confirm('Delete comment');
   await device.seeGone('More of them');
