@@ -13,6 +13,13 @@ export const codeIn = (mail) => /\b\d{8}\b/.exec(mail.text)[0];
 export async function openMailbox(troubles) {
   const unread = [];
   const arrivals = new EventEmitter().setMaxListeners(0);
+
+  async function receive(stream, envelope) {
+    const recipients = envelope.rcptTo.map(({ address }) => address);
+    unread.push({ ...(await simpleParser(stream)), recipients });
+    arrivals.emit('mail');
+  }
+
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
@@ -21,15 +28,13 @@ export async function openMailbox(troubles) {
       const isKnown = username === 'shop' && password === 'p@ss';
       done(isKnown ? null : new Error('Unknown login'), { user: username });
     },
-    async onData(stream, { envelope }, done) {
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      unread.push({ ...(await simpleParser(stream)), recipients });
-      arrivals.emit('mail');
-      done();
-    },
+    // A test may end while a mail that was sent in the background is still arriving.
+    onData: (stream, { envelope }, done) => receive(stream, envelope).then(() => done(), done),
     ...troubles,
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  // A sender that is killed in the middle of a mail resets its connection.
+  server.on('error', () => {});
 
   const unreadBy = (email) => unread.filter(({ recipients }) => recipients.includes(email));
 
